@@ -1,0 +1,5 @@
+export type HapticPattern = 'read' | 'success' | 'refusal';
+
+export interface Haptics {
+  playPattern(pattern: HapticPattern): void;
+}

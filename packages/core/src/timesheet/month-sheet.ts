@@ -1,0 +1,208 @@
+import { groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
+import { TOIL_CODE, type InterruptionType } from '../model/catalog';
+import { getTermOnDate, type Employee } from '../model/employee';
+import type { DayFlag, DaySegment, MonthSheet, MonthSummary, TimesheetDay } from '../model/month';
+import {
+  calculateDayTotals,
+  getBalanceMinutes,
+  listAbsencesOnDate,
+  type AbsenceTime,
+  type CountableAbsence,
+  type DayTotals,
+} from './day-totals';
+import { getMonthCentreId, getScheduledMinutes } from './employment';
+import { listShortRestDates } from './labour-law';
+import { HOUR_MINUTES, toEpochMinute } from './local-time';
+import type { CalendarDay, MonthCalendar } from './month-calendar';
+import {
+  createPairingRules,
+  FLAG_BY_EXPIRED_PERIOD_KIND,
+  pairRecords,
+  type Pairing,
+} from './pairing';
+import { calculatePremiumMinutes } from './premium-time';
+import { indexTypesById } from './segment-types';
+import { getDurationMinutes } from './shift-segments';
+import type { TimesheetRecord } from './timesheet-record';
+
+const HUNDREDTHS_PER_CZK = 100;
+
+export interface MonthInput {
+  calendar: MonthCalendar;
+  employee: Pick<Employee, 'id' | 'employedFrom' | 'employedUntil' | 'terms'>;
+  /** Must include inactive and deleted types, because records may refer to them. */
+  interruptionTypes: readonly InterruptionType[];
+  /** In any order. Records outside `calendar.recordRange` are ignored. */
+  records: readonly TimesheetRecord[];
+  absences: readonly CountableAbsence[];
+  nowMs: number;
+}
+
+interface CountedDay {
+  calendarDay: CalendarDay;
+  totals: DayTotals;
+  scheduledMinutes: number;
+  fundMinutes: number;
+  balanceMinutes: number;
+  hourlyRate: number;
+  flags: DayFlag[];
+  hasShortRest: boolean;
+}
+
+function toHours(minutes: number): number {
+  return minutes / HOUR_MINUTES;
+}
+
+/** Sums integer minutes before converting to hours. Items with a null key are omitted. */
+function sumHoursByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | null,
+  getMinutes: (item: Item) => number,
+): Record<string, number> {
+  if (items.length === 0) {
+    return {};
+  }
+  const minutesByKey = new Map<string, number>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (key !== null) {
+      minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + getMinutes(item));
+    }
+  }
+  return Object.fromEntries([...minutesByKey].map(([key, minutes]) => [key, toHours(minutes)]));
+}
+
+function sumAbsenceHours(absenceTimes: readonly AbsenceTime[]): Record<string, number> {
+  return sumHoursByKey(
+    absenceTimes,
+    time => time.type.code,
+    time => time.minutes,
+  );
+}
+
+function groupFlagsByDate(pairing: Pairing<TimesheetRecord>): Record<string, DayFlag[]> {
+  const entries = [
+    ...pairing.periods
+      .filter(period => period.state === 'expired')
+      .map(({ date, kind }) => ({ date, flag: FLAG_BY_EXPIRED_PERIOD_KIND[kind] })),
+    ...pairing.unpairedRecords.map(({ date }) => ({ date, flag: 'unpairedRecord' as const })),
+  ];
+  return mapValues(
+    groupBy(entries, entry => entry.date),
+    group => uniq(group.map(entry => entry.flag)),
+  );
+}
+
+function countDays(input: MonthInput): CountedDay[] {
+  const { calendar, employee, nowMs } = input;
+  const { timezone, recordRange, paddedDays } = calendar;
+  const pairing = pairRecords(
+    input.records.filter(({ atMs }) => recordRange.fromMs <= atMs && atMs < recordRange.toMs),
+    createPairingRules({ timezone, terms: employee.terms, nowMs }, paddedDays),
+  );
+  const periodsByDate = groupBy(pairing.periods, period => period.date);
+  const flagsByDate = groupFlagsByDate(pairing);
+  const shortRestDates = listShortRestDates(pairing.periods);
+  const typesById = indexTypesById(input.interruptionTypes);
+
+  return calendar.days.map(calendarDay => {
+    const { date } = calendarDay;
+    const term = getTermOnDate(employee.terms, date);
+    const scheduledMinutes = getScheduledMinutes(employee, term, calendarDay);
+    const fundMinutes = calendarDay.isHoliday ? 0 : scheduledMinutes;
+    const totals = calculateDayTotals({
+      periods: periodsByDate[date] ?? [],
+      absences: listAbsencesOnDate(input.absences, date),
+      fundMinutes,
+      hasAutomaticBreak: term.hasAutomaticBreak,
+      typesById,
+    });
+    return {
+      calendarDay,
+      totals,
+      scheduledMinutes,
+      fundMinutes,
+      balanceMinutes: getBalanceMinutes(totals, fundMinutes),
+      hourlyRate: term.hourlyRate,
+      flags: flagsByDate[date] ?? [],
+      hasShortRest: shortRestDates.includes(date),
+    };
+  });
+}
+
+/** Sums integer products of minutes and hundredths of CZK, and rounds half up once. */
+function calculateWage(days: readonly CountedDay[]): number {
+  const rateMinutes = sumBy(
+    days,
+    ({ totals, hourlyRate }) =>
+      (totals.workedMinutes + totals.paidAbsenceMinutes) *
+      Math.round(hourlyRate * HUNDREDTHS_PER_CZK),
+  );
+  return Math.round(rateMinutes / HOUR_MINUTES) / HUNDREDTHS_PER_CZK;
+}
+
+function summarizeDays(days: readonly CountedDay[], input: MonthInput): MonthSummary {
+  const { calendar, employee } = input;
+  const nowMinute = toEpochMinute(input.nowMs);
+  const sumHours = (getMinutes: (day: CountedDay) => number): number =>
+    toHours(sumBy(days, getMinutes));
+  const absenceTimes: AbsenceTime[] = [];
+  const workSegments: DaySegment[] = [];
+  for (const { totals } of days) {
+    absenceTimes.push(...totals.absenceTimes);
+    workSegments.push(...totals.workSegments);
+  }
+  const excusedTimes = absenceTimes.filter(({ type }) => type.isExcused && !type.paid);
+  const absenceH = sumAbsenceHours(absenceTimes);
+  const premiums = calculatePremiumMinutes(workSegments, calendar.paddedDays);
+
+  return {
+    employeeId: employee.id,
+    month: calendar.month,
+    centreId: getMonthCentreId(employee, calendar.month),
+    workedH: sumHours(day => day.totals.workedMinutes),
+    fundH: sumHours(day => day.fundMinutes),
+    balanceH: sumHours(day => day.balanceMinutes),
+    balanceToDateH: sumHours(day =>
+      day.calendarDay.endMinute <= nowMinute ? day.balanceMinutes : 0,
+    ),
+    paidAbsenceH: sumHours(day => day.totals.paidAbsenceMinutes),
+    excusedAbsenceH: toHours(sumBy(excusedTimes, time => time.minutes)),
+    toilTakenH: absenceH[TOIL_CODE] ?? 0,
+    absenceH,
+    jobH: sumHoursByKey(workSegments, segment => segment.jobId, getDurationMinutes),
+    nightH: toHours(premiums.nightMinutes),
+    weekendH: toHours(premiums.weekendMinutes),
+    publicHolidayH: toHours(premiums.publicHolidayMinutes),
+    holidayFundH: sumHours(day => day.scheduledMinutes - day.fundMinutes),
+    workedDayCount: days.filter(day => day.totals.workedMinutes > 0).length,
+    flaggedDayCount: days.filter(day => day.flags.length > 0).length,
+    wage: calculateWage(days),
+    state: 'open',
+    exportError: null,
+  };
+}
+
+function toTimesheetDay(day: CountedDay): TimesheetDay {
+  const { calendarDay, totals } = day;
+  return {
+    date: calendarDay.date,
+    isHoliday: calendarDay.isHoliday,
+    workedH: toHours(totals.workedMinutes),
+    fundH: toHours(day.fundMinutes),
+    balanceH: toHours(day.balanceMinutes),
+    paidAbsenceH: toHours(totals.paidAbsenceMinutes),
+    absenceH: sumAbsenceHours(totals.absenceTimes),
+    automaticBreakH: toHours(totals.automaticBreakMinutes),
+    flags: day.flags,
+    warnings: day.hasShortRest ? [...totals.warnings, 'restTooShort'] : totals.warnings,
+    segments: totals.segments,
+    hourlyRate: day.hourlyRate,
+  };
+}
+
+/** Calculates one employee's open month. A running shift is not included. */
+export function calculateMonthSheet(input: MonthInput): MonthSheet {
+  const days = countDays(input);
+  return { summary: summarizeDays(days, input), days: days.map(toTimesheetDay) };
+}

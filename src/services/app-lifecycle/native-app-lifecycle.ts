@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+import type { AppLifecycle } from './app-lifecycle';
+
+export const nativeAppLifecycle: AppLifecycle = {
+  isInForeground: () => AppState.currentState === 'active',
+  subscribeToForeground: listener => {
+    const subscription = AppState.addEventListener('change', state => listener(state === 'active'));
+    return () => subscription.remove();
+  },
+};

@@ -92,7 +92,9 @@ function proposeAbsence(
 
 /** Completes the fund, after the shift's last record and before the next shift and `nowMs`. */
 function proposeDeparture(shift: Period, { day, periods, nowMs }: FixContext): Proposal {
-  const earliestMinute = toEpochMinute(Math.max(...shift.records.map(({ atMs }) => atMs))) + 1;
+  const lateJobChanges = shift.lateRecords.filter(record => record.type === 'arrival');
+  const lastRecordMs = Math.max(...[...shift.records, ...lateJobChanges].map(({ atMs }) => atMs));
+  const earliestMinute = toEpochMinute(lastRecordMs) + 1;
   const nextShift = periods.find(
     period => period.kind === 'shift' && period.startMinute >= shift.endMinute,
   );
@@ -144,9 +146,12 @@ function proposeArrival(departure: FixRecord, context: FixContext): Proposal[] {
   }));
   const earliestMinute = Math.max(
     toEpochMinute(toEpochMs(context.date, '00:00', context.timezone)),
+    ...context.periods
+      .filter(period => period.kind === 'shift' && period.endMinute <= endMinute)
+      .map(shift => shift.endMinute),
     ...context.records
       .filter(record => record !== departure && record.atMs <= departure.atMs)
-      .filter(record => record.type === 'arrival' || record.type === 'departure')
+      .filter(record => record.type === 'departure')
       .map(record => toEpochMinute(record.atMs) + 1),
   );
   const minute = Math.max(endMinute - (durationMinutes ?? 0), earliestMinute);

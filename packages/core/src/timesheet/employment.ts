@@ -4,7 +4,7 @@ import {
   type Employee,
   type EmploymentTerm,
 } from '../model/employee';
-import { getMonthDateRange, getMonthOfDate, HOUR_MINUTES } from './local-time';
+import { getMonthOfDate, HOUR_MINUTES } from './local-time';
 import type { CalendarDay } from './month-calendar';
 
 export type EmploymentDates = Pick<Employee, 'employedFrom' | 'employedUntil'>;
@@ -28,8 +28,10 @@ export function getMonthCentreId(
   { employedUntil, terms }: Pick<Employee, 'employedUntil'> & { terms: Terms<'centreId'> },
   month: string,
 ): string {
-  const { endDate } = getMonthDateRange(month);
-  const lastDate = employedUntil !== null && employedUntil < endDate ? employedUntil : endDate;
+  // Dates compare as strings, so day 31 is a valid upper bound for every month.
+  const upperBound = `${month}-31`;
+  const lastDate =
+    employedUntil !== null && employedUntil < upperBound ? employedUntil : upperBound;
   return getTermOnDate(terms, lastDate).centreId;
 }
 

@@ -69,7 +69,11 @@ function sumHoursByKey<Item>(
       minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + getMinutes(item));
     }
   }
-  return Object.fromEntries([...minutesByKey].map(([key, minutes]) => [key, toHours(minutes)]));
+  let hoursByKey = {};
+  for (const [key, minutes] of minutesByKey) {
+    hoursByKey = { ...hoursByKey, [key]: toHours(minutes) };
+  }
+  return hoursByKey;
 }
 
 function sumAbsenceHours(absenceTimes: readonly AbsenceTime[]): Record<string, number> {

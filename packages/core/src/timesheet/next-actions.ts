@@ -2,6 +2,7 @@ import { differenceWith } from 'es-toolkit';
 import { BREAK_CODE, type InterruptionType } from '../model/catalog';
 import { DEFAULT_INTERRUPTION_TYPES } from '../model/default-interruption-types';
 import type { RecordType } from '../model/record';
+import { compareText } from '../text';
 import type { PunchState } from './punch-state';
 
 export interface PunchAction {
@@ -11,7 +12,6 @@ export interface PunchAction {
 
 const ARRIVAL: PunchAction = { type: 'arrival', interruptionTypeId: null };
 const DEPARTURE: PunchAction = { type: 'departure', interruptionTypeId: null };
-const nameCollator = new Intl.Collator('cs');
 
 function getDefaultTypeIndex(code: string): number {
   const index = DEFAULT_INTERRUPTION_TYPES.findIndex(type => type.code === code);
@@ -24,8 +24,7 @@ export function sortInterruptionTypes<Type extends Pick<InterruptionType, 'code'
 ): Type[] {
   return [...interruptionTypes].sort(
     (a, b) =>
-      getDefaultTypeIndex(a.code) - getDefaultTypeIndex(b.code) ||
-      nameCollator.compare(a.name, b.name),
+      getDefaultTypeIndex(a.code) - getDefaultTypeIndex(b.code) || compareText(a.name, b.name),
   );
 }
 

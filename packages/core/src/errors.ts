@@ -33,6 +33,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalidPhoto: 422,
   invalidRows: 422,
   outsideEmployment: 422,
+  passwordUnchanged: 422,
   randomChipUid: 422,
   reservedCode: 422,
   unavailableInDemo: 422,

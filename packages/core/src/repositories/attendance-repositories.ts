@@ -1,0 +1,61 @@
+import type { Absence } from '../model/absence';
+import type { EditLog } from '../model/edit-log';
+import type { Photo } from '../model/photo';
+import type { AttendanceRecord, RejectedRecord } from '../model/record';
+import type { TimesheetRecord } from '../timesheet/timesheet-record';
+
+/** `fromMs` is inclusive and `toMs` is exclusive. */
+export interface TimeRange {
+  fromMs: number;
+  toMs: number;
+}
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+export interface RecordFilter {
+  ids?: string[];
+  employeeIds?: string[];
+  range?: TimeRange;
+  updatedAfter?: string;
+}
+
+export interface RecordRepository {
+  /** Ascending by `at`. Includes deleted records. */
+  list(filter: RecordFilter): Promise<AttendanceRecord[]>;
+  /** The fields that counting needs, by employee id, in any order and without deleted records. */
+  listForTimesheets(
+    employeeIds: string[],
+    range: TimeRange,
+  ): Promise<Map<string, TimesheetRecord[]>>;
+  /** Fails when an id already exists. */
+  insert(records: AttendanceRecord[]): Promise<void>;
+  update(record: AttendanceRecord): Promise<void>;
+}
+
+export interface RejectedRecordRepository {
+  list(filter: { ids?: string[]; states?: RejectedRecord['state'][] }): Promise<RejectedRecord[]>;
+  save(rejectedRecords: RejectedRecord[]): Promise<void>;
+}
+
+export interface AbsenceRepository {
+  /** Ascending by `startDate`. Includes deleted absences. `range` matches any overlap. */
+  list(filter: { ids?: string[]; employeeIds?: string[]; range?: DateRange }): Promise<Absence[]>;
+  save(absences: Absence[]): Promise<void>;
+}
+
+export interface EditLogRepository {
+  /** The logs of the given records and absences, in the order of insertion. */
+  list(recordOrAbsenceIds: string[]): Promise<EditLog[]>;
+  insert(editLogs: EditLog[]): Promise<void>;
+}
+
+export interface PhotoRepository {
+  find(id: string): Promise<Photo | undefined>;
+  insert(photo: Photo): Promise<void>;
+  /** Clear the `photoRef` that refers to the photo first. */
+  remove(id: string): Promise<void>;
+}

@@ -1,0 +1,105 @@
+import { groupBy, mapValues, sortBy } from 'es-toolkit';
+import { toInstant } from '../../model/primitives';
+import type { AttendanceRecord } from '../../model/record';
+import { toTimesheetRecords } from '../../timesheet/timesheet-record';
+import type {
+  AbsenceRepository,
+  EditLogRepository,
+  PhotoRepository,
+  RecordFilter,
+  RecordRepository,
+  RejectedRecordRepository,
+  TimeRange,
+} from '../attendance-repositories';
+import { matchAnyOf, matchUpdatedAfter } from './filters';
+import { putRowsById, type TableProvider } from './tables';
+
+function matchTimeRange(range: TimeRange | undefined): (record: AttendanceRecord) => boolean {
+  if (!range) {
+    return () => true;
+  }
+  const fromInstant = toInstant(range.fromMs);
+  const toInstantExclusive = toInstant(range.toMs);
+  return ({ at }) => fromInstant <= at && at < toInstantExclusive;
+}
+
+export function createRecordRepository(getTable: TableProvider): RecordRepository {
+  const table = getTable('records');
+
+  function filterRecords({
+    ids,
+    employeeIds,
+    range,
+    updatedAfter,
+  }: RecordFilter): AttendanceRecord[] {
+    return table
+      .listRows()
+      .filter(matchAnyOf('id', ids))
+      .filter(matchAnyOf('employeeId', employeeIds))
+      .filter(matchTimeRange(range))
+      .filter(matchUpdatedAfter(updatedAfter));
+  }
+
+  return {
+    list: async filter => sortBy(filterRecords(filter), ['at']),
+    listForTimesheets: async (employeeIds, range) => {
+      const recordsByEmployeeId = groupBy(
+        filterRecords({ employeeIds, range }),
+        record => record.employeeId,
+      );
+      return new Map(Object.entries(mapValues(recordsByEmployeeId, toTimesheetRecords)));
+    },
+    insert: async records => {
+      const storedRecord = records.find(record => table.getRow(record.id));
+      if (storedRecord) {
+        throw new Error(`record "${storedRecord.id}" already exists`);
+      }
+      putRowsById(table, records);
+    },
+    update: async record => table.putRow(record.id, record),
+  };
+}
+
+export function createRejectedRecordRepository(getTable: TableProvider): RejectedRecordRepository {
+  const table = getTable('rejectedRecords');
+  return {
+    list: async ({ ids, states }) =>
+      table.listRows().filter(matchAnyOf('id', ids)).filter(matchAnyOf('state', states)),
+    save: async rejectedRecords => putRowsById(table, rejectedRecords),
+  };
+}
+
+export function createAbsenceRepository(getTable: TableProvider): AbsenceRepository {
+  const table = getTable('absences');
+  return {
+    list: async ({ ids, employeeIds, range }) =>
+      sortBy(table.listRows(), ['startDate'])
+        .filter(matchAnyOf('id', ids))
+        .filter(matchAnyOf('employeeId', employeeIds))
+        .filter(
+          ({ startDate, endDate }) =>
+            !range || (startDate <= range.endDate && endDate >= range.startDate),
+        ),
+    save: async absences => putRowsById(table, absences),
+  };
+}
+
+export function createEditLogRepository(getTable: TableProvider): EditLogRepository {
+  const table = getTable('editLogs');
+  return {
+    list: async recordOrAbsenceIds => {
+      const ids = new Set<string | null>(recordOrAbsenceIds);
+      return table.listRows().filter(editLog => ids.has(editLog.recordId ?? editLog.absenceId));
+    },
+    insert: async editLogs => putRowsById(table, editLogs),
+  };
+}
+
+export function createPhotoRepository(getTable: TableProvider): PhotoRepository {
+  const table = getTable('photos');
+  return {
+    find: async id => table.getRow(id),
+    insert: async photo => table.putRow(photo.id, photo),
+    remove: async id => table.removeRow(id),
+  };
+}

@@ -1,0 +1,91 @@
+import {
+  sql,
+  type Expression,
+  type Insertable,
+  type Kysely,
+  type RawBuilder,
+  type SqlBool,
+} from 'kysely';
+import { rethrowConstraintError } from './constraint-errors';
+import type { CompanyRowByTable, Tables } from './tables';
+
+/** A pool or a transaction, and the company to which every query is limited. */
+export interface CompanyScope {
+  db: Kysely<Tables>;
+  companyId: string;
+}
+
+type TableName = keyof CompanyRowByTable;
+type NewRow<Name extends TableName> = Insertable<CompanyRowByTable[Name]>;
+
+/** Matches the rows whose `column` is one of `values`, or every row when `values` is omitted. */
+export function matchAnyOf(column: string, values: string[] | undefined): Expression<SqlBool> {
+  return values === undefined ? sql`true` : sql`${sql.ref(column)} = any(${values})`;
+}
+
+export function matchUpdatedAfter(instant: string | undefined): Expression<SqlBool> {
+  return instant === undefined ? sql`true` : sql`"updatedAt" > ${instant}`;
+}
+
+function joinColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
+  return sql.join(columns.map(column => sql.ref(prefix + column)));
+}
+
+// The rows travel as one JSON parameter, so a batch of any size is one statement and stays below
+// PostgreSQL's limit of 65,535 parameters. Every row must have the fields of the first.
+async function writeRows(
+  { db, companyId }: CompanyScope,
+  tableName: TableName,
+  rows: object[],
+  buildConflictClause: (columns: string[]) => RawBuilder<unknown>,
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return;
+  }
+  const columns = Object.keys(firstRow);
+  const table = sql.table(tableName);
+  await sql`
+    insert into ${table} ("companyId", ${joinColumns(columns)})
+    select ${companyId}, ${joinColumns(columns)}
+    from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
+    ${buildConflictClause(columns)}
+  `
+    .execute(db)
+    .catch(rethrowConstraintError);
+}
+
+export function insertRows<Name extends TableName>(
+  scope: CompanyScope,
+  tableName: Name,
+  rows: NewRow<Name>[],
+): Promise<void> {
+  return writeRows(scope, tableName, rows, () => sql``);
+}
+
+export function upsertRows<Name extends TableName>(
+  scope: CompanyScope,
+  tableName: Name,
+  rows: NewRow<Name>[],
+  keyColumn = 'id',
+): Promise<void> {
+  return writeRows(
+    scope,
+    tableName,
+    rows,
+    columns => sql`
+      on conflict ("companyId", ${sql.ref(keyColumn)})
+      do update set (${joinColumns(columns)}) = row(${joinColumns(columns, 'excluded.')})
+    `,
+  );
+}
+
+/** Runs `work` in a new transaction, or in the one that `scope` already is. */
+export function runInTransaction<Result>(
+  scope: CompanyScope,
+  work: (transaction: CompanyScope) => Promise<Result>,
+): Promise<Result> {
+  return scope.db.isTransaction
+    ? work(scope)
+    : scope.db.transaction().execute(db => work({ ...scope, db }));
+}

@@ -1,0 +1,148 @@
+import { requireFound } from '../errors';
+import type { Company } from '../model/company';
+import type { Device } from '../model/device';
+import { toInstant } from '../model/primitives';
+import type { Role, User } from '../model/user';
+import type { Database } from '../repositories/database';
+import { isHoliday } from '../timesheet/holidays';
+import {
+  addMonths,
+  getIsoWeekday,
+  getLocalMonth,
+  listDates,
+  toEpochMs,
+} from '../timesheet/local-time';
+import { buildCompany, buildDefaultInterruptionTypes } from '../use-cases/company/create-company';
+import {
+  getNowInstant,
+  getToday,
+  runInTransaction,
+  type CompanyContext,
+  type HostServices,
+} from '../use-cases/context';
+import { loadMonthSheets } from '../use-cases/months/month-sheets';
+import { addSampleAttendance } from './sample-attendance';
+import { SAMPLE_NAMES } from './sample-people';
+import { addSampleStaff, getEmployeeId, type SampleStaff } from './sample-staff';
+
+const TIMEZONE = 'Europe/Prague';
+const PAST_MONTH_COUNT = 2;
+
+export interface SampleAccounts {
+  emailByRole: Record<Role, string>;
+  passwordHash: string;
+}
+
+async function addUser(
+  context: CompanyContext,
+  staff: SampleStaff,
+  role: Role,
+  accounts: SampleAccounts,
+): Promise<User> {
+  const user: User = {
+    id: context.createId(),
+    companyId: context.company.id,
+    email: accounts.emailByRole[role],
+    name: SAMPLE_NAMES[role],
+    employeeId: getEmployeeId(staff, SAMPLE_NAMES[role]),
+    role,
+    centreIds: role === 'supervisor' ? [staff.centres.VYR.id, staff.centres.SKL.id] : [],
+    canEdit: role !== 'employee',
+    mustChangePassword: false,
+    active: true,
+  };
+  await context.repositories.users.insert(user, accounts.passwordHash);
+  return user;
+}
+
+async function addTerminal(context: CompanyContext): Promise<Device> {
+  const terminal: Device = {
+    id: context.createId(),
+    name: 'Hlavní brána',
+    mode: 'terminal',
+    centreIds: [],
+    photoOn: false,
+    gpsOn: false,
+    jobRequired: false,
+    // No PIN matches this value. The sample terminal never locks, so it asks for none.
+    adminPinHash: 'none',
+    userId: null,
+    revoked: false,
+    lastSeen: getNowInstant(context),
+    pendingCount: 0,
+    lockLevel: 'locked',
+    appVersion: null,
+  };
+  await context.repositories.devices.save([terminal]);
+  return terminal;
+}
+
+async function addExportedMonth(
+  context: CompanyContext,
+  staff: SampleStaff,
+  month: string,
+  userId: string,
+): Promise<void> {
+  const sheets = await loadMonthSheets(
+    context,
+    staff.members.map(member => member.employee),
+    month,
+  );
+  const at = toInstant(toEpochMs(`${addMonths(month, 1)}-02`, '09:14', TIMEZONE));
+  const event = { month, centreId: null, userId, at };
+  await context.repositories.closedMonths.insert(
+    sheets.map(({ summary, days }) => ({ days, summary: { ...summary, state: 'exported' } })),
+  );
+  await context.repositories.monthEvents.insert([
+    { ...event, id: context.createId(), action: 'close' },
+    { ...event, id: context.createId(), action: 'export' },
+  ]);
+}
+
+/** Creates a machine shop of 25 people with two past months and the current one. */
+export async function createSampleCompany(
+  database: Database,
+  host: HostServices,
+  accounts: SampleAccounts,
+): Promise<Company> {
+  const firstMonth = addMonths(getLocalMonth(host.clock.getNowMs(), TIMEZONE), -PAST_MONTH_COUNT);
+  const company = {
+    ...buildCompany(host, {
+      name: 'Strojírny Vltava',
+      timezone: TIMEZONE,
+      erpCompanyCode: 'vltava',
+    }),
+    trackingStartDate: `${firstMonth}-01`,
+    defaultHasAutomaticBreak: false,
+  };
+  const interruptionTypes = buildDefaultInterruptionTypes(host);
+  const getTypeId = (code: string): string =>
+    requireFound(
+      interruptionTypes.find(type => type.code === code),
+      'interruption type',
+      code,
+    ).id;
+
+  await runInTransaction(
+    { ...host, company, repositories: database.getRepositories(company.id) },
+    async context => {
+      await context.repositories.company.save(company);
+      await context.repositories.interruptionTypes.save(interruptionTypes);
+      const staff = await addSampleStaff(context);
+      const admin = await addUser(context, staff, 'admin', accounts);
+      const supervisor = await addUser(context, staff, 'supervisor', accounts);
+      await addUser(context, staff, 'employee', accounts);
+      const terminal = await addTerminal(context);
+      const workdays = listDates(company.trackingStartDate, getToday(context)).filter(
+        date => getIsoWeekday(date) <= 5 && !isHoliday(date, []),
+      );
+      await addSampleAttendance(
+        context,
+        { staff, workdays, terminalId: terminal.id, getTypeId },
+        supervisor.id,
+      );
+      await addExportedMonth(context, staff, firstMonth, admin.id);
+    },
+  );
+  return company;
+}

@@ -1,0 +1,3 @@
+import type { HttpApp } from '../http-app';
+
+export function registerAttendanceRoutes(app: HttpApp): void {}

@@ -1,0 +1,70 @@
+import {
+  loginInputSchema,
+  loginResultSchema,
+  passwordChangeSchema,
+  profileSchema,
+  refreshInputSchema,
+  tokensSchema,
+  type LoginResult,
+} from '@tapsheet/core/api/auth';
+import type { User } from '@tapsheet/core/model/user';
+import type { Database } from '@tapsheet/core/repositories/database';
+import { getProfile } from '@tapsheet/core/use-cases/users/profile';
+import { changeOwnPassword } from '@tapsheet/core/use-cases/users/passwords';
+import type { CredentialVerifier } from '../../auth/credential-verifier';
+import type { SessionService } from '../../auth/session-service';
+import type { HttpApp } from '../http-app';
+
+export function registerAuthRoutes(
+  app: HttpApp,
+  database: Database,
+  sessions: SessionService,
+  verifyCredentials: CredentialVerifier,
+): void {
+  async function signInUser(user: User): Promise<LoginResult> {
+    const company = await database.getRepositories(user.companyId).company.get();
+    return { ...(await sessions.startUserSession(user)), user, company };
+  }
+
+  app.post(
+    '/auth/login',
+    {
+      config: { isPublic: true },
+      schema: { body: loginInputSchema, response: { 200: loginResultSchema } },
+    },
+    async request => signInUser(await verifyCredentials(request.body, request.ip)),
+  );
+
+  app.post(
+    '/auth/refresh',
+    {
+      config: { isPublic: true },
+      schema: { body: refreshInputSchema, response: { 200: tokensSchema } },
+    },
+    ({ body }) => sessions.refreshTokens(body.refreshToken),
+  );
+
+  app.get(
+    '/auth/profile',
+    { config: { allowsTemporaryPassword: true }, schema: { response: { 200: profileSchema } } },
+    ({ context }) => getProfile(context),
+  );
+
+  app.post(
+    '/auth/password',
+    {
+      config: { allowsTemporaryPassword: true },
+      schema: { body: passwordChangeSchema, response: { 200: loginResultSchema } },
+    },
+    async ({ context, body }) => signInUser(await changeOwnPassword(context, body)),
+  );
+
+  app.post(
+    '/auth/logout',
+    { config: { allowsTemporaryPassword: true } },
+    async ({ context, sessionId }, reply) => {
+      await context.repositories.sessions.remove(sessionId);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { createInMemoryDatabase } from '@tapsheet/core/repositories/in-memory/database';
+import { Client } from 'pg';
+import { connectDatabase } from '../database/connect';
+
+const SERVER_URL =
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
+
+export async function runAdminStatement(statement: string) {
+  const client = new Client({ connectionString: SERVER_URL, connectionTimeoutMillis: 10_000 });
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates a migrated database of its own on the PostgreSQL server at DATABASE_URL. */
+export async function createTestDatabase() {
+  const name = `tapsheet_test_${randomUUID().replaceAll('-', '')}`;
+  await runAdminStatement(`create database ${name} template template0 encoding 'UTF8'`);
+  const url = new URL(SERVER_URL);
+  url.pathname = name;
+  const { database, pool } = await connectDatabase(url.href);
+  return {
+    database,
+    pool,
+    databaseUrl: url.href,
+    dropDatabase: async () => {
+      await pool.end();
+      await runAdminStatement(`drop database ${name}`);
+    },
+  };
+}
+
+async function createInMemoryTestDatabase() {
+  return { database: createInMemoryDatabase(), dropDatabase: async () => undefined };
+}
+
+/** The rows of a `describe.each` that runs a contract against both implementations. */
+export const DATABASE_IMPLEMENTATIONS = [
+  ['in-memory', createInMemoryTestDatabase],
+  ['PostgreSQL', createTestDatabase],
+] as const;

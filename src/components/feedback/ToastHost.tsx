@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../themes/theme-context';
+import { radius, sizes, spacing } from '../../themes/tokens';
+import { IconBadge } from '../lists/IconBadge';
+import { Text } from '../text/Text';
+
+function Toast({ message }: MessageComponentProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isError = message.type === 'danger';
+  return (
+    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+      <View
+        style={[
+          styles.toast,
+          { backgroundColor: colors.raisedSurface, borderColor: colors.border },
+        ]}
+      >
+        <IconBadge
+          icon={isError ? TriangleAlert : Check}
+          tone={isError ? 'danger' : 'success'}
+          size={32}
+        />
+        <Text weight="medium" style={styles.message}>
+          {message.message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ToastHost(): ReactElement {
+  return <FlashMessage position="top" MessageComponent={Toast} />;
+}
+
+const styles = StyleSheet.create({
+  // Positioned out of its parent's layout, so that the header below stays pressable.
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: sizes.formMaxWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+    elevation: 6,
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,16 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ErrorNotice } from './ErrorNotice';
+import { Notice } from './Notice';
+
+/** Sits above a button that writes, and says why it is disabled or why the last attempt failed. */
+export function WriteStatus({ error }: { error?: unknown }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return <Notice tone="warning" icon={CloudOff} message={t('common.offlineWrite')} />;
+  }
+  return <ErrorNotice error={error} />;
+}

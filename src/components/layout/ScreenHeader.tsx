@@ -1,0 +1,43 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../themes/tokens';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Icon buttons at the right edge. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstScreen = useNavigationState(state => state.routes[0]?.key === route.key);
+  return (
+    <View style={[styles.header, isFirstScreen && styles.firstScreenHeader]}>
+      {!isFirstScreen && (
+        <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  firstScreenHeader: { paddingLeft: spacing.md, paddingRight: spacing.sm },
+  title: { flex: 1, marginHorizontal: spacing.xs },
+});

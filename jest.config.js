@@ -13,7 +13,7 @@ const TRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 30_000,
   projects: [
     {
       displayName: 'node',
@@ -25,6 +25,9 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      // Screen tests run the in-memory server in the same process, and it needs `node` exports.
+      testEnvironment: 'node',
+      testEnvironmentOptions: { customExportConditions: ['react-native', 'node'] },
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       resolver: 'react-native-worklets/jest/resolver',
       roots: ['<rootDir>/src'],

@@ -8,3 +8,5 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => true,
 }));
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 3000 });

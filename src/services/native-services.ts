@@ -1,6 +1,7 @@
 import { getAdapter } from 'axios';
 import { once } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import { getLocales } from 'react-native-localize';
@@ -62,5 +63,7 @@ export async function createNativeServices(): Promise<Services> {
     createId: randomUUID,
     getDeviceLanguages: () => getLocales().map(locale => locale.languageTag),
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
+    setNativeTheme: preference =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   };
 }

@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { ThemePreference } from '../themes/colors';
 import type { AppLifecycle } from './app-lifecycle/app-lifecycle';
 import type { CameraPreview } from './camera/camera';
 import type { SystemClock } from './clock/system-clock';
@@ -48,4 +49,6 @@ export interface Services {
   /** BCP 47 tags, most preferred first. */
   getDeviceLanguages(): string[];
   hideSplashScreen(): void;
+  /** Sets the theme of native dialogs and system bars. */
+  setNativeTheme(preference: ThemePreference): void;
 }

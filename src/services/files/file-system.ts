@@ -18,6 +18,7 @@ export interface FileSystem {
   /** Moves a temporary file into the app's documents directory and resolves with its new URI. */
   moveToDocuments(temporaryUri: string, name: string): Promise<string>;
   hasFile(uri: string): Promise<boolean>;
+  readBytes(uri: string): Promise<Uint8Array>;
   /** Does nothing when the file does not exist. */
   deleteFile(uri: string): Promise<void>;
   /** Builds a multipart body with `file` in the field `fieldName`. */

@@ -3,14 +3,15 @@ import {
   DocumentDirectoryPath,
   exists,
   moveFile,
+  readFile,
   stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
-import { z } from 'zod';
 import { NativeSystem } from '../../specs/NativeSystem';
 import type { FileSystem, LocalFile, PickedFile } from './file-system';
 
@@ -64,6 +65,7 @@ export const nativeFileSystem: FileSystem = {
     return `file://${path}`;
   },
   hasFile: exists,
+  readBytes: async uri => toByteArray(await readFile(uri, 'base64')),
   deleteFile: async uri => {
     if (await exists(uri)) {
       await unlink(uri);
@@ -78,7 +80,7 @@ export const nativeFileSystem: FileSystem = {
   pickProfilePhoto,
   shareFile: async ({ name, mimeType, bytes }) => {
     const path = buildPath(CachesDirectoryPath, name);
-    await writeFile(path, z.util.uint8ArrayToBase64(bytes), 'base64');
+    await writeFile(path, fromByteArray(bytes), 'base64');
     // The file stays in the cache, because the receiving app may read it after the sheet closes.
     await shareAsync(`file://${path}`, { mimeType });
   },

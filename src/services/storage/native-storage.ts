@@ -1,8 +1,8 @@
+import { fromByteArray } from 'base64-js';
 import { DocumentDirectoryPath, exists, readdir } from '@dr.pogodin/react-native-fs';
 import { memoize } from 'es-toolkit';
 import { getRandomValues } from 'expo-crypto';
 import { createMMKV } from 'react-native-mmkv';
-import { z } from 'zod';
 import { NativeSystem } from '../../specs/NativeSystem';
 import type { SecureStorage } from './secure-storage';
 import type { KeyValueStore, Storage, StoreName } from './storage';
@@ -25,7 +25,7 @@ async function loadEncryptionKey(secureStorage: SecureStorage): Promise<string> 
   if (await hasStoreFiles()) {
     throw new Error(`The keychain has no "${KEY_SECRET_NAME}" for the existing stores`);
   }
-  const newKey = z.util.uint8ArrayToBase64(getRandomValues(new Uint8Array(KEY_BYTE_COUNT)));
+  const newKey = fromByteArray(getRandomValues(new Uint8Array(KEY_BYTE_COUNT)));
   await secureStorage.setSecret(KEY_SECRET_NAME, newKey);
   if ((await secureStorage.getSecret(KEY_SECRET_NAME)) !== newKey) {
     throw new Error(`The keychain did not return the new "${KEY_SECRET_NAME}"`);

@@ -1,0 +1,13 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import type { Language } from '../i18n/create-i18n';
+import { createFormatters, type Formatters } from '../i18n/formatters';
+import { useSession } from './useSession';
+
+// Intl objects are costly to create on Android, so all components share one set.
+const getFormatters = lruMemoize(createFormatters);
+
+export function useFormatters(): Formatters {
+  const { i18n } = useTranslation();
+  return getFormatters(i18n.language as Language, useSession().company.timezone);
+}

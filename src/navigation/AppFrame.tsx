@@ -1,0 +1,39 @@
+import { useEffect, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DemoBanner } from '../components/demo/DemoBanner';
+import { ToastHost } from '../components/feedback/ToastHost';
+import { useServices } from '../hooks/useRuntime';
+import { useIsDemo } from '../hooks/useSession';
+import { useAppSelector } from '../redux/hooks';
+import { selectCallerId } from '../redux/store';
+import { useColors } from '../themes/theme-context';
+import { SessionRoot } from './SessionRoot';
+
+export function AppFrame(): ReactElement {
+  const services = useServices();
+  const colors = useColors();
+  const isDemo = useIsDemo();
+  const callerId = useAppSelector(selectCallerId);
+
+  useEffect(() => services.hideSplashScreen(), [services]);
+
+  return (
+    // An edge-to-edge window is not resized for the keyboard, so every screen is padded here.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, { backgroundColor: colors.background }]}
+    >
+      {isDemo && <DemoBanner />}
+      {/* A provider of their own gives the screens no top inset while the banner covers it. */}
+      <SafeAreaProvider>
+        <SessionRoot key={callerId} />
+      </SafeAreaProvider>
+      <ToastHost />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { loginInputSchema } from '@tapsheet/core/api/auth';
+import { z } from 'zod';
+
+function normalizeServerUrl(typedUrl: string): string {
+  const url = typedUrl.replace(/\/+$/, '');
+  return typedUrl.includes('://') ? url : `https://${url}`;
+}
+
+export const loginFormSchema = loginInputSchema.extend({
+  serverUrl: z
+    .string()
+    .trim()
+    .min(1, { abort: true })
+    .overwrite(normalizeServerUrl)
+    .regex(/^https?:\/\/[^\s/@?#]+(\/[^\s?#]*)?$/i, 'auth.invalidServerUrl'),
+});

@@ -1,0 +1,4 @@
+export type AuthRouteParams = {
+  Welcome: undefined;
+  Login: undefined;
+};

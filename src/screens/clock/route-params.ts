@@ -1,0 +1,3 @@
+export type ClockRouteParams = {
+  MobileClock: undefined;
+};

@@ -1,0 +1,3 @@
+export type ImportRouteParams = {
+  EmployeeImport: undefined;
+};

@@ -1,0 +1,3 @@
+export type PayrollRouteParams = {
+  PayrollExport: undefined;
+};

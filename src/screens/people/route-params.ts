@@ -1,0 +1,6 @@
+export type PeopleRouteParams = {
+  Employees: undefined;
+  EmployeeForm: { employeeId?: string };
+  Chips: undefined;
+  Accounts: undefined;
+};

@@ -1,0 +1,3 @@
+export type SyncRouteParams = {
+  SyncQueue: undefined;
+};

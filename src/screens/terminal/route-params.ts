@@ -1,0 +1,4 @@
+export type TerminalRouteParams = {
+  Kiosk: undefined;
+  DeviceSetup: undefined;
+};

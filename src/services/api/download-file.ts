@@ -1,0 +1,39 @@
+import type { AxiosResponseHeaders } from 'axios';
+import type { FileContent } from '../files/file-system';
+import type { ApiFailure } from './api-failure';
+import type { HttpClient } from './http-client';
+
+/** A PDF of thousands of pages, or an upload over mobile data, outlasts the default timeout. */
+export const FILE_TIMEOUT_MS = 180_000;
+
+const FILE_NAME_PATTERN = /filename="([^"]+)"/;
+
+/** Decodes a file, or the JSON body of a refusal, which also arrives as bytes. */
+function decodeResponse(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  const [mimeType] = String(headers['content-type']).split(';');
+  const bytes = new Uint8Array(body);
+  if (mimeType === 'application/json') {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  }
+  const name = FILE_NAME_PATTERN.exec(String(headers['content-disposition']))?.[1];
+  return name ? { file: { name, mimeType, bytes } } : {};
+}
+
+export async function downloadFile(
+  http: HttpClient,
+  url: string,
+  params: object,
+): Promise<FileContent> {
+  const { file } = await http.request<{ file?: FileContent }>({
+    url,
+    params,
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+    transformResponse: decodeResponse,
+  });
+  if (!file) {
+    // A captive portal answers 200 with a web page.
+    throw { code: 'unexpectedResponse', status: 200 } satisfies ApiFailure;
+  }
+  return file;
+}

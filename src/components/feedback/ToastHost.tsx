@@ -6,6 +6,7 @@ import FlashMessage, { type MessageComponentProps } from 'react-native-flash-mes
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../themes/theme-context';
 import { radius, sizes, spacing } from '../../themes/tokens';
+import { FLOATING_BUTTON_CLEARANCE } from '../buttons/FloatingButton';
 import { IconBadge } from '../lists/IconBadge';
 import { Text } from '../text/Text';
 
@@ -14,7 +15,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isError = message.type === 'danger';
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { bottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }]}>
       <View
         style={[
           styles.toast,
@@ -35,11 +36,11 @@ function Toast({ message }: MessageComponentProps): ReactElement {
 }
 
 export function ToastHost(): ReactElement {
-  return <FlashMessage position="top" MessageComponent={Toast} />;
+  return <FlashMessage position="bottom" MessageComponent={Toast} />;
 }
 
 const styles = StyleSheet.create({
-  // Positioned out of its parent's layout, so that the header below stays pressable.
+  // Positioned out of its parent's layout, so that the buttons below stay pressable.
   container: {
     position: 'absolute',
     left: spacing.lg,

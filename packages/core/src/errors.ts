@@ -10,6 +10,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   absenceOverlap: 409,
   chipInUse: 409,
   codeInUse: 409,
+  codeLocked: 409,
   emailInUse: 409,
   employeeArchived: 409,
   employeeHasUser: 409,

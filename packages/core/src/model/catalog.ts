@@ -36,3 +36,8 @@ export const interruptionTypeSchema = catalogItemSchema.extend({
   moneyS3Type: z.int().min(0).max(99).nullable(),
 });
 export type InterruptionType = z.infer<typeof interruptionTypeSchema>;
+
+/** Whether `code` is BREAK or TOIL in any letter case. */
+export function isReservedCode(code: string): boolean {
+  return [BREAK_CODE, TOIL_CODE].includes(code.toUpperCase());
+}

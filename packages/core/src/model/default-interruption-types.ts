@@ -2,7 +2,7 @@ import { BREAK_CODE, TOIL_CODE, type InterruptionType } from './catalog';
 
 type InterruptionTypeTemplate = Omit<InterruptionType, 'id' | 'updatedAt'>;
 
-const UNPAID_TYPE = {
+export const UNPAID_TYPE = {
   active: true,
   deleted: false,
   paid: false,

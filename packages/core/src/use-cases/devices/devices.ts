@@ -1,0 +1,122 @@
+import { omit, uniq } from 'es-toolkit';
+import type { ItemList } from '../../api/common';
+import type { DeviceChanges, DeviceInput, DeviceRegistration, DeviceView } from '../../api/devices';
+import { DomainError, requireFound } from '../../errors';
+import type { Device } from '../../model/device';
+import type { User } from '../../model/user';
+import { sortByName } from '../../text';
+import { MINUTE_MS } from '../../timesheet/local-time';
+import { requireAdmin } from '../access';
+import { requireCentre } from '../catalogs/centres';
+import {
+  getNowInstant,
+  runInTransaction,
+  type CompanyContext,
+  type HostServices,
+  type UseCaseContext,
+} from '../context';
+
+const OFFLINE_THRESHOLD_MS = 5 * MINUTE_MS;
+
+export function buildDevice(
+  host: Pick<HostServices, 'clock' | 'createId'>,
+  fields: DeviceInput & Partial<Device>,
+): Device {
+  return {
+    id: host.createId(),
+    centreIds: [],
+    photoOn: false,
+    gpsOn: false,
+    jobRequired: false,
+    adminPinHash: null,
+    userId: null,
+    revoked: false,
+    lastSeen: getNowInstant(host),
+    pendingCount: 0,
+    lockLevel: null,
+    appVersion: null,
+    ...fields,
+  };
+}
+
+export function isActiveTerminal({ mode, revoked }: Device): boolean {
+  return mode === 'terminal' && !revoked;
+}
+
+export function isOfflineTerminal(device: Device, nowMs: number): boolean {
+  return (
+    isActiveTerminal(device) &&
+    (device.lastSeen === null || nowMs - Date.parse(device.lastSeen) > OFFLINE_THRESHOLD_MS)
+  );
+}
+
+function toDeviceView({ clock }: CompanyContext, device: Device, users: User[]): DeviceView {
+  return {
+    ...omit(device, ['adminPinHash']),
+    userName: users.find(user => user.id === device.userId)?.name ?? null,
+    isOffline: isOfflineTerminal(device, clock.getNowMs()),
+  };
+}
+
+async function saveDevice(context: CompanyContext, device: Device): Promise<Device> {
+  if (device.mode === 'terminal' && device.adminPinHash === null) {
+    throw new DomainError('invalidInput', 'adminPinHash is required when mode is "terminal"');
+  }
+  const savedDevice = { ...device, centreIds: uniq(device.centreIds) };
+  for (const centreId of savedDevice.centreIds) {
+    await requireCentre(context, centreId);
+  }
+  await context.repositories.devices.save([savedDevice]);
+  return savedDevice;
+}
+
+// The lock keeps a concurrent change of settings from undoing a revocation.
+function changeDevice(
+  context: CompanyContext,
+  id: string,
+  changes: Partial<Device>,
+): Promise<DeviceView> {
+  return runInTransaction(context, async transaction => {
+    const { company, devices, sessions, users } = transaction.repositories;
+    await company.lock();
+    const [storedDevice] = await devices.list({ ids: [id] });
+    const device = await saveDevice(transaction, {
+      ...requireFound(storedDevice, 'device', id),
+      ...changes,
+    });
+    if (device.revoked) {
+      await sessions.removeByDevice(id);
+    }
+    return toDeviceView(transaction, device, await users.list());
+  });
+}
+
+/** Includes revoked devices, which may still hold punches. */
+export async function listDevices(context: UseCaseContext): Promise<ItemList<DeviceView>> {
+  requireAdmin(context.caller);
+  const devices = await context.repositories.devices.list();
+  const users = await context.repositories.users.list();
+  return { items: sortByName(devices).map(device => toDeviceView(context, device, users)) };
+}
+
+export async function createDevice(
+  context: UseCaseContext,
+  input: DeviceInput,
+): Promise<DeviceRegistration> {
+  requireAdmin(context.caller);
+  return { device: await saveDevice(context, buildDevice(context, input)) };
+}
+
+export async function updateDevice(
+  context: UseCaseContext,
+  id: string,
+  changes: DeviceChanges,
+): Promise<DeviceView> {
+  requireAdmin(context.caller);
+  return changeDevice(context, id, changes);
+}
+
+export async function revokeDevice(context: UseCaseContext, id: string): Promise<DeviceView> {
+  requireAdmin(context.caller);
+  return changeDevice(context, id, { revoked: true });
+}

@@ -1,6 +1,7 @@
 export type SupervisionRouteParams = {
-  Presence: undefined;
+  Presence: { centreId: string | null } | undefined;
   ApprovalInbox: undefined;
   MyRequests: undefined;
   NeedsAttention: { month: string; centreId: string | null };
+  CarriedBalance: { employeeId: string };
 };

@@ -37,3 +37,15 @@ export function listDayFindings({ summary, days }: MonthSheet, today: string): D
   }
   return findings;
 }
+
+/** The `itemKey` of the finding's review. `recordId` is set for a finding about one record. */
+export function getFindingKey(
+  { employeeId, date, kind }: { employeeId: string; date: string; kind: string },
+  recordId?: string,
+): string {
+  return `${employeeId}/${recordId ?? date}/${kind}`;
+}
+
+export function getFindingEmployeeId(findingKey: string): string {
+  return findingKey.slice(0, findingKey.indexOf('/'));
+}

@@ -1,0 +1,102 @@
+import type { AbsenceChange } from '@tapsheet/core/api/approvals';
+import { absenceRequestSchema } from '@tapsheet/core/model/approval-request';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useToday } from '../../hooks/useNow';
+import { useListInterruptionTypesQuery } from '../../redux/api/catalog-endpoints';
+import { describeInterruptionType } from '../attendance/record-appearance';
+import { FormField, FormTextField } from '../forms/FormField';
+import { FormSheet } from '../forms/FormSheet';
+import { useZodForm } from '../forms/useZodForm';
+import { DateField } from '../inputs/DateField';
+import { SwitchRow } from '../inputs/SwitchRow';
+import { RowGroup } from '../lists/RowGroup';
+import { EqualWidthRow } from './EqualWidthRow';
+import { optionalNoteSchema } from './optional-note-schema';
+import { RequestPreview } from './RequestPreview';
+import { RequestTypeField } from './RequestTypeField';
+import { useSendRequest } from './useSendRequest';
+
+const formSchema = absenceRequestSchema
+  .pick({ startDate: true, endDate: true, isHalfDay: true })
+  .extend({ interruptionTypeId: z.string().nullable().pipe(z.string()), note: optionalNoteSchema })
+  .refine(values => values.startDate <= values.endDate, {
+    path: ['endDate'],
+    error: 'errors.invalidDateRange',
+  });
+
+export type AbsenceInitialValues = Partial<Omit<AbsenceChange, 'kind'>>;
+
+interface AbsenceRequestSheetProps {
+  initialValues?: AbsenceInitialValues;
+  onClose: () => void;
+}
+
+/** Asks for an absence of the signed-in employee. */
+export function AbsenceRequestSheet({
+  initialValues = {},
+  onClose,
+}: AbsenceRequestSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const sendRequest = useSendRequest();
+  const { data: typeList } = useListInterruptionTypesQuery();
+  const form = useZodForm(formSchema, {
+    interruptionTypeId: initialValues.interruptionTypeId ?? null,
+    startDate: initialValues.startDate ?? today,
+    endDate: initialValues.endDate ?? initialValues.startDate ?? today,
+    isHalfDay: initialValues.isHalfDay ?? false,
+    note: '',
+  });
+  const { interruptionTypeId, startDate, endDate, isHalfDay } = form.watch();
+
+  function changeStartDate(date: string): void {
+    form.setValue('startDate', date, { shouldDirty: true });
+    form.setValue('endDate', date > endDate ? date : endDate, { shouldValidate: true });
+  }
+
+  // The edit log needs a reason, and the type's name is enough of one for a holiday.
+  function submitRequest({ note, ...change }: z.output<typeof formSchema>): Promise<void> {
+    const type = typeList?.items.find(({ id }) => id === change.interruptionTypeId);
+    const reason = note ?? describeInterruptionType(t, type).label;
+    return sendRequest({ ...change, kind: 'absence', reason });
+  }
+
+  return (
+    <FormSheet
+      title={t('supervision.request.absenceTitle')}
+      form={form}
+      submitLabel={t('supervision.request.send')}
+      onSubmit={submitRequest}
+      onClose={onClose}
+    >
+      <FormField form={form} name="interruptionTypeId">
+        {field => <RequestTypeField {...field} />}
+      </FormField>
+      <EqualWidthRow>
+        <DateField
+          label={t('supervision.request.startDate')}
+          value={startDate}
+          onChange={changeStartDate}
+        />
+        <FormField form={form} name="endDate">
+          {field => (
+            <DateField label={t('supervision.request.endDate')} minDate={startDate} {...field} />
+          )}
+        </FormField>
+      </EqualWidthRow>
+      <RowGroup>
+        <FormField form={form} name="isHalfDay">
+          {field => <SwitchRow label={t('supervision.request.halfDay')} {...field} />}
+        </FormField>
+      </RowGroup>
+      <FormTextField form={form} name="note" label={t('supervision.request.note')} />
+      {interruptionTypeId && (
+        <RequestPreview
+          change={{ kind: 'absence', interruptionTypeId, startDate, endDate, isHalfDay }}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { BREAK_CODE } from '@tapsheet/core/model/catalog';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListInterruptionTypesQuery } from '../../redux/api/catalog-endpoints';
+import { describeInterruptionType } from '../attendance/record-appearance';
+import { SelectField } from '../inputs/SelectField';
+import { IconBadge } from '../lists/IconBadge';
+
+interface RequestTypeFieldProps {
+  value: string | null;
+  onChange: (interruptionTypeId: string | null) => void;
+  error: string | undefined;
+  hasBreak?: boolean;
+}
+
+/** Chooses an active interruption type. */
+export function RequestTypeField({ hasBreak, ...field }: RequestTypeFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { data } = useListInterruptionTypesQuery();
+  const options = (data?.items ?? [])
+    .filter(type => type.active && (hasBreak || type.code !== BREAK_CODE))
+    .map(type => {
+      const { label, icon, tone } = describeInterruptionType(t, type);
+      return { value: type.id, label, icon, leading: <IconBadge icon={icon} tone={tone} /> };
+    });
+  return (
+    <SelectField
+      label={t('supervision.request.type')}
+      icon={options.find(option => option.value === field.value)?.icon}
+      options={options}
+      {...field}
+    />
+  );
+}

@@ -28,6 +28,7 @@ import {
   createRecordRepository,
   createRejectedRecordRepository,
 } from './repositories/record-repositories';
+import { createRetentionRepository } from './repositories/retention-repository';
 import {
   createApprovalRequestRepository,
   createAttentionReviewRepository,
@@ -51,6 +52,7 @@ function createRepositories(scope: CompanyScope): Repositories {
     absences: createAbsenceRepository(scope),
     editLogs: createEditLogRepository(scope),
     photos: createPhotoRepository(scope),
+    retention: createRetentionRepository(scope),
     closedMonths: createClosedMonthRepository(scope),
     monthEvents: createMonthEventRepository(scope),
     approvalRequests: createApprovalRequestRepository(scope),

@@ -14,6 +14,7 @@ import type { Photo } from '@tapsheet/core/model/photo';
 import type { AttendanceRecord, RejectedRecord } from '@tapsheet/core/model/record';
 import type { Session } from '@tapsheet/core/model/session';
 import type { User } from '@tapsheet/core/model/user';
+import type { TypeSnapshot } from '@tapsheet/core/repositories/payroll-repositories';
 import type { Generated } from 'kysely';
 
 type ClosedMonthColumn = 'month' | 'employeeId' | 'state' | 'exportError';
@@ -21,6 +22,8 @@ type ClosedMonthColumn = 'month' | 'employeeId' | 'state' | 'exportError';
 export interface ClosedMonthRow extends Pick<MonthSummary, ClosedMonthColumn> {
   figures: Omit<MonthSummary, ClosedMonthColumn>;
   days: TimesheetDay[];
+  typeSnapshots: TypeSnapshot[] | null;
+  pendingExportId: string | null;
 }
 
 interface Sequenced {

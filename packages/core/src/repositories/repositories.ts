@@ -19,6 +19,7 @@ import type {
   SessionRepository,
   UserRepository,
 } from './people-repositories';
+import type { RetentionRepository } from './retention-repository';
 import type {
   ApprovalRequestRepository,
   AttentionReviewRepository,
@@ -45,6 +46,7 @@ export interface Repositories {
   absences: AbsenceRepository;
   editLogs: EditLogRepository;
   photos: PhotoRepository;
+  retention: RetentionRepository;
   closedMonths: ClosedMonthRepository;
   monthEvents: MonthEventRepository;
   approvalRequests: ApprovalRequestRepository;

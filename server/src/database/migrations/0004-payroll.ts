@@ -10,12 +10,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "employeeId" uuid not null,
       state text not null check (state in ('closed', 'exported', 'exportFailed')),
       "exportError" text,
+      "pendingExportId" uuid check ("pendingExportId" is null or state = 'closed'),
       figures json not null,
       days json not null,
+      "typeSnapshots" json,
       primary key ("companyId", month, "employeeId"),
       foreign key ("companyId", "employeeId") references employees
     );
     create index on closed_months ("employeeId");
+    create index on closed_months ("companyId", "pendingExportId", "employeeId")
+      where "pendingExportId" is not null;
 
     create table month_events (
       "companyId" uuid not null,

@@ -5,15 +5,16 @@ import type {
   ClosedMonthRepository,
   MonthEventRepository,
 } from '@tapsheet/core/repositories/payroll-repositories';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import { insertRows, matchAnyOf, type CompanyScope } from '../queries';
 import type { ClosedMonthRow, Tables } from '../tables';
 
-type SummaryRow = Omit<ClosedMonthRow, 'days'>;
+type SheetRow = Omit<ClosedMonthRow, 'typeSnapshots' | 'pendingExportId'>;
+type SummaryRow = Omit<SheetRow, 'days'>;
 
 const MONTH_EVENT_COLUMNS = monthEventSchema.keyof().options;
 
-function toRow({ summary, days }: MonthSheet): ClosedMonthRow {
+function toRow({ summary, days }: MonthSheet): SheetRow {
   const { month, employeeId, state, exportError, ...figures } = summary;
   return { month, employeeId, state, exportError, figures, days };
 }
@@ -46,16 +47,12 @@ export function createClosedMonthRepository(scope: CompanyScope): ClosedMonthRep
       const rows = await selectSummaries(filter).select('days').execute();
       return rows.map(row => ({ summary: toSummary(row), days: row.days }));
     },
-    insert: sheets => insertRows(scope, 'closed_months', sheets.map(toRow)),
-    saveExportOutcomes: async (month, outcomes) => {
-      await sql`
-        update closed_months set state = outcome.state, "exportError" = outcome."exportError"
-        from json_to_recordset(${JSON.stringify(outcomes)})
-          as outcome ("employeeId" uuid, state text, "exportError" text)
-        where "companyId" = ${companyId} and month = ${month}
-          and closed_months."employeeId" = outcome."employeeId"
-      `.execute(db);
-    },
+    insert: (sheets, typeSnapshots) =>
+      insertRows(
+        scope,
+        'closed_months',
+        sheets.map(sheet => ({ ...toRow(sheet), typeSnapshots })),
+      ),
     remove: async (month, employeeIds) => {
       await db
         .deleteFrom('closed_months')
@@ -63,6 +60,44 @@ export function createClosedMonthRepository(scope: CompanyScope): ClosedMonthRep
         .where('month', '=', month)
         .where(matchAnyOf('employeeId', employeeIds))
         .execute();
+    },
+    markPending: async (month, employeeIds, exportId) => {
+      await db
+        .updateTable('closed_months')
+        .set({ state: 'closed', exportError: null, pendingExportId: exportId })
+        .where('companyId', '=', companyId)
+        .where('month', '=', month)
+        .where(matchAnyOf('employeeId', employeeIds))
+        .execute();
+    },
+    listPendingExports: () =>
+      db
+        .selectFrom('closed_months')
+        .select(['pendingExportId as exportId', 'month', 'employeeId'])
+        .where('companyId', '=', companyId)
+        .where('pendingExportId', 'is not', null)
+        .$narrowType<{ exportId: NotNull }>()
+        .execute(),
+    listPendingSheets: async (exportId, employeeIds) => {
+      const rows = await selectSummaries({ employeeIds })
+        .select(['days', 'typeSnapshots'])
+        .where('pendingExportId', '=', exportId)
+        .execute();
+      return rows.map(({ days, typeSnapshots, ...row }) => ({
+        summary: toSummary(row),
+        days,
+        typeSnapshots,
+      }));
+    },
+    saveExportOutcomes: async (exportId, outcomes) => {
+      await sql`
+        update closed_months
+        set state = outcome.state, "exportError" = outcome."exportError", "pendingExportId" = null
+        from json_to_recordset(${JSON.stringify(outcomes)})
+          as outcome ("employeeId" uuid, state text, "exportError" text)
+        where "companyId" = ${companyId} and "pendingExportId" = ${exportId}
+          and closed_months."employeeId" = outcome."employeeId"
+      `.execute(db);
     },
   };
 }

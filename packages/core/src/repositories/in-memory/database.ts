@@ -18,6 +18,7 @@ import {
   createSessionRepository,
   createUserRepository,
 } from './people-repositories';
+import { createRetentionRepository } from './retention-repository';
 import {
   createApprovalRequestRepository,
   createAttentionReviewRepository,
@@ -59,6 +60,7 @@ export function createInMemoryDatabase({
       absences: createAbsenceRepository(getTable),
       editLogs: createEditLogRepository(getTable),
       photos: createPhotoRepository(getTable),
+      retention: createRetentionRepository(getTable),
       closedMonths: createClosedMonthRepository(getTable),
       monthEvents: createMonthEventRepository(getTable),
       approvalRequests: createApprovalRequestRepository(getTable),

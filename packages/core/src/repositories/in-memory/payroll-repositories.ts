@@ -1,11 +1,11 @@
-import type { MonthSheet } from '../../model/month';
 import type {
   ClosedMonthFilter,
   ClosedMonthRepository,
+  ExportOutcome,
   MonthEventRepository,
 } from '../payroll-repositories';
 import { matchAnyOf } from './filters';
-import { putRowsById, type TableProvider } from './tables';
+import { putRowsById, type ClosedMonthRow, type TableProvider } from './tables';
 
 function getRowKey(month: string, employeeId: string): string {
   return `${month}/${employeeId}`;
@@ -14,34 +14,65 @@ function getRowKey(month: string, employeeId: string): string {
 export function createClosedMonthRepository(getTable: TableProvider): ClosedMonthRepository {
   const table = getTable('closedMonths');
 
-  function filterSheets({ months, employeeIds }: ClosedMonthFilter): MonthSheet[] {
+  function filterRows({ months, employeeIds }: ClosedMonthFilter): ClosedMonthRow[] {
     return table
       .listRows()
-      .map(sheet => ({ sheet, month: sheet.summary.month, employeeId: sheet.summary.employeeId }))
+      .map(row => ({ row, month: row.summary.month, employeeId: row.summary.employeeId }))
       .filter(matchAnyOf('month', months))
       .filter(matchAnyOf('employeeId', employeeIds))
-      .map(({ sheet }) => sheet);
+      .map(({ row }) => row);
+  }
+
+  function updateRow(
+    row: ClosedMonthRow,
+    changes: Omit<ExportOutcome, 'employeeId'>,
+    pendingExportId: string | null,
+  ): void {
+    const summary = { ...row.summary, ...changes };
+    table.putRow(getRowKey(summary.month, summary.employeeId), {
+      ...row,
+      summary,
+      pendingExportId,
+    });
   }
 
   return {
-    listSummaries: async filter => filterSheets(filter).map(sheet => sheet.summary),
-    listSheets: async filter => filterSheets(filter),
-    insert: async sheets => {
+    listSummaries: async filter => filterRows(filter).map(row => row.summary),
+    listSheets: async filter => filterRows(filter).map(({ summary, days }) => ({ summary, days })),
+    insert: async (sheets, typeSnapshots) => {
       for (const sheet of sheets) {
-        table.putRow(getRowKey(sheet.summary.month, sheet.summary.employeeId), sheet);
-      }
-    },
-    saveExportOutcomes: async (month, outcomes) => {
-      for (const outcome of outcomes) {
-        const key = getRowKey(month, outcome.employeeId);
-        const sheet = table.getRow(key);
-        if (sheet) {
-          table.putRow(key, { ...sheet, summary: { ...sheet.summary, ...outcome } });
-        }
+        table.putRow(getRowKey(sheet.summary.month, sheet.summary.employeeId), {
+          ...sheet,
+          typeSnapshots: typeSnapshots ?? null,
+          pendingExportId: null,
+        });
       }
     },
     remove: async (month, employeeIds) =>
       employeeIds.forEach(employeeId => table.removeRow(getRowKey(month, employeeId))),
+    markPending: async (month, employeeIds, exportId) =>
+      filterRows({ months: [month], employeeIds }).forEach(row =>
+        updateRow(row, { state: 'closed', exportError: null }, exportId),
+      ),
+    listPendingExports: async () =>
+      table
+        .listRows()
+        .flatMap(({ pendingExportId: exportId, summary: { month, employeeId } }) =>
+          exportId ? [{ exportId, month, employeeId }] : [],
+        ),
+    listPendingSheets: async (exportId, employeeIds) =>
+      filterRows({ employeeIds })
+        .filter(row => row.pendingExportId === exportId)
+        .map(({ pendingExportId, ...sheet }) => sheet),
+    saveExportOutcomes: async (exportId, outcomes) => {
+      const outcomeByEmployeeId = new Map(outcomes.map(outcome => [outcome.employeeId, outcome]));
+      for (const row of table.listRows()) {
+        const outcome = outcomeByEmployeeId.get(row.summary.employeeId);
+        if (outcome && row.pendingExportId === exportId) {
+          updateRow(row, outcome, null);
+        }
+      }
+    },
   };
 }
 

@@ -8,12 +8,16 @@ import type { CalendarOverride, Company } from '../../model/company';
 import type { Device } from '../../model/device';
 import type { EditLog } from '../../model/edit-log';
 import type { Employee } from '../../model/employee';
-import type { MonthSheet } from '../../model/month';
 import type { MonthEvent } from '../../model/month-event';
 import type { Photo } from '../../model/photo';
 import type { AttendanceRecord, RejectedRecord } from '../../model/record';
 import type { Session } from '../../model/session';
 import type { Credentials } from '../database';
+import type { ExportSheet } from '../payroll-repositories';
+
+export interface ClosedMonthRow extends ExportSheet {
+  pendingExportId: string | null;
+}
 
 interface RowByTable {
   company: Company;
@@ -31,7 +35,7 @@ interface RowByTable {
   absences: Absence;
   editLogs: EditLog;
   photos: Photo;
-  closedMonths: MonthSheet;
+  closedMonths: ClosedMonthRow;
   monthEvents: MonthEvent;
   approvalRequests: ApprovalRequest;
   attentionReviews: AttentionReview;

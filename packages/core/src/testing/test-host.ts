@@ -23,6 +23,7 @@ export function createTestHost(now = TEST_NOW) {
       verifyPassword: async (password, passwordHash) => passwordHash === `plain:${password}`,
     },
     exportQueue: {
+      hasBusinessSystem: true,
       tasks,
       enqueueExport: async task => {
         tasks.push(task);

@@ -1,7 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { createFormatters, type Formatters, type Language } from '@tapsheet/core/formatters';
 import { useTranslation } from 'react-i18next';
-import type { Language } from '../i18n/create-i18n';
-import { createFormatters, type Formatters } from '../i18n/formatters';
 import { useSession } from './useSession';
 
 // Intl objects are costly to create on Android, so all components share one set.

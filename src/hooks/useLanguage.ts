@@ -1,5 +1,6 @@
+import type { Language } from '@tapsheet/core/formatters';
 import { useMemo } from 'react';
-import { getDefaultLanguage, type Language } from '../i18n/create-i18n';
+import { getDefaultLanguage } from '../i18n/create-i18n';
 import { useAppSelector } from '../redux/hooks';
 import { useServices } from './useRuntime';
 

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs for Czech plurals.
 import 'intl-pluralrules';
+import type { Language } from '@tapsheet/core/formatters';
 import { createInstance, type i18n, type ParseKeys } from 'i18next';
 import { cs } from './locales/cs';
 import { en } from './locales/en';
@@ -11,7 +12,6 @@ declare module 'i18next' {
 }
 
 export type TranslationKey = ParseKeys;
-export type Language = 'cs' | 'en';
 
 /** Each language is named in itself. */
 export const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Language } from '../../i18n/create-i18n';
+import type { Language } from '@tapsheet/core/formatters';
 import type { ThemePreference } from '../../themes/colors';
 
 export interface SettingsState {

@@ -1,8 +1,9 @@
-import { getLocalDate, getLocalTime, getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import { upperFirst } from 'es-toolkit';
 import moment from 'moment';
 import 'moment/locale/cs';
-import type { Language } from './create-i18n';
+import { getLocalDate, getLocalTime, getMonthOfDate } from './timesheet/local-time';
+
+export type Language = 'cs' | 'en';
 
 const MINUS_SIGN = '−';
 

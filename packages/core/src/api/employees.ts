@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { employeeSchema, employmentTermSchema } from '../model/employee';
 import { dateSchema } from '../model/primitives';
+import { userInputSchema } from './users';
 
 export const termValuesSchema = employmentTermSchema.omit({ validFrom: true });
 export type TermValues = z.infer<typeof termValuesSchema>;
@@ -37,16 +38,23 @@ export const employeeInputSchema = editableFieldsSchema.required({
 });
 export type EmployeeInput = z.infer<typeof employeeInputSchema>;
 
+/** With `account`, the employee and the user are stored together or not at all. */
+export const newEmployeeSchema = employeeInputSchema.extend({
+  account: userInputSchema.omit({ employeeId: true, name: true }).optional(),
+});
+export type NewEmployee = z.infer<typeof newEmployeeSchema>;
+
 export const employeeChangesSchema = editableFieldsSchema.extend({
   /** The first day of the changed term values. Defaults to the first of the current month. */
   validFrom: dateSchema.optional(),
   archived: z.boolean().optional(),
+  /** With `archived: false`, the days between `employedUntil` and this date get no fund. */
+  returnDate: dateSchema.optional(),
 });
 export type EmployeeChanges = z.infer<typeof employeeChangesSchema>;
 
-/** `employedUntil` defaults to the value of `archiveProposalSchema`. */
+/** `employedUntil` defaults to that of the `ArchiveProposal`. */
 export const archiveOptionsSchema = z.object({ employedUntil: dateSchema.optional() });
-export type ArchiveOptions = z.infer<typeof archiveOptionsSchema>;
 
 export const archiveProposalSchema = z.object({
   employedUntil: dateSchema,

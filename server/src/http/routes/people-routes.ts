@@ -1,29 +1,10 @@
-import { createListSchema, idParamsSchema } from '@tapsheet/core/api/common';
-import {
-  employeeChangesSchema,
-  employeeDetailsSchema,
-  employeeViewSchema,
-} from '@tapsheet/core/api/employees';
-import { listEmployees } from '@tapsheet/core/use-cases/employees/employee-views';
-import { updateEmployee } from '@tapsheet/core/use-cases/employees/employees';
 import type { HttpApp } from '../http-app';
+import { registerChipRoutes } from './chip-routes';
+import { registerEmployeeRoutes } from './employee-routes';
+import { registerUserRoutes } from './user-routes';
 
 export function registerPeopleRoutes(app: HttpApp): void {
-  app.get(
-    '/employees',
-    { schema: { response: { 200: createListSchema(employeeViewSchema) } } },
-    ({ context }) => listEmployees(context),
-  );
-
-  app.patch(
-    '/employees/:id',
-    {
-      schema: {
-        params: idParamsSchema,
-        body: employeeChangesSchema,
-        response: { 200: employeeDetailsSchema },
-      },
-    },
-    ({ context, params, body }) => updateEmployee(context, params.id, body),
-  );
+  registerEmployeeRoutes(app);
+  registerChipRoutes(app);
+  registerUserRoutes(app);
 }

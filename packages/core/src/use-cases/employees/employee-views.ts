@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import type { ItemList } from '../../api/common';
 import type { EmployeeDetails, EmployeeView } from '../../api/employees';
-import { requireFound } from '../../errors';
+import { DomainError, requireFound } from '../../errors';
 import { getTermOnDate, type Employee } from '../../model/employee';
 import type { User } from '../../model/user';
 import { sortBySurname } from '../../text';
@@ -29,6 +29,17 @@ export async function requireEmployee(
 ): Promise<Employee> {
   const [employee] = await repositories.employees.list({ ids: [id] });
   return requireFound(employee, 'employee', id);
+}
+
+export async function requireUnarchivedEmployee(
+  context: CompanyContext,
+  id: string,
+): Promise<Employee> {
+  const employee = await requireEmployee(context, id);
+  if (employee.archivedAt !== null) {
+    throw new DomainError('employeeArchived', `employee "${id}" is archived`);
+  }
+  return employee;
 }
 
 /** Includes archived employees. A user with the role `employee` gets only themself. */

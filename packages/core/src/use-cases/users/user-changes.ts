@@ -1,8 +1,18 @@
 import { keyBy } from 'es-toolkit';
-import { DomainError } from '../../errors';
+import { DomainError, requireFound } from '../../errors';
 import type { Employee } from '../../model/employee';
 import type { User } from '../../model/user';
+import type { Repositories } from '../../repositories/repositories';
 import type { CompanyContext } from '../context';
+
+export async function requireActiveUser(repositories: Repositories, id: string): Promise<User> {
+  const users = await repositories.users.list({ ids: [id] });
+  return requireFound(
+    users.find(user => user.active),
+    'user',
+    id,
+  );
+}
 
 /** Copies the names of `employees` to their users, whose names the edit logs show. */
 export async function renameLinkedUsers(

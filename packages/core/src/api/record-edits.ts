@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { editLogSchema } from '../model/edit-log';
 import { reasonSchema } from '../model/primitives';
 import { attendanceRecordSchema } from '../model/record';
 
@@ -21,3 +22,6 @@ export const recordChangesSchema = attendanceRecordSchema
   .partial()
   .extend({ reason: reasonSchema });
 export type RecordChanges = z.infer<typeof recordChangesSchema>;
+
+export const editLogViewSchema = editLogSchema.extend({ userName: z.string() });
+export type EditLogView = z.infer<typeof editLogViewSchema>;

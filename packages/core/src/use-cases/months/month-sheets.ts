@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { Employee } from '../../model/employee';
 import type { MonthSheet, MonthSummary } from '../../model/month';
-import { isEmployedInMonth } from '../../timesheet/employment';
+import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
 import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
 import type { CompanyContext } from '../context';
@@ -76,17 +76,24 @@ export async function loadMonthSheets(
   return [...closedSheets, ...openInputs.map(input => calculateMonthSheet(input))];
 }
 
-/** Like `loadMonthSheets`, without reading the stored days. */
+/** Like `loadMonthSheets`, without the stored days and without calculating excluded centres. */
 export async function loadMonthSummaries(
   context: CompanyContext,
   employees: Employee[],
   month: string,
+  isCentreIncluded: (centreId: string) => boolean = () => true,
 ): Promise<MonthSummary[]> {
   const employeeIds = employees.map(employee => employee.id);
   const closedSummaries = await context.repositories.closedMonths.listSummaries({
     months: [month],
     employeeIds,
   });
-  const openInputs = await loadOpenInputs(context, employees, month, closedSummaries);
-  return [...closedSummaries, ...openInputs.map(input => calculateMonthSheet(input).summary)];
+  const includedEmployees = employees.filter(employee =>
+    isCentreIncluded(getMonthCentreId(employee, month)),
+  );
+  const openInputs = await loadOpenInputs(context, includedEmployees, month, closedSummaries);
+  return [
+    ...closedSummaries.filter(summary => isCentreIncluded(summary.centreId)),
+    ...openInputs.map(input => calculateMonthSheet(input).summary),
+  ];
 }

@@ -36,6 +36,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   outsideEmployment: 422,
   passwordUnchanged: 422,
   randomChipUid: 422,
+  requestTooLong: 422,
   reservedCode: 422,
   unavailableInDemo: 422,
   wrongPassword: 422,

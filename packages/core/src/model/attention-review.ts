@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from './primitives';
+import type { AttendanceRecord } from './record';
+
+/** One hour. */
+export const MAX_UPLOAD_DELAY_MS = 3_600_000;
 
 /** Marks an item of the Needs attention list as reviewed. */
 export const attentionReviewSchema = z.object({
@@ -11,3 +15,8 @@ export const attentionReviewSchema = z.object({
   at: instantSchema,
 });
 export type AttentionReview = z.infer<typeof attentionReviewSchema>;
+
+/** Terminals are exempt, because their users cannot choose when a punch is sent. */
+export function isLateUpload({ source, at, receivedAt }: AttendanceRecord): boolean {
+  return source === 'mobile' && Date.parse(receivedAt) - Date.parse(at) > MAX_UPLOAD_DELAY_MS;
+}

@@ -1,7 +1,8 @@
 import type { ApprovalRequest, ApprovalState } from '../model/approval-request';
 import type { AttentionReview } from '../model/attention-review';
 import type { BalanceAdjustment } from '../model/balance-adjustment';
-import type { DateRange } from './attendance-repositories';
+import type { AttendanceRecord } from '../model/record';
+import type { DateRange, TimeRange } from './attendance-repositories';
 
 export interface ApprovalRequestRepository {
   /** Ascending by `createdAt`. */
@@ -17,6 +18,12 @@ export interface AttentionReviewRepository {
   list(range: DateRange): Promise<AttentionReview[]>;
   /** Upserts by `itemKey`. */
   save(reviews: AttentionReview[]): Promise<void>;
+  remove(itemKeys: string[]): Promise<void>;
+  /**
+   * The records in `range` that have a flag or satisfy `isLateUpload`, without deleted and
+   * confirmed ones.
+   */
+  listSuspiciousRecords(range: TimeRange): Promise<AttendanceRecord[]>;
 }
 
 export interface BalanceAdjustmentRepository {

@@ -45,6 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key ("companyId", "userId") references users
     );
     create index on attention_reviews ("companyId", date);
+    create index on records ("companyId", at) where flags <> '{}' or source = 'mobile';
 
     create table balance_adjustments (
       "companyId" uuid not null,

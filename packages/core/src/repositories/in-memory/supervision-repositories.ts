@@ -1,4 +1,5 @@
-import { sortBy } from 'es-toolkit';
+import { inRange, sortBy } from 'es-toolkit';
+import { isLateUpload } from '../../model/attention-review';
 import type {
   ApprovalRequestRepository,
   AttentionReviewRepository,
@@ -29,6 +30,13 @@ export function createAttentionReviewRepository(
     list: async ({ startDate, endDate }) =>
       table.listRows().filter(({ date }) => startDate <= date && date <= endDate),
     save: async reviews => reviews.forEach(review => table.putRow(review.itemKey, review)),
+    remove: async itemKeys => itemKeys.forEach(itemKey => table.removeRow(itemKey)),
+    listSuspiciousRecords: async ({ fromMs, toMs }) =>
+      getTable('records')
+        .listRows()
+        .filter(record => record.flags.length > 0 || isLateUpload(record))
+        .filter(record => !record.deleted && !record.isConfirmed)
+        .filter(record => inRange(Date.parse(record.at), fromMs, toMs)),
   };
 }
 

@@ -2,7 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DemoBanner } from '../components/demo/DemoBanner';
+import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
 import { ToastHost } from '../components/feedback/ToastHost';
+import { KioskLockProvider } from '../components/kiosk/KioskLockProvider';
+import { LockedDeviceBanner } from '../components/kiosk/LockedDeviceBanner';
 import { useServices } from '../hooks/useRuntime';
 import { useIsDemo } from '../hooks/useSession';
 import { useAppSelector } from '../redux/hooks';
@@ -24,11 +27,16 @@ export function AppFrame(): ReactElement {
       behavior="padding"
       style={[styles.frame, { backgroundColor: colors.background }]}
     >
-      {isDemo && <DemoBanner />}
-      {/* A provider of their own gives the screens no top inset while the banner covers it. */}
-      <SafeAreaProvider>
-        <SessionRoot key={callerId} />
-      </SafeAreaProvider>
+      <KioskLockProvider>
+        <LockedDeviceBanner />
+        {isDemo && <DemoBanner />}
+        {/* A provider of their own gives the screens no top inset while a banner covers it. */}
+        <SafeAreaProvider>
+          <ErrorBoundary key={callerId} onError={services.crashReporter.reportError}>
+            <SessionRoot />
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </KioskLockProvider>
       <ToastHost />
     </KeyboardAvoidingView>
   );

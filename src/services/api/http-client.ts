@@ -20,7 +20,12 @@ export interface HttpClient {
   put<Result>(url: string, data: object): Promise<Result>;
   patch<Result>(url: string, data: object): Promise<Result>;
   delete<Result>(url: string, params?: object): Promise<Result>;
-  uploadFile<Result>(url: string, fieldName: string, file: LocalFile): Promise<Result>;
+  uploadFile<Result>(
+    url: string,
+    fieldName: string,
+    file: LocalFile,
+    config?: AxiosRequestConfig,
+  ): Promise<Result>;
   getImageSource(url: string): Promise<ImageSource>;
 }
 
@@ -114,8 +119,9 @@ export function createHttpClient({
     put: (url, data) => sendRequest({ method: 'PUT', url, data }),
     patch: (url, data) => sendRequest({ method: 'PATCH', url, data }),
     delete: (url, params) => sendRequest({ method: 'DELETE', url, params }),
-    uploadFile: async (url, fieldName, file) =>
+    uploadFile: async (url, fieldName, file, config) =>
       sendRequest({
+        ...config,
         method: 'POST',
         url,
         data: await files.createUploadBody(fieldName, file),

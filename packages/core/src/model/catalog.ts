@@ -33,7 +33,7 @@ export const interruptionTypeSchema = catalogItemSchema.extend({
   /** Code from ABRA Flexi's `ciselnik-mzdovych-slozek`; null sends no absence. */
   flexiCode: codeSchema.nullable(),
   /** Money S3's absence `Typ`; null writes no absence. */
-  moneyS3Type: z.int().min(0).max(99).nullable(),
+  moneyS3Type: z.int().min(0).max(10).nullable(),
 });
 export type InterruptionType = z.infer<typeof interruptionTypeSchema>;
 

@@ -24,6 +24,8 @@ export const companySchema = z.object({
   defaultHasAutomaticBreak: z.boolean().nullable(),
   /** Age at which check photos and positions are purged. */
   retentionDays: z.int().min(1).max(3650),
+  /** The administrator hid the set-up checklist before finishing it. */
+  isChecklistHidden: z.boolean(),
 });
 export type Company = z.infer<typeof companySchema>;
 

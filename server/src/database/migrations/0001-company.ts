@@ -14,7 +14,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "defaultGpsOn" boolean not null,
       "defaultJobRequired" boolean not null,
       "defaultHasAutomaticBreak" boolean,
-      "retentionDays" integer not null check ("retentionDays" > 0)
+      "retentionDays" integer not null check ("retentionDays" > 0),
+      "isChecklistHidden" boolean not null
     );
 
     create table calendar_overrides (

@@ -30,6 +30,7 @@ export function buildCompany(
     defaultJobRequired: false,
     defaultHasAutomaticBreak: null,
     retentionDays: DEFAULT_RETENTION_DAYS,
+    isChecklistHidden: false,
   };
 }
 

@@ -33,7 +33,7 @@ export function DeviceSettingsFields({ form, hasPin }: DeviceSettingsFieldsProps
           <FormField form={form} name="centreIds">
             {field => (
               <MultiSelectField
-                label={t('admin.centres.title')}
+                label={t('admin.home.centres')}
                 hint={t('admin.deviceFields.centresHint')}
                 placeholder={t('common.allCentres')}
                 icon={Building}

@@ -1,45 +1,64 @@
-import type { ReactElement } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PeopleMenu, SetupMenu } from '../../components/admin/HomeMenus';
+import { HomeTiles } from '../../components/admin/HomeTiles';
+import { SetupChecklist } from '../../components/admin/SetupChecklist';
 import { ProfileButton } from '../../components/buttons/ProfileButton';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Columns } from '../../components/layout/Columns';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { ListRow } from '../../components/lists/ListRow';
-import { RowGroup } from '../../components/lists/RowGroup';
+import { InboxButton } from '../../components/supervision/InboxButton';
+import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useSession } from '../../hooks/useSession';
+import { translateError } from '../../i18n/translate-error';
 import type { ScreenProps } from '../../navigation/route-params';
-
-const LINKS = [
-  ['attendance', 'AttendanceOverview'],
-  ['payroll', 'PayrollExport'],
-  ['requests', 'ApprovalInbox'],
-  ['employees', 'Employees'],
-  ['chips', 'Chips'],
-  ['centres', 'Centres'],
-  ['accounts', 'Accounts'],
-  ['interruptionTypes', 'InterruptionTypes'],
-  ['jobs', 'Jobs'],
-  ['devices', 'Devices'],
-  ['calendar', 'Calendar'],
-  ['company', 'Company'],
-  ['setUpDevice', 'DeviceSetup'],
-] as const;
+import { useGetCompanyOverviewQuery } from '../../redux/api/company-endpoints';
 
 export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): ReactElement {
   const { t } = useTranslation();
   const { company } = useSession();
+  const query = useGetCompanyOverviewQuery(undefined, useFocusedPolling());
+  const { refetch, error } = query;
+
+  useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
+
   return (
-    <Screen title={company.name} actions={<ProfileButton />} isWide>
-      <ScrollContent>
-        <RowGroup>
-          {LINKS.map(([key, routeName]) => (
-            <ListRow
-              key={key}
-              title={t(`admin.home.${key}`)}
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
-        </RowGroup>
-      </ScrollContent>
+    <Screen
+      title={company.name}
+      actions={
+        <>
+          <InboxButton />
+          <ProfileButton />
+        </>
+      }
+      isWide
+    >
+      {/* The menus need no figures, so they are also shown while the query has no data. */}
+      <QueryView query={{ ...query, currentData: { overview: query.currentData } }}>
+        {({ overview }) => (
+          <ScrollContent onRefresh={refetch}>
+            {!overview && error && (
+              <Notice
+                tone="warning"
+                icon={TriangleAlert}
+                message={translateError(t, error)}
+                onPress={refetch}
+              />
+            )}
+            {overview && overview.remainingSetupSteps.length > 0 && (
+              <SetupChecklist remainingSteps={overview.remainingSetupSteps} />
+            )}
+            <HomeTiles overview={overview} />
+            <Columns>
+              <PeopleMenu overview={overview} />
+              <SetupMenu overview={overview} />
+            </Columns>
+          </ScrollContent>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,9 +8,9 @@ import { sortByName } from '../../text';
 import { MINUTE_MS } from '../../timesheet/local-time';
 import { requireAdmin } from '../access';
 import { requireCentre } from '../catalogs/centres';
+import { runWithCompanyLock } from '../company-lock';
 import {
   getNowInstant,
-  runInTransaction,
   type CompanyContext,
   type HostServices,
   type UseCaseContext,
@@ -70,25 +70,9 @@ async function saveDevice(context: CompanyContext, device: Device): Promise<Devi
   return savedDevice;
 }
 
-// The lock keeps a concurrent change of settings from undoing a revocation.
-function changeDevice(
-  context: CompanyContext,
-  id: string,
-  changes: Partial<Device>,
-): Promise<DeviceView> {
-  return runInTransaction(context, async transaction => {
-    const { company, devices, sessions, users } = transaction.repositories;
-    await company.lock();
-    const [storedDevice] = await devices.list({ ids: [id] });
-    const device = await saveDevice(transaction, {
-      ...requireFound(storedDevice, 'device', id),
-      ...changes,
-    });
-    if (device.revoked) {
-      await sessions.removeByDevice(id);
-    }
-    return toDeviceView(transaction, device, await users.list());
-  });
+async function requireDevice({ repositories }: CompanyContext, id: string): Promise<Device> {
+  const [device] = await repositories.devices.list({ ids: [id] });
+  return requireFound(device, 'device', id);
 }
 
 /** Includes revoked devices, which may still hold punches. */
@@ -113,10 +97,24 @@ export async function updateDevice(
   changes: DeviceChanges,
 ): Promise<DeviceView> {
   requireAdmin(context.caller);
-  return changeDevice(context, id, changes);
+  // The lock keeps this write from undoing a concurrent revocation.
+  const device = await runWithCompanyLock(context, async transaction =>
+    saveDevice(transaction, { ...(await requireDevice(transaction, id)), ...changes }),
+  );
+  return toDeviceView(context, device, await context.repositories.users.list());
 }
 
+/** A phone has no session of its own, so revoking one ends every session of its user. */
 export async function revokeDevice(context: UseCaseContext, id: string): Promise<DeviceView> {
   requireAdmin(context.caller);
-  return changeDevice(context, id, { revoked: true });
+  return runWithCompanyLock(context, async transaction => {
+    const { devices, sessions, users } = transaction.repositories;
+    const device = await requireDevice(transaction, id);
+    const revokedDevice = { ...device, revoked: true };
+    if (!device.revoked) {
+      await devices.save([revokedDevice]);
+      await (device.userId ? sessions.removeByUser(device.userId) : sessions.removeByDevice(id));
+    }
+    return toDeviceView(transaction, revokedDevice, await users.list());
+  });
 }

@@ -1,0 +1,77 @@
+import { dateSchema } from '@tapsheet/core/model/primitives';
+import { getDefaultValidFrom } from '@tapsheet/core/use-cases/employees/employee-changes';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useToday } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { FormField } from '../forms/FormField';
+import { FormSheet } from '../forms/FormSheet';
+import { useZodForm } from '../forms/useZodForm';
+import { DateField } from '../inputs/DateField';
+import { SwitchRow } from '../inputs/SwitchRow';
+import { RowGroup } from '../lists/RowGroup';
+import { Text } from '../text/Text';
+import { useSaveCompany } from './useSaveCompany';
+
+const formSchema = z.object({
+  isEnabled: z.boolean(),
+  isForEveryone: z.boolean(),
+  validFrom: dateSchema,
+});
+
+export function AutomaticBreakSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { defaultHasAutomaticBreak } = useSession().company;
+  const today = useToday();
+  const saveCompany = useSaveCompany();
+  const form = useZodForm(formSchema, {
+    isEnabled: defaultHasAutomaticBreak ?? false,
+    // After the first answer, employees may have individual settings that this would overwrite.
+    isForEveryone: defaultHasAutomaticBreak === null,
+    validFrom: getDefaultValidFrom(today),
+  });
+  const isForEveryone = useWatch({ control: form.control, name: 'isForEveryone' });
+
+  return (
+    <FormSheet
+      title={t('admin.automaticBreak.title')}
+      form={form}
+      onSubmit={({ isEnabled, validFrom }) =>
+        saveCompany({
+          defaultHasAutomaticBreak: isEnabled,
+          automaticBreakFrom: isForEveryone ? validFrom : undefined,
+        })
+      }
+      onClose={onClose}
+    >
+      <Text tone="neutral">{t('admin.automaticBreak.explanation')}</Text>
+      <RowGroup>
+        <FormField form={form} name="isEnabled">
+          {field => <SwitchRow label={t('admin.automaticBreak.enable')} {...field} />}
+        </FormField>
+        <FormField form={form} name="isForEveryone">
+          {field => (
+            <SwitchRow
+              label={t('admin.automaticBreak.everyone')}
+              hint={t('admin.automaticBreak.everyoneHint')}
+              {...field}
+            />
+          )}
+        </FormField>
+      </RowGroup>
+      {isForEveryone && (
+        <FormField form={form} name="validFrom">
+          {field => (
+            <DateField
+              label={t('admin.automaticBreak.validFrom')}
+              hint={t('admin.openMonthsHint')}
+              {...field}
+            />
+          )}
+        </FormField>
+      )}
+    </FormSheet>
+  );
+}

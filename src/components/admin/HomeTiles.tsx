@@ -1,0 +1,113 @@
+import type { CompanyOverview } from '@tapsheet/core/api/company';
+import { compact } from 'es-toolkit';
+import Send from 'lucide-react-native/icons/send';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Tone } from '../../themes/colors';
+import { useColors } from '../../themes/theme-context';
+import { radius, spacing, typography } from '../../themes/tokens';
+import { Touchable } from '../buttons/Touchable';
+import { IconBadge } from '../lists/IconBadge';
+import { Text } from '../text/Text';
+
+/** A longer value, such as most month names, does not fit a phone's tile in the display size. */
+const MAX_DISPLAY_LENGTH = 5;
+
+const TONE_BY_MONTH_STATE = {
+  open: 'neutral',
+  closed: 'info',
+  exported: 'success',
+  exportFailed: 'danger',
+} as const;
+
+interface TileProps {
+  label: string;
+  icon: ReactElement;
+  /** Undefined until the overview is loaded. */
+  figure: { value: string; caption: string; tone: Tone } | undefined;
+  onPress: () => void;
+}
+
+function Tile({ label, icon, figure, onPress }: TileProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      label={compact([label, figure && `${figure.value} ${figure.caption}`]).join(', ')}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.surface }]}
+    >
+      {icon}
+      <View style={styles.figure}>
+        {figure ? (
+          <>
+            <Text
+              variant={figure.value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {figure.value}
+            </Text>
+            <Text tone={figure.tone}>{figure.caption}</Text>
+          </>
+        ) : (
+          <View style={[styles.placeholder, { backgroundColor: colors.border }]} />
+        )}
+      </View>
+      <Text weight="medium">{label}</Text>
+    </Touchable>
+  );
+}
+
+export function HomeTiles({ overview }: { overview: CompanyOverview | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatMonthName } = useFormatters();
+  const { presence, payroll } = overview ?? {};
+  return (
+    <View style={styles.row}>
+      <Tile
+        label={t('admin.home.attendance')}
+        icon={<IconBadge icon={UsersRound} tone="success" />}
+        figure={
+          presence && {
+            value: String(presence.inCount),
+            caption: t('admin.home.presentOf', { total: presence.totalCount }),
+            tone: 'neutral',
+          }
+        }
+        onPress={() => navigation.navigate('AttendanceOverview')}
+      />
+      <Tile
+        label={t('admin.home.payroll')}
+        icon={<IconBadge icon={Send} tone="info" />}
+        figure={
+          payroll && {
+            value: formatMonthName(payroll.month),
+            caption: t(`admin.home.monthStates.${payroll.state}`),
+            tone: TONE_BY_MONTH_STATE[payroll.state],
+          }
+        }
+        onPress={() => navigation.navigate('PayrollExport')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  tile: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
+  figure: {
+    flexGrow: 1,
+    minHeight: typography.display.lineHeight,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    alignContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  placeholder: { width: '60%', height: 28, marginBottom: spacing.xs, borderRadius: radius.small },
+});

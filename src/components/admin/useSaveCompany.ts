@@ -1,0 +1,13 @@
+import type { CompanyChanges } from '@tapsheet/core/api/company';
+import { useTranslation } from 'react-i18next';
+import { useUpdateCompanyMutation } from '../../redux/api/company-endpoints';
+import { showSuccessToast } from '../feedback/toasts';
+
+export function useSaveCompany(): (changes: CompanyChanges) => Promise<void> {
+  const { t } = useTranslation();
+  const [updateCompany] = useUpdateCompanyMutation();
+  return async changes => {
+    await updateCompany(changes).unwrap();
+    showSuccessToast(t('common.saved'));
+  };
+}

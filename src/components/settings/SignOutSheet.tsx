@@ -1,0 +1,33 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSyncStatus } from '../../hooks/useSync';
+import { useAppDispatch } from '../../redux/hooks';
+import { signOut } from '../../redux/session-thunks';
+import { Notice } from '../feedback/Notice';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { pendingCount, failedCount } = useSyncStatus();
+  const count = pendingCount + failedCount;
+  return (
+    <ConfirmSheet
+      title={t('settings.signOutTitle')}
+      message={t('settings.signOutMessage')}
+      confirmLabel={t('settings.signOut')}
+      isDestructive
+      onConfirm={() => dispatch(signOut())}
+      onClose={onClose}
+    >
+      {count > 0 && (
+        <Notice
+          tone="warning"
+          icon={CloudUpload}
+          message={t('settings.signOutWarning', { count })}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -43,7 +43,10 @@ function requireRecordRights(
   requireEditRights(requireManager(context.caller), employee, months);
 }
 
-async function checkClosedMonths(context: CompanyContext, write: RecordWrite): Promise<void> {
+export async function checkClosedMonths(
+  context: CompanyContext,
+  write: Omit<RecordWrite, 'reason'>,
+): Promise<void> {
   const { employee, before, after } = write;
   const changedInstantsMs = [before ?? after, after].map(record => Date.parse(record.at));
   const monthsByEmployeeId = await loadClosedMonths(context, [employee.id], changedInstantsMs);

@@ -10,8 +10,10 @@ import { attendanceRecordSchema } from '../model/record';
 
 const syncTermSchema = employmentTermSchema.omit({ hourlyRate: true });
 
-/** An employee as a device caches it, without hourly rates. */
-export const syncEmployeeSchema = employeeSchema.extend({
+/** An employee as a device caches it, with today's centre and without hourly rates. */
+export const syncEmployeeSchema = employeeSchema.omit({ archivedAt: true }).extend({
+  centreId: idSchema,
+  archived: z.boolean(),
   terms: z.tuple([syncTermSchema], syncTermSchema),
 });
 export type SyncEmployee = z.infer<typeof syncEmployeeSchema>;
@@ -40,7 +42,9 @@ export const deviceReportSchema = z.object({
 });
 export type DeviceReport = z.infer<typeof deviceReportSchema>;
 
-export const changesQuerySchema = deviceReportSchema.extend({ cursor: z.string().max(200) });
+export const changesQuerySchema = deviceReportSchema.extend({
+  cursor: z.string().regex(/^\d{1,13}-\d{1,10}$/, 'must be the cursor of an earlier response'),
+});
 export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 
 export const syncDataSchema = z.object({
@@ -57,13 +61,16 @@ export const syncDataSchema = z.object({
   interruptionTypes: z.array(interruptionTypeSchema),
   jobs: z.array(jobSchema),
   employees: z.array(syncEmployeeSchema),
-  /** Employees who were archived or are outside the device's centres. */
-  removedEmployeeIds: z.array(idSchema),
   chips: z.array(chipSchema),
-  /** Chips that now belong to an employee whom the device does not know. */
-  removedChipUids: z.array(z.string()),
   records: z.array(syncRecordSchema),
+  /** The device drops the records before this instant. */
+  recordsFrom: instantSchema,
   absences: z.array(absenceSchema),
+  /**
+   * Every employee and chip that the device may keep. Null when none was removed. Listing the
+   * removed ones instead would disclose the chips of other centres.
+   */
+  roster: z.object({ employeeIds: z.array(idSchema), chipUids: z.array(z.string()) }).nullable(),
 });
 export type SyncData = z.infer<typeof syncDataSchema>;
 

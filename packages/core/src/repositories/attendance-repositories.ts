@@ -31,6 +31,14 @@ export interface RecordRepository {
     employeeIds: string[],
     range: TimeRange,
   ): Promise<Map<string, TimesheetRecord[]>>;
+  /**
+   * The records of each punch's employee at most `marginMs` before or after it, each once, in any
+   * order and without deleted records.
+   */
+  listNear(
+    punches: Pick<AttendanceRecord, 'employeeId' | 'at'>[],
+    marginMs: number,
+  ): Promise<AttendanceRecord[]>;
   /** Fails when an id already exists. */
   insert(records: AttendanceRecord[]): Promise<void>;
   update(record: AttendanceRecord): Promise<void>;
@@ -43,7 +51,12 @@ export interface RejectedRecordRepository {
 
 export interface AbsenceRepository {
   /** Ascending by `startDate`. Includes deleted absences. `range` matches any overlap. */
-  list(filter: { ids?: string[]; employeeIds?: string[]; range?: DateRange }): Promise<Absence[]>;
+  list(filter: {
+    ids?: string[];
+    employeeIds?: string[];
+    range?: DateRange;
+    updatedAfter?: string;
+  }): Promise<Absence[]>;
   save(absences: Absence[]): Promise<void>;
 }
 

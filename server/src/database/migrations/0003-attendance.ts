@@ -75,6 +75,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on absences ("employeeId", "endDate");
     create index on absences ("companyId", "endDate");
+    create index on absences ("companyId", "updatedAt");
 
     create table edit_logs (
       "companyId" uuid not null,

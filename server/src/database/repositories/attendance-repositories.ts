@@ -7,7 +7,13 @@ import type {
   PhotoRepository,
 } from '@tapsheet/core/repositories/attendance-repositories';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { insertRows, matchAnyOf, upsertRows, type CompanyScope } from '../queries';
+import {
+  insertRows,
+  matchAnyOf,
+  matchUpdatedAfter,
+  upsertRows,
+  type CompanyScope,
+} from '../queries';
 
 const ABSENCE_COLUMNS = absenceSchema.keyof().options;
 const EDIT_LOG_COLUMNS = editLogSchema.keyof().options;
@@ -20,7 +26,7 @@ function matchOverlap(range: DateRange | undefined): Expression<SqlBool> {
 
 export function createAbsenceRepository(scope: CompanyScope): AbsenceRepository {
   return {
-    list: ({ ids, employeeIds, range }) =>
+    list: ({ ids, employeeIds, range, updatedAfter }) =>
       scope.db
         .selectFrom('absences')
         .select(ABSENCE_COLUMNS)
@@ -28,6 +34,7 @@ export function createAbsenceRepository(scope: CompanyScope): AbsenceRepository 
         .where(matchAnyOf('id', ids))
         .where(matchAnyOf('employeeId', employeeIds))
         .where(matchOverlap(range))
+        .where(matchUpdatedAfter(updatedAfter))
         .orderBy('startDate')
         .execute(),
     save: absences => upsertRows(scope, 'absences', absences),

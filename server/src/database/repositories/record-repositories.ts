@@ -1,5 +1,5 @@
 import { toInstant } from '@tapsheet/core/model/primitives';
-import { attendanceRecordSchema } from '@tapsheet/core/model/record';
+import { attendanceRecordSchema, type AttendanceRecord } from '@tapsheet/core/model/record';
 import type {
   RecordRepository,
   RejectedRecordRepository,
@@ -15,10 +15,8 @@ import {
   type CompanyScope,
 } from '../queries';
 
-export const RECORD_SELECTION = [
-  ...attendanceRecordSchema.omit({ syncState: true }).keyof().options,
-  sql.lit('synced' as const).as('syncState'),
-];
+const RECORD_COLUMNS = attendanceRecordSchema.omit({ syncState: true }).keyof().options;
+export const RECORD_SELECTION = [...RECORD_COLUMNS, sql.lit('synced' as const).as('syncState')];
 
 export function matchTimeRange(range: TimeRange | undefined): Expression<SqlBool> {
   return range
@@ -56,6 +54,21 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
         group by "employeeId"
       `.execute(db);
       return new Map(rows.map(row => [row.employeeId, row.records]));
+    },
+
+    listNear: async (punches, marginMs) => {
+      const margin = sql`${`${marginMs} milliseconds`}::interval`;
+      const { rows } = await sql<AttendanceRecord>`
+        select distinct on (id) ${sql.join(RECORD_COLUMNS.map(sql.ref))}, 'synced' as "syncState"
+        from unnest(
+          ${punches.map(punch => punch.employeeId)}::uuid[],
+          ${punches.map(punch => punch.at)}::timestamptz[]
+        ) as punch ("punchEmployeeId", "punchAt")
+        join records on "employeeId" = "punchEmployeeId"
+          and at between "punchAt" - ${margin} and "punchAt" + ${margin}
+        where "companyId" = ${companyId} and not deleted
+      `.execute(db);
+      return rows;
     },
 
     insert: records =>

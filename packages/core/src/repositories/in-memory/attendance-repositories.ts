@@ -49,6 +49,16 @@ export function createRecordRepository(getTable: TableProvider): RecordRepositor
       );
       return new Map(Object.entries(mapValues(recordsByEmployeeId, toTimesheetRecords)));
     },
+    listNear: async (punches, marginMs) => {
+      const punchesByEmployeeId = groupBy(punches, punch => punch.employeeId);
+      return filterRecords({ employeeIds: Object.keys(punchesByEmployeeId) }).filter(
+        ({ employeeId, at, deleted }) =>
+          !deleted &&
+          punchesByEmployeeId[employeeId]?.some(
+            punch => Math.abs(Date.parse(punch.at) - Date.parse(at)) <= marginMs,
+          ),
+      );
+    },
     insert: async records => {
       const storedRecord = records.find(record => table.getRow(record.id));
       if (storedRecord) {
@@ -72,10 +82,11 @@ export function createRejectedRecordRepository(getTable: TableProvider): Rejecte
 export function createAbsenceRepository(getTable: TableProvider): AbsenceRepository {
   const table = getTable('absences');
   return {
-    list: async ({ ids, employeeIds, range }) =>
+    list: async ({ ids, employeeIds, range, updatedAfter }) =>
       sortBy(table.listRows(), ['startDate'])
         .filter(matchAnyOf('id', ids))
         .filter(matchAnyOf('employeeId', employeeIds))
+        .filter(matchUpdatedAfter(updatedAfter))
         .filter(
           ({ startDate, endDate }) =>
             !range || (startDate <= range.endDate && endDate >= range.startDate),

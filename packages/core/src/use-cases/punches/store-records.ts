@@ -1,0 +1,123 @@
+import { compact, uniq } from 'es-toolkit';
+import type { RecordResult, RecordResults } from '../../api/records';
+import type { DomainError } from '../../errors';
+import type { Employee } from '../../model/employee';
+import {
+  rejectedRecordSchema,
+  type AttendanceRecord,
+  type RejectedRecord,
+} from '../../model/record';
+import { compareRecords } from '../../timesheet/timesheet-record';
+import { getNowInstant, runInTransaction, type UseCaseContext } from '../context';
+import { addManualRecord } from '../records/record-edits';
+import { parseBatchItem, requireDomainError, type BatchItem } from './batch-items';
+import { loadPunchValidator } from './punch-validator';
+
+type Outcome = Omit<RecordResult, 'id'>;
+
+interface Batch {
+  items: BatchItem[];
+  lockedEmployees: Employee[];
+  /** The ids that are stored or dismissed. It grows as the batch is processed. */
+  knownIds: Set<string | undefined>;
+  openRejections: RejectedRecord[];
+  /** An item without an outcome has a known id. */
+  outcomeByItem: Map<BatchItem, Outcome>;
+}
+
+function toRejectedOutcome({ code, message, details }: DomainError): Outcome {
+  return { status: 'rejected', error: { code, message, details } };
+}
+
+// The lock comes first, so that the reads see what a concurrent batch or month close committed.
+async function openBatch({ repositories }: UseCaseContext, items: BatchItem[]): Promise<Batch> {
+  const wellFormedItems = items.filter(item => item.kind !== 'malformed');
+  const lockedEmployees = await repositories.employees.lock(
+    uniq(wellFormedItems.map(item => item.record.employeeId)),
+  );
+  const ids = compact(items.map(item => item.id));
+  const storedRecords = await repositories.records.list({ ids });
+  const rejections = await repositories.rejectedRecords.list({ ids });
+  const decidedRejections = rejections.filter(({ state }) => state !== 'open');
+  return {
+    items,
+    lockedEmployees,
+    knownIds: new Set([...storedRecords, ...decidedRejections].map(({ id }) => id)),
+    openRejections: rejections.filter(({ state }) => state === 'open'),
+    outcomeByItem: new Map(),
+  };
+}
+
+async function storePunches(transaction: UseCaseContext, batch: Batch): Promise<void> {
+  const { knownIds, outcomeByItem } = batch;
+  const items = batch.items
+    .filter(item => item.kind === 'punch')
+    .filter(item => !knownIds.has(item.id))
+    .sort((a, b) => compareRecords(a.record, b.record));
+  const punches = items.map(item => item.record);
+  const validator = await loadPunchValidator(transaction, batch.lockedEmployees, punches);
+  // Taken after the wait for the lock, so that the commit follows within the cursor's overlap.
+  const updatedAt = getNowInstant(transaction);
+  const newRecords: AttendanceRecord[] = [];
+  const rejectionsById = new Map<string, RejectedRecord>();
+
+  for (const item of items) {
+    const record = { ...validator.attributePunch(item.record), updatedAt };
+    const { id } = record;
+    try {
+      const status = knownIds.has(id) ? 'duplicate' : validator.validatePunch(record);
+      outcomeByItem.set(item, { status });
+      knownIds.add(id);
+      if (status === 'stored') {
+        newRecords.push(record);
+      }
+    } catch (caughtError) {
+      const error = requireDomainError(caughtError);
+      outcomeByItem.set(item, toRejectedOutcome(error));
+      const errorCode = rejectedRecordSchema.shape.errorCode.safeParse(error.code).data;
+      if (errorCode) {
+        rejectionsById.set(id, { id, record, errorCode, state: 'open' });
+      }
+    }
+  }
+
+  // A rejected punch that a retry has now delivered no longer needs an administrator.
+  for (const rejection of batch.openRejections.filter(({ id }) => knownIds.has(id))) {
+    rejectionsById.set(rejection.id, { ...rejection, state: 'applied' });
+  }
+  await transaction.repositories.records.insert(newRecords);
+  await transaction.repositories.rejectedRecords.save([...rejectionsById.values()]);
+}
+
+async function storeManualRecords(transaction: UseCaseContext, batch: Batch): Promise<void> {
+  for (const item of batch.items) {
+    if (item.kind === 'manual' && !batch.knownIds.has(item.id)) {
+      try {
+        await addManualRecord(transaction, item.record);
+        batch.outcomeByItem.set(item, { status: 'stored' });
+        batch.knownIds.add(item.id);
+      } catch (error) {
+        batch.outcomeByItem.set(item, toRejectedOutcome(requireDomainError(error)));
+      }
+    }
+  }
+}
+
+function getOutcome({ knownIds, outcomeByItem }: Batch, item: BatchItem): Outcome {
+  if (item.kind === 'malformed' && !knownIds.has(item.id)) {
+    return toRejectedOutcome(item.error);
+  }
+  return outcomeByItem.get(item) ?? { status: 'duplicate' };
+}
+
+/** Stores each acceptable record once, and answers for each element of `inputs` separately. */
+export function storeRecords(context: UseCaseContext, inputs: unknown[]): Promise<RecordResults> {
+  const now = getNowInstant(context);
+  const items = inputs.map(input => parseBatchItem(input, now));
+  return runInTransaction(context, async transaction => {
+    const batch = await openBatch(transaction, items);
+    await storePunches(transaction, batch);
+    await storeManualRecords(transaction, batch);
+    return { results: items.map(item => ({ id: item.sentId, ...getOutcome(batch, item) })) };
+  });
+}

@@ -1,0 +1,45 @@
+import type { ChangesQuery, DeviceReport, SyncData } from '../../api/sync';
+import { toInstant } from '../../model/primitives';
+import { getNowInstant, type UseCaseContext } from '../context';
+import { getRecordsStartMs, loadEmployeeChanges, loadEmployeeSnapshot } from './employee-data';
+import { createCursor, findChangesStart } from './sync-cursor';
+import { saveDeviceReport } from './sync-devices';
+import { getSyncScope } from './sync-scope';
+
+async function loadSyncData(
+  context: UseCaseContext,
+  report: DeviceReport,
+  updatedAfter: string | undefined,
+): Promise<SyncData> {
+  const { calendar, centres, interruptionTypes, jobs } = context.repositories;
+  const cursor = createCursor(context);
+  const scope = getSyncScope(context, report.deviceId);
+  const employeeData =
+    updatedAfter === undefined
+      ? await loadEmployeeSnapshot(context, scope)
+      : await loadEmployeeChanges(context, scope, updatedAfter);
+  return {
+    ...employeeData,
+    isSnapshot: updatedAfter === undefined,
+    cursor,
+    company: context.company,
+    device: await saveDeviceReport(context, report),
+    calendar: await calendar.list(),
+    centres: await centres.list({ updatedAfter }),
+    interruptionTypes: await interruptionTypes.list({ updatedAfter }),
+    jobs: await jobs.list({ updatedAfter }),
+    recordsFrom: toInstant(getRecordsStartMs(context)),
+    // Read last, because the device sets its clock by it.
+    serverTime: getNowInstant(context),
+  };
+}
+
+/** Everything that the caller's device needs to punch offline. */
+export function getBootstrap(context: UseCaseContext, report: DeviceReport): Promise<SyncData> {
+  return loadSyncData(context, report, undefined);
+}
+
+/** Answers with a snapshot on a new day, and when the caller's centres have changed. */
+export function getChanges(context: UseCaseContext, query: ChangesQuery): Promise<SyncData> {
+  return loadSyncData(context, query, findChangesStart(context, query.cursor));
+}

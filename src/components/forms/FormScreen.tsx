@@ -13,6 +13,8 @@ interface FormScreenProps<Input extends FieldValues, Output>
   extends SubmitFooterProps<Input, Output>, ScreenHeaderProps {
   /** Leaves the screen without the discard question, for example after a deletion. */
   isFinished?: boolean;
+  /** For a submission that can end without saving. Only `isFinished` then leaves the screen. */
+  shouldStayAfterSubmit?: boolean;
   children: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   title,
   actions,
   isFinished,
+  shouldStayAfterSubmit,
   children,
   onSubmit,
   ...footerProps
@@ -41,7 +44,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 
   async function submitValues(values: Output): Promise<void> {
     await onSubmit(values);
-    setIsSaved(true);
+    setIsSaved(!shouldStayAfterSubmit);
   }
 
   return (

@@ -10,6 +10,8 @@ interface ChoicePillsProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Uses the terminal's touch target. */
+  isLarge?: boolean;
 }
 
 /** One choice from a row of pills. The row scrolls through the screen margins of its parent. */
@@ -17,6 +19,7 @@ export function ChoicePills<Value>({
   options,
   value,
   onChange,
+  isLarge,
 }: ChoicePillsProps<Value>): ReactElement {
   const colors = useColors();
   return (
@@ -38,10 +41,14 @@ export function ChoicePills<Value>({
             label={option.label}
             android_ripple={null}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isLarge && styles.largeTarget]}
           >
             <View
-              style={[styles.pill, { backgroundColor: isSelected ? colors.text : colors.surface }]}
+              style={[
+                styles.pill,
+                isLarge && styles.largePill,
+                { backgroundColor: isSelected ? colors.text : colors.surface },
+              ]}
             >
               <Text
                 weight="medium"
@@ -62,6 +69,8 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  largeTarget: { minHeight: sizes.terminalTouchTarget },
+  largePill: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   pill: {
     maxWidth: 260,
     paddingHorizontal: spacing.lg,

@@ -16,7 +16,7 @@ import { PinKeypad } from './PinKeypad';
 
 const SECOND_MS = 1000;
 
-interface PinSheetProps {
+export interface PinSheetProps {
   /** When it rejects, the sheet shows the error. */
   onAccept: () => unknown;
   onClose: () => void;

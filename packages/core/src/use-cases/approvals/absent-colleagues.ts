@@ -1,0 +1,53 @@
+import { keyBy, pick, sortBy } from 'es-toolkit';
+import type { AbsentColleague } from '../../api/approvals';
+import { requireFound } from '../../errors';
+import type { ApprovalRequest } from '../../model/approval-request';
+import type { Employee } from '../../model/employee';
+import { getMonthCentreId } from '../../timesheet/employment';
+import { getMonthOfDate } from '../../timesheet/local-time';
+import type { CompanyContext } from '../context';
+
+type PlannedAbsence = Omit<AbsentColleague, 'name'> & { employee: Employee };
+
+/** Returns the absences that `openRequests` ask for and the stored ones of the same time span. */
+export async function loadPlannedAbsences(
+  { repositories }: CompanyContext,
+  openRequests: ApprovalRequest[],
+): Promise<PlannedAbsence[]> {
+  const requests = openRequests.filter(request => request.kind === 'absence');
+  const dates = requests.flatMap(request => [request.startDate, request.endDate]).sort();
+  const [startDate, endDate] = [dates.at(0), dates.at(-1)];
+  if (startDate === undefined || endDate === undefined) {
+    return [];
+  }
+  const absences = await repositories.absences.list({ range: { startDate, endDate } });
+  const spans = [
+    ...absences.filter(({ deleted }) => !deleted).map(span => ({ ...span, isApproved: true })),
+    ...requests.map(span => ({ ...span, isApproved: false })),
+  ];
+  const employees = await repositories.employees.list({ ids: spans.map(span => span.employeeId) });
+  const employeesById = keyBy(employees, employee => employee.id);
+  return sortBy(spans, ['startDate']).map(span => ({
+    ...pick(span, ['startDate', 'endDate', 'isApproved']),
+    employee: requireFound(employeesById[span.employeeId], 'employee', span.employeeId),
+  }));
+}
+
+/** Returns the other employees of `centreIds` who are away on a day that `request` asks for. */
+export function listAbsentColleagues(
+  request: ApprovalRequest,
+  centreIds: string[],
+  plannedAbsences: PlannedAbsence[],
+): AbsentColleague[] {
+  if (request.kind !== 'absence') {
+    return [];
+  }
+  const month = getMonthOfDate(request.startDate);
+  return plannedAbsences
+    .filter(
+      ({ startDate, endDate }) => startDate <= request.endDate && request.startDate <= endDate,
+    )
+    .filter(({ employee }) => employee.id !== request.employeeId)
+    .filter(({ employee }) => centreIds.includes(getMonthCentreId(employee, month)))
+    .map(({ employee, ...span }) => ({ name: employee.name, ...span }));
+}

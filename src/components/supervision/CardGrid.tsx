@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { spacing } from '../../themes/tokens';
+import { FLOATING_BUTTON_CLEARANCE } from '../buttons/FloatingButton';
+import { usePullToRefresh, type RefreshHandler } from '../layout/usePullToRefresh';
+
+const CELL_PADDING = spacing.md / 2;
+
+interface CardGridProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderCard: (item: Item) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyState: ReactElement;
+  onRefresh: RefreshHandler;
+  hasFloatingButton?: boolean;
+}
+
+/** A virtualized list of separate cards, in two columns on a tablet. */
+export function CardGrid<Item>({
+  items,
+  getKey,
+  renderCard,
+  header,
+  footer,
+  emptyState,
+  onRefresh,
+  hasFloatingButton,
+}: CardGridProps<Item>): ReactElement {
+  const columnCount = useIsTablet() ? 2 : 1;
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <FlatList
+      key={columnCount}
+      numColumns={columnCount}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderCard(item)}</View>
+      )}
+      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.cell}>{footer}</View> : null}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg - CELL_PADDING, paddingTop: 0 },
+  floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  cell: { gap: spacing.md, padding: CELL_PADDING },
+});

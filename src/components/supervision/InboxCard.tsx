@@ -1,0 +1,72 @@
+import type { InboxItem } from '@tapsheet/core/api/approvals';
+import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNowMs } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { describeRecord } from '../attendance/record-appearance';
+import { Notice } from '../feedback/Notice';
+import { Card } from '../layout/Card';
+import { Divider } from '../layout/Divider';
+import { Avatar } from '../lists/Avatar';
+import { ListRow } from '../lists/ListRow';
+import { Text } from '../text/Text';
+import { AbsentColleagues } from './AbsentColleagues';
+import { DecisionButtons } from './DecisionButtons';
+import { getRequestDates } from './request-dates';
+import { RequestEffectView } from './RequestEffectView';
+import { RequestSummary } from './RequestSummary';
+import type { InterruptionTypeLookup } from './useInterruptionTypeLookup';
+
+interface InboxCardProps {
+  item: InboxItem;
+  findType: InterruptionTypeLookup;
+  onReject: () => void;
+}
+
+export function InboxCard({ item, findType, onReject }: InboxCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge, formatDateTime } = useFormatters();
+  const navigation = useAppNavigation();
+  const nowMs = useNowMs();
+  const { request, currentRecord, refusalCode } = item;
+  const { employeeId } = request;
+  const date = getRequestDates(request, useSession().company.timezone).startDate;
+  return (
+    <Card isFlush>
+      <ListRow
+        leading={<Avatar name={item.employeeName} photoRef={item.photoRef} />}
+        title={item.employeeName}
+        subtitle={formatAge(request.createdAt, nowMs)}
+        onPress={() =>
+          navigation.navigate('EmployeeMonth', { employeeId, month: getMonthOfDate(date), date })
+        }
+      />
+      <Divider />
+      <Card>
+        <RequestSummary request={request} findType={findType} />
+        {currentRecord && (
+          <Text variant="caption" tone="warning">
+            {t('supervision.inbox.currentRecord', {
+              label: describeRecord(
+                t,
+                currentRecord.type,
+                findType(currentRecord.interruptionTypeId),
+              ).label,
+              time: formatDateTime(currentRecord.at),
+            })}
+          </Text>
+        )}
+        <RequestEffectView kind={request.kind} effect={item.effect} />
+        {request.kind === 'absence' && <AbsentColleagues colleagues={item.absentColleagues} />}
+        {refusalCode === null ? (
+          <DecisionButtons requestId={request.id} onReject={onReject} />
+        ) : (
+          <Notice message={t(`supervision.inbox.refusals.${refusalCode}`)} />
+        )}
+      </Card>
+    </Card>
+  );
+}

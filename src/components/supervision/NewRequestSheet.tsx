@@ -1,0 +1,41 @@
+import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconBadge } from '../lists/IconBadge';
+import { ListRow } from '../lists/ListRow';
+import { RowGroup } from '../lists/RowGroup';
+import { Sheet } from '../sheets/Sheet';
+import { AbsenceRequestSheet } from './AbsenceRequestSheet';
+import { CorrectionRequestSheet } from './CorrectionRequestSheet';
+
+/** Asks for the kind of request, and then shows its form. */
+export function NewRequestSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<ApprovalRequest['kind']>();
+  if (kind === 'absence') {
+    return <AbsenceRequestSheet onClose={onClose} />;
+  }
+  if (kind === 'correction') {
+    return <CorrectionRequestSheet onClose={onClose} />;
+  }
+  return (
+    <Sheet title={t('supervision.myRequests.new')} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          leading={<IconBadge icon={TreePalm} tone="info" />}
+          title={t('supervision.myRequests.absence')}
+          subtitle={t('supervision.myRequests.absenceHint')}
+          onPress={() => setKind('absence')}
+        />
+        <ListRow
+          leading={<IconBadge icon={ClockPlus} tone="success" />}
+          title={t('supervision.myRequests.correction')}
+          subtitle={t('supervision.myRequests.correctionHint')}
+          onPress={() => setKind('correction')}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,116 @@
+import type { PresenceItem } from '@tapsheet/core/api/presence';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CentreFilter } from '../../components/attendance/CentreFilter';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { NoSearchResult } from '../../components/feedback/NoSearchResult';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { SearchField } from '../../components/inputs/SearchField';
+import { Screen } from '../../components/layout/Screen';
+import type { RefreshHandler } from '../../components/layout/usePullToRefresh';
+import type { PresenceStatus } from '../../components/supervision/presence-status';
+import { PresenceGrid } from '../../components/supervision/PresenceGrid';
+import { PresenceStatusFilter } from '../../components/supervision/PresenceStatusFilter';
+import { useFocusedPolling } from '../../hooks/useFocusedPolling';
+import { useUser } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/route-params';
+import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
+import { useListPresenceQuery } from '../../redux/api/supervision-endpoints';
+import { spacing } from '../../themes/tokens';
+import { buildPresenceSections } from './presence-sections';
+
+interface PresenceBoardProps {
+  items: PresenceItem[];
+  initialCentreId: string | null;
+  onRefresh: RefreshHandler;
+}
+
+function PresenceBoard({ items, initialCentreId, onRefresh }: PresenceBoardProps): ReactElement {
+  const { t } = useTranslation();
+  const [searchQuery, setSearchQuery] = useState('');
+  const [centreId, setCentreId] = useState(initialCentreId);
+  const [status, setStatus] = useState<PresenceStatus | null>(null);
+  const { data: centreList } = useListCentresQuery();
+  const centres = (centreList?.items ?? []).filter(centre =>
+    items.some(item => item.centreId === centre.id),
+  );
+  const centreItems = items.filter(item => centreId === null || item.centreId === centreId);
+
+  function clearFilters(): void {
+    setCentreId(null);
+    setStatus(null);
+  }
+
+  return (
+    <PresenceGrid
+      sections={buildPresenceSections(centreItems, centres, { searchQuery, status })}
+      header={
+        <View style={styles.filters}>
+          <SearchField
+            query={searchQuery}
+            placeholder={t('supervision.presence.search')}
+            onChange={setSearchQuery}
+          />
+          <CentreFilter centres={centres} centreId={centreId} onChange={setCentreId} />
+          <PresenceStatusFilter items={centreItems} value={status} onChange={setStatus} />
+        </View>
+      }
+      emptyState={
+        centreId === null && status === null ? (
+          <NoSearchResult query={searchQuery} />
+        ) : (
+          <EmptyState
+            icon={Users}
+            title={t('supervision.presence.noMatchTitle')}
+            message={t('supervision.presence.noMatchMessage')}
+            action={{
+              label: t('supervision.presence.clearFilters'),
+              variant: 'secondary',
+              onPress: clearFilters,
+            }}
+          />
+        )
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+export function PresenceScreen({ navigation, route }: ScreenProps<'Presence'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const query = useListPresenceQuery(undefined, useFocusedPolling());
+  const addAction = {
+    label: t('supervision.presence.addEmployees'),
+    onPress: () => navigation.navigate('Employees'),
+  };
+  return (
+    <Screen title={t('supervision.presence.title')} isWide>
+      <QueryView query={query} skeleton={<Skeleton cardHeights={[56, 74, 420]} rowCount={0} />}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <PresenceBoard
+              items={items}
+              initialCentreId={route.params?.centreId ?? null}
+              onRefresh={query.refetch}
+            />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title={t('supervision.presence.emptyTitle')}
+              message={t('supervision.presence.emptyMessage')}
+              action={user.role === 'admin' ? addAction : undefined}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.sm },
+});

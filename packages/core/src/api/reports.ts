@@ -4,12 +4,9 @@ import { idSchema } from '../model/primitives';
 export const reportFormatSchema = z.enum(['money-s3', 'xlsx', 'csv', 'pdf']);
 export type ReportFormat = z.infer<typeof reportFormatSchema>;
 
-const reportLanguageSchema = z.enum(['cs', 'en']);
-export type ReportLanguage = z.infer<typeof reportLanguageSchema>;
-
 export const sheetQuerySchema = z.object({
   /** The language of the file's labels. */
-  language: reportLanguageSchema.default('cs'),
+  language: z.enum(['cs', 'en']).default('cs'),
 });
 export type SheetQuery = z.infer<typeof sheetQuerySchema>;
 

@@ -1,0 +1,132 @@
+import type { ImportField, ImportValues, ParsedRow, RowError } from '../../api/employee-import';
+import type { EmployeeFields } from '../../api/employees';
+import type { Centre } from '../../model/catalog';
+import { getTermOnDate, type Employee } from '../../model/employee';
+import type { CompanyContext } from '../context';
+import {
+  applyEmployeeChanges,
+  buildNewEmployee,
+  getDefaultValidFrom,
+} from '../employees/employee-changes';
+import { listChangedTermFields, pickTermValues } from '../employees/term-changes';
+import type { CentreResolver } from './centre-resolver';
+import type { StoredStaff } from './stored-staff';
+
+const UNDATED_FIELDS = ['name', 'employedFrom', 'employedUntil'] as const;
+
+export interface PlanningInput {
+  context: CompanyContext;
+  today: string;
+  staff: StoredStaff;
+  centres: CentreResolver;
+}
+
+export type RowFault = Pick<RowError, 'code' | 'conflict'> & { field: ImportField };
+
+export type RowPlan =
+  | { status: 'refused'; faults: RowFault[] }
+  | {
+      status: 'created' | 'updated' | 'unchanged';
+      employee: Employee;
+      changedFields: ImportField[];
+      newChipUid: string | undefined;
+    };
+
+/** A row with what it refers to in the company. */
+interface MatchedRow extends ParsedRow {
+  storedEmployee: Employee | undefined;
+  centreMatches: Centre[];
+  chipHolder: Employee | undefined;
+  newChipUid: string | undefined;
+  fields: EmployeeFields;
+}
+
+function matchRow({ staff, centres }: PlanningInput, row: ParsedRow): MatchedRow {
+  const { personalNo = '', chipUid } = row.values;
+  const centreMatches = centres.resolveCentres(row.values);
+  const chipHolder = chipUid ? staff.findChipHolder(chipUid) : undefined;
+  return {
+    ...row,
+    storedEmployee: staff.findByPersonalNo(personalNo),
+    centreMatches,
+    chipHolder,
+    newChipUid: chipHolder ? undefined : chipUid,
+    fields: { ...row.values, centreId: centreMatches[0]?.id },
+  };
+}
+
+/** A file describes the present, so by default it never reaches back before today's term. */
+function getValidFrom(employee: Employee, values: ImportValues, today: string): string {
+  const termStart = getTermOnDate(employee.terms, today).validFrom;
+  const monthStart = getDefaultValidFrom(today);
+  return values.validFrom ?? (termStart > monthStart ? termStart : monthStart);
+}
+
+function listNewEmployeeFaults({ values, errors }: MatchedRow, staff: StoredStaff): RowFault[] {
+  const { personalNo, name, centre = values.centreCode, hourlyRate } = values;
+  const namesake = personalNo && name ? staff.findSimilar(personalNo, name) : undefined;
+  if (namesake) {
+    return [{ code: 'similarPersonalNo', field: 'personalNo', conflict: namesake.personalNo }];
+  }
+  const requiredValues = { personalNo, name, centre, hourlyRate };
+  return (personalNo ? (['name', 'centre', 'hourlyRate'] as const) : (['personalNo'] as const))
+    .filter(field => requiredValues[field] === undefined)
+    .filter(field => !errors.some(error => error.field === field || error.field === null))
+    .map(field => ({ code: 'missingValue', field }));
+}
+
+function listFaults({ staff, today }: PlanningInput, row: MatchedRow): RowFault[] {
+  const { values, storedEmployee: stored, centreMatches, chipHolder } = row;
+  const faults = stored ? [] : listNewEmployeeFaults(row, staff);
+  const storedTerm = stored && getTermOnDate(stored.terms, getValidFrom(stored, values, today));
+  if (centreMatches.length > 1) {
+    faults.push({ code: 'ambiguousCentre', field: 'centre' });
+  } else if (centreMatches.some(centre => !centre.active && centre.id !== storedTerm?.centreId)) {
+    faults.push({ code: 'inactiveCentre', field: values.centreCode ? 'centreCode' : 'centre' });
+  }
+  const { employedFrom, employedUntil } = { ...stored, ...values };
+  if (employedFrom && employedUntil && employedUntil < employedFrom) {
+    const field = values.employedUntil ? 'employedUntil' : 'employedFrom';
+    faults.push({ code: 'invalidDateRange', field });
+  }
+  if (chipHolder && chipHolder.id !== stored?.id) {
+    faults.push({ code: 'chipInUse', field: 'chipUid', conflict: chipHolder.name });
+  }
+  return faults;
+}
+
+function planUpdate(stored: Employee, row: MatchedRow, today: string): RowPlan {
+  const { fields, newChipUid } = row;
+  const validFrom = getValidFrom(stored, row.values, today);
+  const employee = applyEmployeeChanges(stored, fields, validFrom);
+  const changedFields: ImportField[] = [
+    ...UNDATED_FIELDS.filter(field => employee[field] !== stored[field]),
+    ...listChangedTermFields(getTermOnDate(stored.terms, validFrom), pickTermValues(fields)).map(
+      field => (field === 'centreId' ? 'centre' : field),
+    ),
+    ...(newChipUid ? ['chipUid' as const] : []),
+  ];
+  if (changedFields.length === 0) {
+    return { status: 'unchanged', employee, changedFields, newChipUid };
+  }
+  return stored.archivedAt === null
+    ? { status: 'updated', employee, changedFields, newChipUid }
+    : { status: 'refused', faults: [{ code: 'employeeArchived', field: 'personalNo' }] };
+}
+
+/** Decides what one row does. The `faults` of a refusal add to the row's own `errors`. */
+export function planRow(input: PlanningInput, parsedRow: ParsedRow): RowPlan {
+  const row = matchRow(input, parsedRow);
+  const faults = listFaults(input, row);
+  const isValid = row.errors.length + faults.length === 0;
+  if (isValid && row.storedEmployee) {
+    return planUpdate(row.storedEmployee, row, input.today);
+  }
+  const { personalNo, name, centreId, hourlyRate } = row.fields;
+  if (isValid && personalNo && name && centreId && hourlyRate !== undefined) {
+    const employeeInput = { ...row.fields, personalNo, name, centreId, hourlyRate };
+    const employee = buildNewEmployee(input.context, employeeInput);
+    return { status: 'created', employee, changedFields: [], newChipUid: row.newChipUid };
+  }
+  return { status: 'refused', faults };
+}

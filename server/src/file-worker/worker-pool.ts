@@ -1,0 +1,42 @@
+import { join } from 'node:path';
+import { DomainError } from '@tapsheet/core/errors';
+import { once } from 'es-toolkit';
+import { Piscina } from 'piscina';
+import type { TaskInput, TaskName, TaskOutcome, TaskResult } from './file-tasks';
+
+/** A second thread answers small files while the first one draws a long PDF. */
+const MAX_THREAD_COUNT = 2;
+const IDLE_TIMEOUT_MS = 5_000;
+const MAX_HEAP_MB = 512;
+
+// Threads start on demand and end when idle, which returns the memory of the file libraries.
+const getPool = once(
+  () =>
+    new Piscina({
+      filename: join(__dirname, 'worker-entry.mjs'),
+      execArgv: [],
+      minThreads: 0,
+      maxThreads: MAX_THREAD_COUNT,
+      idleTimeout: IDLE_TIMEOUT_MS,
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+    }),
+);
+
+function rethrowWorkerError(error: NodeJS.ErrnoException): never {
+  throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+    ? new DomainError('payloadTooLarge', `file needs more than ${MAX_HEAP_MB} MB of memory`)
+    : error;
+}
+
+/** Reads or writes a file on a worker thread, so that the main thread keeps answering punches. */
+export async function runFileTask<Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+): Promise<TaskResult<Name>> {
+  const outcome: TaskOutcome<Name> = await getPool().run({ name, input }).catch(rethrowWorkerError);
+  if ('refusal' in outcome) {
+    const { code, message, details } = outcome.refusal;
+    throw new DomainError(code, message, details);
+  }
+  return outcome.result;
+}

@@ -1,0 +1,77 @@
+import { join } from 'node:path';
+
+const FONT_DIRECTORY = join(__dirname, '../../../../assets/fonts');
+/** The distance from the vertical centre of a digit to the baseline, as a share of the font size. */
+const BASELINE_OFFSET = 0.36;
+
+export const COLORS = {
+  text: '#111111',
+  secondaryText: '#5F5F5F',
+  rule: '#DADADA',
+  surface: '#F3F3F3',
+  accent: '#1B7526',
+  danger: '#C62323',
+  warning: '#8F5200',
+  warningTint: '#F9ECD7',
+};
+
+/** The horizontal extent of an A4 page's content, in points. */
+export const CONTENT = { left: 42, right: 553, width: 511 };
+
+export type Pdf = PDFKit.PDFDocument;
+
+export interface TextBox {
+  left: number;
+  width: number;
+  centreY: number;
+  size: number;
+  /** Text that is too wide shrinks to this size before it is cut. */
+  minSize?: number;
+  weight?: 'Regular' | 'Medium' | 'Bold';
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+function cutToWidth(pdf: Pdf, text: string, width: number): string {
+  const characters = [...text];
+  let line = text;
+  while (characters.length > 0 && pdf.widthOfString(line) > width) {
+    characters.pop();
+    line = `${characters.join('').trimEnd()}…`;
+  }
+  return line;
+}
+
+/** Draws one line that never leaves its box, so no text can add a page. */
+export function drawText(pdf: Pdf, text: string, box: TextBox): void {
+  if (text === '') {
+    return;
+  }
+  const { left, width, centreY, size, minSize = size, weight = 'Regular', align = 'left' } = box;
+  const fullLine = text.replace(/[\t\r\n]+/g, ' ');
+  pdf.font(join(FONT_DIRECTORY, `NotoSans-${weight}.ttf`), size);
+  const fittingSize = Math.floor((10 * size * width) / pdf.widthOfString(fullLine)) / 10;
+  const fontSize = Math.min(size, Math.max(minSize, fittingSize));
+  pdf.fontSize(fontSize).fillColor(box.color ?? COLORS.text);
+  const line = cutToWidth(pdf, fullLine, width);
+  const freeWidth = width - pdf.widthOfString(line);
+  const x = left + { left: 0, center: freeWidth / 2, right: freeWidth }[align];
+  pdf.text(line, x, centreY + fontSize * BASELINE_OFFSET, {
+    lineBreak: false,
+    baseline: 'alphabetic',
+  });
+}
+
+export function drawRule(
+  pdf: Pdf,
+  left: number,
+  width: number,
+  y: number,
+  color = COLORS.rule,
+): void {
+  pdf
+    .moveTo(left, y)
+    .lineTo(left + width, y)
+    .lineWidth(0.5)
+    .stroke(color);
+}

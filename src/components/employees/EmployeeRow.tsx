@@ -1,0 +1,103 @@
+import type { EmployeeView } from '@tapsheet/core/api/employees';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import type { Tone } from '../../themes/colors';
+import { spacing } from '../../themes/tokens';
+import { Avatar } from '../lists/Avatar';
+import { ListRow } from '../lists/ListRow';
+import { Text, type TextProps } from '../text/Text';
+
+function Cell(props: TextProps): ReactElement {
+  return <Text tone="neutral" numberOfLines={2} style={styles.cell} {...props} />;
+}
+
+/** The headings above the columns that `EmployeeRow` has on a tablet. */
+export function EmployeeColumnHeadings({ isArchive }: { isArchive: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.headings}>
+      <Cell variant="caption">{t('people.employee.name')}</Cell>
+      <View style={styles.cells}>
+        <Cell variant="caption">{t('common.centre')}</Cell>
+        <Cell variant="caption" align="right">
+          {t('people.terms.hourlyRate')}
+        </Cell>
+        <Cell variant="caption" align="right">
+          {t('people.terms.dailyFund')}
+        </Cell>
+        <Cell variant="caption" align="right">
+          {t(isArchive ? 'people.employee.employment' : 'people.chips.chip')}
+        </Cell>
+      </View>
+    </View>
+  );
+}
+
+interface EmployeeRowProps {
+  employee: EmployeeView;
+  centreName: string | undefined;
+  /** Null when the employee has no chip, undefined until that is known. */
+  chipUid: string | null | undefined;
+  onPress: () => void;
+}
+
+export function EmployeeRow({
+  employee,
+  centreName,
+  chipUid,
+  onPress,
+}: EmployeeRowProps): ReactElement {
+  const { name, photoRef, personalNo, hourlyRate, dailyFundHours } = employee;
+  const { t } = useTranslation();
+  const { formatDate, formatDuration, formatMoney } = useFormatters();
+  const isTablet = useIsTablet();
+
+  function getStatus(): { label: string; tone: Tone } | undefined {
+    if (employee.archived && employee.employedUntil) {
+      const date = formatDate(employee.employedUntil);
+      return { label: t('people.terms.until', { date }), tone: 'neutral' };
+    }
+    return chipUid === null ? { label: t('people.chips.none'), tone: 'warning' } : undefined;
+  }
+
+  const status = getStatus();
+  const rowProps = { leading: <Avatar name={name} photoRef={photoRef} />, title: name, onPress };
+  if (!isTablet) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={compact([personalNo, centreName]).join(' · ')}
+        badge={status}
+        trailing={status && null}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={personalNo}
+      trailing={
+        <View style={styles.cells}>
+          <Cell>{centreName}</Cell>
+          <Cell align="right">{hourlyRate !== undefined && formatMoney(hourlyRate, 2)}</Cell>
+          <Cell align="right">
+            {dailyFundHours !== undefined && formatDuration(dailyFundHours)}
+          </Cell>
+          <Cell align="right" tone={status?.tone ?? 'neutral'}>
+            {status?.label ?? chipUid}
+          </Cell>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { flexDirection: 'row', paddingHorizontal: spacing.lg },
+  cells: { width: '64%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cell: { flex: 1 },
+});

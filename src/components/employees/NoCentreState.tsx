@@ -1,0 +1,21 @@
+import Building from 'lucide-react-native/icons/building';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { EmptyState } from '../feedback/EmptyState';
+
+export function NoCentreState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon={Building}
+      title={t('people.employees.noCentreTitle')}
+      message={t('people.employees.noCentreMessage')}
+      action={{
+        label: t('people.employees.addCentre'),
+        onPress: () => navigation.navigate('CentreForm', {}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipList } from '../../components/chips/ChipList';
+import { combineQueries } from '../../components/feedback/combine-queries';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { useListChipsQuery } from '../../redux/api/chip-endpoints';
+import { useListEmployeesQuery } from '../../redux/api/employee-endpoints';
+
+export function ChipsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = combineQueries(useListChipsQuery(), useListEmployeesQuery());
+  return (
+    <Screen title={t('people.chips.title')}>
+      <QueryView query={query}>
+        {([chips, employees]) => (
+          <ChipList chips={chips.items} employees={employees.items} onRefresh={query.refetch} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

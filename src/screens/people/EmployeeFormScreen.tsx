@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoCentreState } from '../../components/employees/NoCentreState';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import type { ScreenProps } from '../../navigation/route-params';
+import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
+import { useGetEmployeeDetailsQuery } from '../../redux/api/employee-endpoints';
+import { ExistingEmployeeForm } from './ExistingEmployeeForm';
+import { NewEmployeeForm } from './NewEmployeeForm';
+
+function NewEmployeeLoader(): ReactElement {
+  const { t } = useTranslation();
+  const query = useListCentresQuery();
+  const [firstCentre, secondCentre] = query.data?.items.filter(centre => centre.active) ?? [];
+  if (firstCentre) {
+    return <NewEmployeeForm centreId={secondCentre ? undefined : firstCentre.id} />;
+  }
+  return (
+    <Screen title={t('people.employee.newTitle')}>
+      <QueryView query={query}>{() => <NoCentreState />}</QueryView>
+    </Screen>
+  );
+}
+
+function ExistingEmployeeLoader({ employeeId }: { employeeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useGetEmployeeDetailsQuery(employeeId);
+  const employee = query.currentData;
+  if (employee) {
+    // Archiving and restoring change the employment dates, so the form starts over.
+    return <ExistingEmployeeForm key={employee.archivedAt} employee={employee} />;
+  }
+  return (
+    <Screen title={t('people.employee.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+export function EmployeeFormScreen({ route }: ScreenProps<'EmployeeForm'>): ReactElement {
+  const { employeeId } = route.params;
+  return employeeId ? <ExistingEmployeeLoader employeeId={employeeId} /> : <NewEmployeeLoader />;
+}

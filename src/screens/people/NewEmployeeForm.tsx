@@ -1,0 +1,80 @@
+import type { Company } from '@tapsheet/core/model/company';
+import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
+import { getDefaultTermValues } from '@tapsheet/core/use-cases/employees/employee-changes';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { getEmptyAccountValues } from '../../components/accounts/account-form-schema';
+import { AccountFields } from '../../components/accounts/AccountFields';
+import { newEmployeeFormSchema } from '../../components/employees/employee-form-schema';
+import { EmployeeFields } from '../../components/employees/EmployeeFields';
+import { FormSection } from '../../components/employees/FormSection';
+import { showSuccessToast } from '../../components/feedback/toasts';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useZodForm } from '../../components/forms/useZodForm';
+import { useToday } from '../../hooks/useNow';
+import { useIsDemo, useSession } from '../../hooks/useSession';
+import { useCreateEmployeeMutation } from '../../redux/api/employee-endpoints';
+
+/** In its first month a company enters existing staff. Later on, it enters new hires. */
+function getDefaultEmployedFrom({ trackingStartDate }: Company, today: string): string | null {
+  const isPastFirstMonth =
+    trackingStartDate !== null && getMonthOfDate(trackingStartDate) < getMonthOfDate(today);
+  return isPastFirstMonth ? today : null;
+}
+
+export function NewEmployeeForm({ centreId = '' }: { centreId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { company } = useSession();
+  const isDemo = useIsDemo();
+  const today = useToday();
+  const [createEmployee] = useCreateEmployeeMutation();
+  const defaultTerm = getDefaultTermValues(company);
+  const form = useZodForm(newEmployeeFormSchema, {
+    name: '',
+    personalNo: '',
+    employedFrom: getDefaultEmployedFrom(company, today),
+    employedUntil: null,
+    term: {
+      ...defaultTerm,
+      centreId,
+      hourlyRate: '',
+      dailyFundHours: String(defaultTerm.dailyFundHours),
+    },
+    account: { ...getEmptyAccountValues(isDemo), role: null },
+  });
+
+  async function saveEmployee({
+    term,
+    account,
+    ...fields
+  }: z.output<typeof newEmployeeFormSchema>): Promise<void> {
+    await createEmployee({
+      ...fields,
+      ...term,
+      account: account.role ? { ...account, password: account.password ?? '' } : undefined,
+    }).unwrap();
+    showSuccessToast(t('common.saved'));
+  }
+
+  return (
+    <FormScreen
+      title={t('people.employee.newTitle')}
+      form={form}
+      onSubmit={saveEmployee}
+      fieldByErrorCode={{
+        personalNoInUse: 'personalNo',
+        emailInUse: 'account.email',
+        invalidDateRange: 'employedUntil',
+      }}
+    >
+      <FormProvider {...form}>
+        <EmployeeFields />
+        <FormSection title={t('people.accounts.section')}>
+          <AccountFields isSignInOptional />
+        </FormSection>
+      </FormProvider>
+    </FormScreen>
+  );
+}

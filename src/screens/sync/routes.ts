@@ -1,3 +1,6 @@
 import type { Route } from '../../navigation/route';
+import { SyncQueueScreen } from './SyncQueueScreen';
 
-export const syncRoutes: Route[] = [];
+export const syncRoutes: Route[] = [
+  { name: 'SyncQueue', component: SyncQueueScreen, audiences: ['user'] },
+];

@@ -18,7 +18,7 @@ export interface ApiFailure {
   details?: ErrorDetails;
 }
 
-function isErrorCode(code: unknown): code is ErrorCode {
+export function isErrorCode(code: unknown): code is ErrorCode {
   return typeof code === 'string' && code in HTTP_STATUS_BY_ERROR_CODE;
 }
 

@@ -43,20 +43,23 @@ export interface PunchOutcome {
   record: SyncRecord;
 }
 
-/** A punch that has not reached the server. `record` is null when its stored entry is unreadable. */
+/** A punch that has not fully reached the server. */
 export interface QueueItem {
-  id: string;
-  record: SyncRecord | null;
-  employeeName: string | null;
+  record: SyncRecord;
+  /** The record is on the server, and only its check photo is not. */
+  isUploaded: boolean;
   /** Null while the punch is pending. */
-  failureCode: FailureCode | 'unreadableEntry' | null;
+  failureCode: FailureCode | null;
 }
 
 export interface SyncStatus {
   /** False until the first download; no chip or employee is known before it. */
   hasData: boolean;
   pendingCount: number;
+  /** Includes `unreadableCount`. */
   failedCount: number;
+  /** Stored punches that are damaged and cannot be sent. */
+  unreadableCount: number;
   /** Why the last download failed; null after a success. */
   downloadFailureCode: FailureCode | null;
 }
@@ -79,6 +82,7 @@ export interface SyncEngine {
   getCatalogs(): Catalogs;
   /** Accepts a UID in any notation. Returns undefined for an unknown or deactivated chip. */
   findEmployeeByChip(uid: string): SyncEmployee | undefined;
+  findEmployee(employeeId: string): SyncEmployee | undefined;
   getAttendance(employeeId: string): EmployeeAttendance | undefined;
   /** The active jobs of the employee's centre or of no centre, last used first. */
   listJobChoices(employeeId: string): Job[];
@@ -92,4 +96,5 @@ export interface SyncEngine {
   /** Failed items first, then pending ones, each in time order. */
   listQueueItems(): QueueItem[];
   retryFailedItems(ids: string[]): Promise<void>;
+  removeUnreadableItems(): void;
 }

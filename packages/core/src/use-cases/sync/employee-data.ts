@@ -7,7 +7,7 @@ import {
 } from '../../api/sync';
 import type { Chip } from '../../model/chip';
 import type { AttendanceRecord } from '../../model/record';
-import { addDays, toEpochMs } from '../../timesheet/local-time';
+import { addDays, getLocalDate, toEpochMs } from '../../timesheet/local-time';
 import { getToday, type UseCaseContext } from '../context';
 import { listSyncEmployees, type SyncScope } from './sync-scope';
 
@@ -17,17 +17,18 @@ const RECORD_HISTORY_DAYS = 4;
 const ABSENCE_LOOKAHEAD_DAYS = 7;
 const SYNC_RECORD_FIELDS = syncRecordSchema.keyof().options;
 
+type TimeContext = Pick<UseCaseContext, 'clock' | 'company'>;
 type EmployeeData = Pick<SyncData, 'employees' | 'chips' | 'records' | 'absences' | 'roster'>;
 
 function toSyncRecord(record: AttendanceRecord): SyncRecord {
   return pick(record, SYNC_RECORD_FIELDS);
 }
 
-function getDayStartMs(context: UseCaseContext, dayOffset: number): number {
-  return toEpochMs(addDays(getToday(context), dayOffset), '00:00', context.company.timezone);
+function getDayStartMs({ clock, company: { timezone } }: TimeContext, dayOffset: number): number {
+  return toEpochMs(addDays(getLocalDate(clock.getNowMs(), timezone), dayOffset), '00:00', timezone);
 }
 
-export function getRecordsStartMs(context: UseCaseContext): number {
+export function getRecordsStartMs(context: TimeContext): number {
   return getDayStartMs(context, -RECORD_HISTORY_DAYS);
 }
 

@@ -1,0 +1,90 @@
+import type { DeviceReport, SyncData } from '@tapsheet/core/api/sync';
+import type { User } from '@tapsheet/core/model/user';
+import { isDemoSession } from '../session/session';
+import { getPhoneDeviceId, removePhoneDeviceId } from './phone-identity';
+import type { SyncContext } from './sync-context';
+
+async function requestSyncData(context: SyncContext, fields: DeviceReport): Promise<SyncData> {
+  const { api, cache, clock, queue, session } = context;
+  const { config, systemClock } = context.services;
+  const pendingCount = queue.countEntries('pending');
+  const report = { ...fields, pendingCount, appVersion: config.appVersion };
+  const cursor = cache.getCursor();
+  const startMs = systemClock.getElapsedRealtimeMs();
+  const data = await (cursor ? api.getChanges({ ...report, cursor }) : api.getBootstrap(report));
+  // The demo's time is the device's own, which must not become trusted.
+  if (!isDemoSession(session)) {
+    const roundTripMs = systemClock.getElapsedRealtimeMs() - startMs;
+    clock.anchorToServerTime(Date.parse(data.serverTime), roundTripMs);
+  }
+  return data;
+}
+
+async function requestPhoneData(context: SyncContext, user: User): Promise<SyncData> {
+  const { api, services } = context;
+  const data = await requestSyncData(context, { deviceId: getPhoneDeviceId(services, user) });
+  if (data.device?.revoked) {
+    removePhoneDeviceId(services.storage, user);
+  }
+  // Revoking a user's own phone ended their sessions, so this session began with a new sign-in.
+  if (data.device === null || (data.device.revoked && data.device.userId === user.id)) {
+    const id = getPhoneDeviceId(services, user);
+    return { ...data, device: await api.registerPhone({ id, name: services.config.deviceModel }) };
+  }
+  return data;
+}
+
+/** An administrator may have applied a punch that this device holds as failed. */
+function resolveAppliedPunches({ queue }: SyncContext, { records }: SyncData): number {
+  const failedEntries = queue.listEntries('failed').filter(entry => !entry.isUploaded);
+  const failedIds = new Set(failedEntries.map(entry => entry.punch.id));
+  const appliedRecords = records.filter(record => failedIds.has(record.id));
+  for (const { id } of appliedRecords) {
+    queue.updateEntry(id, () => ({ isUploaded: true, failureCode: null }));
+  }
+  return appliedRecords.length;
+}
+
+async function applyDownload(
+  context: SyncContext,
+  data: SyncData,
+  signal: AbortSignal,
+): Promise<void> {
+  const { cache } = context;
+  const previousEntry = cache.getCompanyEntry();
+  const appliedCount = resolveAppliedPunches(context, data);
+  const hasChanged = await cache.applySyncData(data, signal);
+  if (hasChanged || appliedCount > 0) {
+    context.notifyListeners();
+  }
+  if (cache.getCompanyEntry() !== previousEntry) {
+    context.onSettingsChanged(data);
+  }
+}
+
+/** Reports the device's status, and brings the clock and the cache up to date. */
+export async function downloadChanges(context: SyncContext, signal: AbortSignal): Promise<void> {
+  const { queue, services } = context;
+  const { caller } = context.session;
+  // A synced punch leaves the queue only once a later download has put it in the cache, so the
+  // employee's state never lacks it.
+  const syncedIds = queue.listEntries('synced').map(entry => entry.punch.id);
+  const data =
+    caller.kind === 'terminal'
+      ? await requestSyncData(context, { lockLevel: await services.kiosk.getLockLevel() })
+      : await requestPhoneData(context, caller.user);
+  // The cache may belong to the next caller by now.
+  if (signal.aborted) {
+    return;
+  }
+  if (data.device?.revoked) {
+    context.onDeviceRevoked();
+    return;
+  }
+  try {
+    await applyDownload(context, data, signal);
+  } finally {
+    // Also after a failed write, because it frees storage for the next attempt.
+    queue.removeEntries(syncedIds);
+  }
+}

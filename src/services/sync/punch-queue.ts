@@ -1,0 +1,112 @@
+import type { SyncState } from '@tapsheet/core/model/record';
+import { compareRecords } from '@tapsheet/core/timesheet/timesheet-record';
+import { attempt } from 'es-toolkit';
+import { readJson, writeJson } from '../storage/json-values';
+import type { KeyValueStore } from '../storage/storage';
+import { getSyncState, queueEntrySchema, type QueueEntry } from './queue-entry';
+
+/** The punches of one owner, stored under one key each and indexed in memory. */
+export interface PunchQueue {
+  /** Stores all of `entries`, or throws and stores none. */
+  addEntries(entries: QueueEntry[]): void;
+  /** Never throws, and ignores an entry that was removed. */
+  updateEntry(id: string, getChanges: (entry: QueueEntry) => Partial<QueueEntry>): void;
+  removeEntries(ids: string[]): void;
+  /** In time order. */
+  listEntries(state: SyncState): QueueEntry[];
+  listEmployeeEntries(employeeId: string): QueueEntry[];
+  countEntries(state: SyncState): number;
+  /** The stored entries that cannot be parsed. They stay until `removeEntries` names them. */
+  listUnreadableIds(): string[];
+  flushToDisk(): Promise<void>;
+}
+
+/** Reads only the entries of `ownerId`, so another owner's punches are never uploaded or changed. */
+export function openPunchQueue(store: KeyValueStore, ownerId: string): PunchQueue {
+  const keyPrefix = `${ownerId}/`;
+  const entriesByState: Record<SyncState, Map<string, QueueEntry>> = {
+    pending: new Map(),
+    synced: new Map(),
+    failed: new Map(),
+  };
+  const entriesByEmployeeId: Record<string, Map<string, QueueEntry>> = {};
+  const unreadableIds = new Set<string>();
+
+  function findEntry(id: string): QueueEntry | undefined {
+    const { pending, synced, failed } = entriesByState;
+    return pending.get(id) ?? synced.get(id) ?? failed.get(id);
+  }
+
+  function indexEntry(entry: QueueEntry): void {
+    const { id, employeeId } = entry.punch;
+    entriesByState[getSyncState(entry)].set(id, entry);
+    (entriesByEmployeeId[employeeId] ??= new Map()).set(id, entry);
+  }
+
+  function unindexEntry(id: string): void {
+    const entry = findEntry(id);
+    if (entry) {
+      entriesByState[getSyncState(entry)].delete(id);
+      entriesByEmployeeId[entry.punch.employeeId]?.delete(id);
+    }
+  }
+
+  function removeEntries(ids: string[]): void {
+    for (const id of ids) {
+      store.removeKey(keyPrefix + id);
+      unindexEntry(id);
+      unreadableIds.delete(id);
+    }
+    if (ids.length > 0 && entriesByState.pending.size === 0) {
+      store.trimFile();
+    }
+  }
+
+  function addEntries(entries: QueueEntry[]): void {
+    const storedIds: string[] = [];
+    try {
+      // The last record of a press is its arrival. Alone after a crash, it still counts the work.
+      for (const entry of [...entries].reverse()) {
+        writeJson(store, keyPrefix + entry.punch.id, entry);
+        storedIds.push(entry.punch.id);
+      }
+    } catch (error) {
+      removeEntries(storedIds);
+      throw error;
+    }
+    entries.forEach(indexEntry);
+  }
+
+  function updateEntry(id: string, getChanges: (entry: QueueEntry) => Partial<QueueEntry>): void {
+    const entry = findEntry(id);
+    if (!entry) {
+      return;
+    }
+    const updatedEntry = { ...entry, ...getChanges(entry) };
+    unindexEntry(id);
+    indexEntry(updatedEntry);
+    // Full storage must not stop the upload. The older stored entry is safe to send again.
+    attempt(() => writeJson(store, keyPrefix + id, updatedEntry));
+  }
+
+  for (const key of store.getAllKeys().filter(storedKey => storedKey.startsWith(keyPrefix))) {
+    const entry = queueEntrySchema.safeParse(readJson(store, key)).data;
+    if (entry) {
+      indexEntry(entry);
+    } else {
+      unreadableIds.add(key.slice(keyPrefix.length));
+    }
+  }
+
+  return {
+    addEntries,
+    updateEntry,
+    removeEntries,
+    listEntries: state =>
+      [...entriesByState[state].values()].sort((a, b) => compareRecords(a.punch, b.punch)),
+    listEmployeeEntries: employeeId => [...(entriesByEmployeeId[employeeId]?.values() ?? [])],
+    countEntries: state => entriesByState[state].size,
+    listUnreadableIds: () => [...unreadableIds],
+    flushToDisk: store.flushToDisk,
+  };
+}

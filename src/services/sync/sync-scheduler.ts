@@ -1,0 +1,107 @@
+import { random } from 'es-toolkit';
+import { toApiFailure, type FailureCode } from '../api/api-failure';
+import type { Unsubscribe } from '../subscription';
+import { downloadChanges } from './downloader';
+import type { SyncContext } from './sync-context';
+import { createSyncLoop } from './sync-loop';
+import { uploadQueue } from './uploader';
+
+/** Lets a terminal know another device's punch within 15 s. */
+const TERMINAL_POLL_INTERVAL_MS = 10_000;
+const PHONE_POLL_INTERVAL_MS = 30_000;
+const BASE_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 60_000;
+
+/** Decides when the queue is uploaded and when changes are downloaded. */
+export interface SyncScheduler {
+  startSync(): Unsubscribe;
+  syncNow(): Promise<void>;
+  /** Uploads at once, unless the queue is waiting out a backoff. */
+  requestUpload(): void;
+  getDownloadFailureCode(): FailureCode | null;
+}
+
+// The jitter keeps the devices of a company from returning to a restarted server all at once.
+function getBackoffMs(failureCount: number): number {
+  return Math.min(BASE_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS) * random(0.75, 1);
+}
+
+export function createSyncScheduler(context: SyncContext): SyncScheduler {
+  const { appLifecycle, crashReporter, network } = context.services;
+  const isTerminal = context.session.caller.kind === 'terminal';
+  let downloadFailureCode: FailureCode | null = null;
+
+  function reportAppError(error: unknown, failureCount: number): void {
+    if (failureCount === 1 && toApiFailure(error).code === 'appError') {
+      crashReporter.reportError(error);
+    }
+  }
+
+  function setDownloadFailureCode(code: FailureCode | null): void {
+    if (code !== downloadFailureCode) {
+      downloadFailureCode = code;
+      context.notifyListeners();
+    }
+  }
+
+  const uploadLoop = createSyncLoop({
+    runTask: async signal => {
+      if (await uploadQueue(context, signal)) {
+        void downloadLoop.runNow();
+      }
+    },
+    onFailure: reportAppError,
+    getDelayMs: failureCount => (failureCount === 0 ? MAX_BACKOFF_MS : getBackoffMs(failureCount)),
+  });
+
+  const downloadLoop = createSyncLoop({
+    runTask: async signal => {
+      if (!appLifecycle.isInForeground()) {
+        return;
+      }
+      await downloadChanges(context, signal);
+      // The server answers again, so the rest of the upload's backoff is skipped.
+      if (downloadFailureCode !== null) {
+        void uploadLoop.runNow();
+      }
+      setDownloadFailureCode(null);
+    },
+    onFailure: (error, failureCount) => {
+      reportAppError(error, failureCount);
+      setDownloadFailureCode(toApiFailure(error).code);
+    },
+    getDelayMs: failureCount =>
+      isTerminal || failureCount > 0 ? TERMINAL_POLL_INTERVAL_MS : PHONE_POLL_INTERVAL_MS,
+  });
+
+  async function syncNow(): Promise<void> {
+    await Promise.all([uploadLoop.runNow(), downloadLoop.runNow()]);
+  }
+
+  function syncIfAvailable(isAvailable: boolean): void {
+    if (isAvailable) {
+      void syncNow();
+    }
+  }
+
+  return {
+    startSync: () => {
+      uploadLoop.startLoop();
+      downloadLoop.startLoop();
+      const stopFunctions = [
+        uploadLoop.stopLoop,
+        downloadLoop.stopLoop,
+        network.subscribeToConnection(syncIfAvailable),
+        appLifecycle.subscribeToForeground(syncIfAvailable),
+      ];
+      return () => stopFunctions.forEach(stopFunction => stopFunction());
+    },
+    syncNow,
+    requestUpload: () => {
+      if (!uploadLoop.isFailing()) {
+        void uploadLoop.runNow();
+      }
+    },
+    getDownloadFailureCode: () => downloadFailureCode,
+  };
+}

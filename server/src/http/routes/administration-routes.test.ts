@@ -1,0 +1,80 @@
+import { setUpSuiteDatabase } from '../../testing/suite-database';
+import { createTestServer } from '../../testing/test-server';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
+const suite = setUpSuiteDatabase();
+let server;
+
+beforeEach(async () => {
+  server = await createTestServer({ database: suite.database });
+});
+
+test('returns changed company settings', async () => {
+  await server.adminClient.patch('/company', {
+    trackingStartDate: '2026-06-08',
+    defaultGpsOn: true,
+  });
+
+  const response = await server.adminClient.get('/company');
+
+  expect(response.json()).toMatchObject({ trackingStartDate: '2026-06-08', defaultGpsOn: true });
+});
+
+test.each([{ timezone: 'UTC' }, { erpCompanyCode: 'other' }, { id: UNKNOWN_ID }])(
+  'ignores the server-side setting %j',
+  async changes => {
+    const response = await server.adminClient.patch('/company', changes);
+
+    expect(response.json()).toEqual(server.company.settings);
+  },
+);
+
+test('answers the automatic-break question of a company without employees', async () => {
+  const changes = { defaultHasAutomaticBreak: true, automaticBreakFrom: '2026-06-01' };
+
+  const response = await server.adminClient.patch('/company', changes);
+
+  expect(response.json().defaultHasAutomaticBreak).toBe(true);
+});
+
+test('lists no set-up step once the checklist is hidden', async () => {
+  await server.adminClient.patch('/company', { isChecklistHidden: true });
+
+  const response = await server.adminClient.get('/company/overview');
+
+  expect(response.json().remainingSetupSteps).toEqual([]);
+});
+
+test('lists an added company day', async () => {
+  await server.adminClient.put('/calendar/2026-12-31', { isHoliday: true, name: 'Silvestr' });
+
+  const response = await server.adminClient.get('/calendar');
+
+  expect(response.json().items).toEqual([
+    { date: '2026-12-31', isHoliday: true, name: 'Silvestr' },
+  ]);
+});
+
+test('refuses a calendar date that does not exist', async () => {
+  const response = await server.adminClient.put('/calendar/2026-02-30', { isHoliday: true });
+
+  expect(response.statusCode).toBe(400);
+});
+
+test.each([
+  ['patch', '/company', {}],
+  ['get', '/company/overview', undefined],
+  ['put', '/calendar/2026-12-31', { isHoliday: true }],
+  ['get', '/devices', undefined],
+  ['post', '/devices', { name: 'Telefon', mode: 'mobile' }],
+  ['patch', `/devices/${UNKNOWN_ID}`, {}],
+  ['delete', `/devices/${UNKNOWN_ID}`, undefined],
+])('refuses %s %s from a supervisor', async (method, path, body) => {
+  const supervisor = await server.company.addUser({ role: 'supervisor', canEdit: true });
+  const client = await server.createUserClient(supervisor);
+
+  const response = await client[method](path, body);
+
+  expect(response.statusCode).toBe(403);
+});

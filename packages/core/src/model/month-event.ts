@@ -6,7 +6,7 @@ export const monthEventSchema = z.object({
   id: idSchema,
   month: monthSchema,
   centreId: idSchema.nullable(),
-  action: z.enum(['close', 'reopen', 'export']),
+  action: z.enum(['close', 'reopen', 'export', 'fileExport']),
   userId: idSchema,
   at: instantSchema,
 });

@@ -8,7 +8,7 @@ export interface ClosedMonthFilter {
 }
 
 /** An interruption type as it was when a month closed. It resolves the codes in `absenceH`. */
-export type TypeSnapshot = Pick<InterruptionType, 'id' | 'code' | 'paid'>;
+export type TypeSnapshot = Pick<InterruptionType, 'id' | 'code' | 'paid' | 'countsAsWork'>;
 
 export interface ExportSheet extends MonthSheet {
   /** Null when the month was stored without them. The current types then apply. */

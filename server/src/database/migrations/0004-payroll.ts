@@ -27,7 +27,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "sequenceNumber" bigint generated always as identity,
       month year_month not null,
       "centreId" uuid,
-      action text not null check (action in ('close', 'reopen', 'export')),
+      action text not null check (action in ('close', 'reopen', 'export', 'fileExport')),
       "userId" uuid not null,
       at timestamptz not null,
       primary key ("companyId", id),

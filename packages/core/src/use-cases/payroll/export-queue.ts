@@ -1,10 +1,13 @@
 export interface ExportTask {
   companyId: string;
-  month: string;
-  centreId: string | null;
 }
 
 export interface ExportQueue {
-  /** Resolves once the task is stored, or has run, so that a restart cannot lose it. */
+  /** False when the host has no connection to a business system. */
+  hasBusinessSystem: boolean;
+  /**
+   * Has the company's pending exports sent. Resolves once the task is stored, or has run. Tasks of
+   * one company never overlap, so old figures cannot overwrite newer ones in the business system.
+   */
   enqueueExport(task: ExportTask): Promise<void>;
 }

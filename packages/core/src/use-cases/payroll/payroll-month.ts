@@ -1,0 +1,51 @@
+import { keyBy } from 'es-toolkit';
+import type { MonthScope, PayrollMonth } from '../../api/payroll';
+import { requireFound } from '../../errors';
+import { sortBySurname } from '../../text';
+import { requireAdmin } from '../access';
+import type { UseCaseContext } from '../context';
+import { loadMonthSheets } from '../months/month-sheets';
+import { checkOpenMonth, checkRejectedRecords } from './month-check';
+import {
+  countExportProgress,
+  hasBusinessSystem,
+  isExportPending,
+  loadPendingEmployeeIds,
+} from './month-export';
+import { loadMonthLog } from './month-log';
+import { loadScopeMembers } from './month-scope';
+
+/** Returns the figures, the check, the export's progress and the log of a month. */
+export async function getPayrollMonth(
+  context: UseCaseContext,
+  scope: MonthScope,
+): Promise<PayrollMonth> {
+  requireAdmin(context.caller);
+  const { month } = scope;
+  const pendingIds = await loadPendingEmployeeIds(context, month);
+  const { employees, openEmployees, closedSummaries } = await loadScopeMembers(context, scope);
+  const closedIds = closedSummaries.map(summary => summary.employeeId);
+  const openSheets = await loadMonthSheets(context, sortBySurname(openEmployees), month);
+  const summaries = [...closedSummaries, ...openSheets.map(sheet => sheet.summary)];
+  const summaryByEmployeeId = keyBy(summaries, summary => summary.employeeId);
+
+  return {
+    rows: sortBySurname(employees).map(({ id, name, personalNo, photoRef }) => {
+      const summary = requireFound(summaryByEmployeeId[id], 'summary', id);
+      return {
+        ...summary,
+        name,
+        personalNo,
+        photoRef,
+        isExportPending: isExportPending(summary, pendingIds),
+      };
+    }),
+    findings: [
+      ...(await checkOpenMonth(context, month, openEmployees, openSheets)),
+      ...(await checkRejectedRecords(context, month, closedIds)),
+    ],
+    progress: countExportProgress(closedSummaries, pendingIds),
+    log: await loadMonthLog(context, scope),
+    hasBusinessSystem: hasBusinessSystem(context),
+  };
+}

@@ -13,3 +13,26 @@ test('refuses a short JWT_SECRET', () => {
     'JWT_SECRET must have at least 32 characters',
   );
 });
+
+describe('Flexi settings', () => {
+  const environment = { DATABASE_URL: 'postgres://localhost/tapsheet', JWT_SECRET: 'x'.repeat(32) };
+
+  test('refuses FLEXI_URL without its credentials', () => {
+    const flexi = { FLEXI_URL: 'https://flexi.example', FLEXI_USERNAME: 'tapsheet' };
+
+    expect(() => parseConfig(serverConfigSchema, { ...environment, ...flexi })).toThrow(
+      'FLEXI_URL must be set together with FLEXI_USERNAME and FLEXI_PASSWORD',
+    );
+  });
+
+  test.each(['https://user:secret@flexi.example', 'https://flexi.example/c/vltava'])(
+    'refuses %s, which is more than an origin',
+    FLEXI_URL => {
+      const flexi = { FLEXI_URL, FLEXI_USERNAME: 'tapsheet', FLEXI_PASSWORD: 'secret' };
+
+      expect(() => parseConfig(serverConfigSchema, { ...environment, ...flexi })).toThrow(
+        'FLEXI_URL must be an origin',
+      );
+    },
+  );
+});

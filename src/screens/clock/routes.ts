@@ -1,3 +1,6 @@
 import type { Route } from '../../navigation/route';
+import { MobileClockScreen } from './MobileClockScreen';
 
-export const clockRoutes: Route[] = [];
+export const clockRoutes: Route[] = [
+  { name: 'MobileClock', component: MobileClockScreen, audiences: ['employee'] },
+];

@@ -1,0 +1,141 @@
+import type { PunchAction } from '@tapsheet/core/timesheet/next-actions';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconBadge } from '../../components/lists/IconBadge';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { describeAction, getActionKey } from '../../components/punch/punch-appearance';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { Sheet } from '../../components/sheets/Sheet';
+import { AbsenceRequestSheet } from '../../components/supervision/AbsenceRequestSheet';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useCachedCatalogs, useSubscribedSyncEngine } from '../../hooks/useSync';
+import type { EmployeeAttendance } from '../../services/sync/sync-engine';
+import { PhotoSheet } from './PhotoSheet';
+import type { ClockFlow, ClockRequest } from './useClockFlow';
+
+interface ClockSheetsProps {
+  flow: ClockFlow;
+  attendance: EmployeeAttendance;
+}
+
+function ActionSheet({ flow, actions }: { flow: ClockFlow; actions: PunchAction[] }): ReactElement {
+  const { t } = useTranslation();
+  const { interruptionTypes } = useCachedCatalogs();
+  return (
+    <Sheet title={t('clock.moreTitle')} onClose={flow.closeSheet}>
+      <RowGroup>
+        {actions.map(action => {
+          const { label, icon, tone } = describeAction(t, action, interruptionTypes);
+          return (
+            <ListRow
+              key={getActionKey(action)}
+              title={label}
+              leading={<IconBadge icon={icon} tone={tone} />}
+              trailing={null}
+              onPress={() => flow.selectAction(action)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+function HolidaySheet({ flow, action }: { flow: ClockFlow; action: PunchAction }): ReactElement {
+  const { t } = useTranslation();
+  const { label, tone } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
+  return (
+    <Sheet title={label} onClose={flow.closeSheet}>
+      <RowGroup>
+        <ListRow
+          leading={<IconBadge icon={Play} tone={tone} />}
+          title={t('clock.holiday.startNow')}
+          subtitle={t('clock.holiday.startNowHint')}
+          trailing={null}
+          onPress={() => flow.startPunch(action)}
+        />
+        <ListRow
+          leading={<IconBadge icon={CalendarRange} tone={tone} />}
+          title={t('clock.holiday.chooseDays')}
+          subtitle={t('clock.holiday.chooseDaysHint')}
+          onPress={() => flow.showSheet({ kind: 'absenceRequest', action })}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+function JobSheet({
+  flow,
+  attendance: { employee, state },
+  action,
+}: ClockSheetsProps & { action?: ClockRequest['action'] }): ReactElement {
+  const { t } = useTranslation();
+  const engine = useSubscribedSyncEngine();
+  const jobOptions = engine
+    .listJobChoices(employee.id)
+    .map(job => ({ value: job.id, label: job.name, description: job.code }));
+  // A job holds until the next job or the departure, so a running one cannot be cleared.
+  const canHaveNoJob = !action && !state.jobId && !engine.getPunchSettings().jobRequired;
+  return (
+    <OptionSheet<string | null>
+      title={t('terminal.punch.chooseJob')}
+      options={
+        canHaveNoJob ? [{ value: null, label: t('common.noJob') }, ...jobOptions] : jobOptions
+      }
+      selectedValues={[flow.nextJobId ?? state.jobId]}
+      onSelect={jobId => flow.selectJob(jobId, action)}
+      onClose={flow.closeSheet}
+    />
+  );
+}
+
+/** Renders the sheet of the flow's current step. */
+export function ClockSheets({ flow, attendance }: ClockSheetsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { interruptionTypes } = useCachedCatalogs();
+  const { sheet, closeSheet } = flow;
+  switch (sheet?.kind) {
+    case undefined:
+      return null;
+    case 'actions':
+      return <ActionSheet flow={flow} actions={sheet.actions} />;
+    case 'holiday':
+      return <HolidaySheet flow={flow} action={sheet.action} />;
+    case 'job':
+      return <JobSheet flow={flow} attendance={attendance} action={sheet.action} />;
+    case 'absenceRequest':
+      return (
+        <AbsenceRequestSheet
+          initialValues={{ interruptionTypeId: sheet.action.interruptionTypeId ?? undefined }}
+          onClose={closeSheet}
+        />
+      );
+    case 'repeat':
+      return (
+        <ConfirmSheet
+          title={t('terminal.punch.alreadySaved', {
+            action: describeAction(t, sheet.recentPunch, interruptionTypes).label,
+            time: formatTime(sheet.recentPunch.at),
+          })}
+          message={t('clock.repeatMessage')}
+          confirmLabel={describeAction(t, sheet.action, interruptionTypes).label}
+          onConfirm={() => flow.startPunch(sheet.action)}
+          onClose={closeSheet}
+        />
+      );
+    case 'photo':
+      return (
+        <PhotoSheet
+          isSaving={flow.isSaving}
+          onSubmit={takePhoto => flow.savePunch({ ...sheet.request, takePhoto })}
+          onClose={closeSheet}
+        />
+      );
+  }
+}

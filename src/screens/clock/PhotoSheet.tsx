@@ -1,0 +1,56 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { Sheet } from '../../components/sheets/Sheet';
+import { Text } from '../../components/text/Text';
+import { useServices } from '../../hooks/useRuntime';
+import type { CameraHandle } from '../../services/camera/camera';
+import { useColors } from '../../themes/theme-context';
+import { radius } from '../../themes/tokens';
+
+interface PhotoSheetProps {
+  isSaving: boolean;
+  onSubmit: (takePhoto: CameraHandle['takePhoto'] | undefined) => void;
+  onClose: () => void;
+}
+
+export function PhotoSheet({ isSaving, onSubmit, onClose }: PhotoSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { CameraPreview } = useServices();
+  const cameraRef = useRef<CameraHandle>(null);
+  return (
+    <Sheet
+      title={t('terminal.punch.photo')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('clock.photo.submit')}
+          icon={Camera}
+          isLoading={isSaving}
+          onPress={() => onSubmit(cameraRef.current?.takePhoto)}
+        />
+      }
+    >
+      <View style={[styles.frame, { borderColor: colors.primary }]}>
+        <CameraPreview ref={cameraRef} style={StyleSheet.absoluteFill} />
+      </View>
+      <Text tone="neutral" align="center">
+        {t('clock.photo.hint')}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: 240,
+    height: 240,
+    alignSelf: 'center',
+    borderWidth: 3,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,69 @@
+import type { PunchAction } from '@tapsheet/core/timesheet/next-actions';
+import { clamp } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Touchable } from '../../components/buttons/Touchable';
+import { describeAction, getPrimaryActionColors } from '../../components/punch/punch-appearance';
+import { Text } from '../../components/text/Text';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useCachedCatalogs } from '../../hooks/useSync';
+import { useColors } from '../../themes/theme-context';
+import { radius, spacing } from '../../themes/tokens';
+
+const WINDOW_HEIGHT_FRACTION = 0.23;
+const MIN_DIAMETER = 160;
+const MAX_DIAMETER = 208;
+
+interface PunchButtonProps {
+  action: PunchAction;
+  onPress: (action: PunchAction) => void;
+}
+
+export function PunchButton({ action, onPress }: PunchButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { label, icon: Icon } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
+  const { backgroundColor, color } = getPrimaryActionColors(useColors(), action);
+  const diameter = useIsTablet()
+    ? MAX_DIAMETER
+    : clamp(height * WINDOW_HEIGHT_FRACTION, MIN_DIAMETER, MAX_DIAMETER);
+  return (
+    <View style={[styles.ring, { borderColor: backgroundColor }]}>
+      <Touchable
+        label={label}
+        onPress={() => onPress(action)}
+        style={[styles.button, { width: diameter, height: diameter, backgroundColor }]}
+      >
+        <Icon size={40} color={color} strokeWidth={1.8} />
+        <Text
+          variant={action.type === 'interruptionEnd' ? 'subtitle' : 'title'}
+          weight="bold"
+          align="center"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.15}
+          style={{ color }}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    alignSelf: 'center',
+    marginVertical: spacing.xs,
+    padding: spacing.sm,
+    borderWidth: 3,
+    borderRadius: radius.pill,
+  },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,88 @@
+import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import { indexTypesById } from '@tapsheet/core/timesheet/segment-types';
+import { getDurationMinutes } from '@tapsheet/core/timesheet/shift-segments';
+import type { TodayFigures } from '@tapsheet/core/timesheet/today';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeInterruptionType } from '../../components/attendance/record-appearance';
+import { SegmentBar, stackSegments } from '../../components/attendance/SegmentBar';
+import { Card } from '../../components/layout/Card';
+import { Badge } from '../../components/lists/Badge';
+import { describePunchState } from '../../components/punch/punch-appearance';
+import { Text } from '../../components/text/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useCachedCatalogs } from '../../hooks/useSync';
+import type { EmployeeAttendance } from '../../services/sync/sync-engine';
+import { spacing } from '../../themes/tokens';
+
+/** The day's segments end to end, followed by an empty track for the rest of the fund. */
+function ProgressBar({ today }: { today: TodayFigures }): ReactElement {
+  const { t } = useTranslation();
+  const typesById = indexTypesById(useCachedCatalogs().interruptionTypes);
+  const segments = stackSegments(
+    today.segments.map(segment => {
+      const type = typesById.get(segment.interruptionTypeId);
+      const tone = type ? describeInterruptionType(t, type).tone : 'success';
+      return { length: getDurationMinutes(segment), tone };
+    }),
+  );
+  const totalMinutes = (segments.at(-1)?.end ?? 0) + Math.max(0, -today.balanceMinutes);
+  return <SegmentBar segments={segments} max={Math.max(1, totalMinutes)} />;
+}
+
+export function TodayCard({
+  attendance: { state, today },
+}: {
+  attendance: EmployeeAttendance;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { formatDuration, formatBalance, formatTime } = formatters;
+  const status = describePunchState(t, formatters, state, useCachedCatalogs().interruptionTypes);
+
+  function getProgressText(): string {
+    const balanceH = today.balanceMinutes / HOUR_MINUTES;
+    if (today.fundMinutes === 0) {
+      return t('clock.noFund');
+    }
+    if (balanceH >= 0) {
+      return t('clock.complete', { balance: formatBalance(balanceH) });
+    }
+    return today.fundCompleteAtMs === null
+      ? `${t('terminal.punch.balanceToday')} ${formatBalance(balanceH)}`
+      : t('clock.completeAt', { time: formatTime(today.fundCompleteAtMs) });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <View accessible style={styles.hours}>
+          <Text variant="display">{formatDuration(today.workedMinutes / HOUR_MINUTES)}</Text>
+          {today.fundMinutes > 0 && (
+            <Text tone="neutral">
+              {t('clock.ofFund', { fund: formatDuration(today.fundMinutes / HOUR_MINUTES) })}
+            </Text>
+          )}
+        </View>
+        <Badge {...status} />
+      </View>
+      <ProgressBar today={today} />
+      <Text variant="caption" tone="neutral">
+        {getProgressText()}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  hours: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+});

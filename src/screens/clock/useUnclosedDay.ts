@@ -1,0 +1,59 @@
+import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
+import { proposeDayFixes, type DayFix } from '@tapsheet/core/timesheet/day-fixes';
+import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
+import { uniq } from 'es-toolkit';
+import { useNowMs } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { useCachedCatalogs, useLocalRecords } from '../../hooks/useSync';
+import { useListRequestsQuery } from '../../redux/api/supervision-endpoints';
+import type { SyncEmployee } from '@tapsheet/core/api/sync';
+
+export interface UnclosedDay {
+  date: string;
+  fix: DayFix;
+}
+
+function coversDay(
+  request: ApprovalRequest,
+  { date, fix }: UnclosedDay,
+  timezone: string,
+): boolean {
+  if (request.kind === 'absence') {
+    return fix.flag === 'openInterruption' && request.startDate <= date && date <= request.endDate;
+  }
+  // The departure of an overnight shift is on the following date.
+  const fixDate = 'at' in fix ? getLocalDate(Date.parse(fix.at), timezone) : date;
+  return [date, fixDate].includes(getLocalDate(Date.parse(request.at), timezone));
+}
+
+/** The latest cached day with an unclosed shift or interruption that no open request covers. */
+export function useUnclosedDay(employee: SyncEmployee): UnclosedDay | undefined {
+  const { timezone, trackingStartDate } = useSession().company;
+  const { interruptionTypes } = useCachedCatalogs();
+  const records = useLocalRecords(employee.id);
+  const nowMs = useNowMs();
+  // Absences and calendar overrides would only move the proposed time, which the employee sets.
+  const context = {
+    employee,
+    records,
+    interruptionTypes,
+    timezone,
+    trackingStartDate,
+    nowMs,
+    absences: [],
+    overrides: [],
+  };
+  const dates = uniq(records.map(record => getLocalDate(Date.parse(record.at), timezone)));
+  const unclosedDays = dates.flatMap(date => {
+    const [fix] = proposeDayFixes({ ...context, date });
+    return fix && fix.flag !== 'unpairedRecord' ? [{ date, fix }] : [];
+  });
+  const { data: requestList, isLoading } = useListRequestsQuery(
+    { employeeId: employee.id, state: 'open' },
+    { skip: unclosedDays.length === 0 },
+  );
+  const unreportedDays = unclosedDays.filter(
+    day => !requestList?.items.some(request => coversDay(request, day, timezone)),
+  );
+  return isLoading ? undefined : unreportedDays.at(-1);
+}

@@ -83,6 +83,7 @@ export function signOut(): AppThunk {
   return async (dispatch, getState, runtime) => {
     const session = getState().session.current;
     dispatch(sessionEnded());
+    runtime.services.storage.openStore('months').removeAllKeys();
     if (session) {
       await discardTokens(runtime, session);
     }

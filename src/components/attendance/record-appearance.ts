@@ -42,7 +42,7 @@ function findTranslatedCode(type: InterruptionType): DefaultInterruptionCode | u
   )?.code;
 }
 
-function getInterruptionTone({ countsAsWork, paid }: InterruptionType): Tone {
+export function getInterruptionTone({ countsAsWork, paid }: InterruptionType): Tone {
   if (countsAsWork) {
     return 'success';
   }

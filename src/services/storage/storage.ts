@@ -12,7 +12,8 @@ export interface KeyValueStore {
 }
 
 /** Each store is a separate file, so that damage to one cannot affect another. */
-export type StoreName = 'settings' | 'cache' | 'queue' | 'demo' | 'demo-cache' | 'demo-queue';
+export type StoreName =
+  'settings' | 'cache' | 'queue' | 'months' | 'demo' | 'demo-cache' | 'demo-queue';
 
 export interface Storage {
   /** Returns the same store for the same `name`. */

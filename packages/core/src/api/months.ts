@@ -62,7 +62,7 @@ const restrictedMonthSchema = z.object({
   days: z.array(dayViewSchema).length(0),
 });
 
-const monthViewSchema = restrictedMonthSchema.extend({
+export const monthViewSchema = restrictedMonthSchema.extend({
   /** The caller has edit rights, and the month is open. */
   canEdit: z.boolean(),
   summary: summaryViewSchema,

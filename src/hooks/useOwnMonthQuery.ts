@@ -1,0 +1,44 @@
+import { monthViewSchema, type MonthView } from '@tapsheet/core/api/months';
+import { requireOwnEmployeeId } from '@tapsheet/core/use-cases/access';
+import { attempt } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
+import { z } from 'zod';
+import type { QueryState } from '../components/feedback/QueryView';
+import { useGetEmployeeMonthQuery } from '../redux/api/attendance-endpoints';
+import { readJson, writeJson } from '../services/storage/json-values';
+import { useServices } from './useRuntime';
+import { useSession } from './useSession';
+
+// Validated on reading, because an older version of the app may have written it.
+const storedMonthSchema = z.object({
+  currentData: monthViewSchema,
+  fulfilledTimeStamp: z.number(),
+});
+
+interface OwnMonthQuery extends QueryState<MonthView> {
+  refetch(): PromiseLike<unknown>;
+}
+
+/** Loads the signed-in employee's month, and keeps a copy that serves offline after a restart. */
+export function useOwnMonthQuery(month: string): OwnMonthQuery {
+  const employeeId = requireOwnEmployeeId(useSession().caller);
+  const store = useServices().storage.openStore('months');
+  const query = useGetEmployeeMonthQuery({ employeeId, month });
+  const key = `${employeeId}/${month}`;
+  const { fulfilledTimeStamp } = query;
+  const currentData = query.currentData?.summary ? query.currentData : undefined;
+  const isLoaded = currentData !== undefined;
+  const storedMonth = useMemo(
+    () => (isLoaded ? undefined : storedMonthSchema.safeParse(readJson(store, key)).data),
+    [isLoaded, store, key],
+  );
+
+  useEffect(() => {
+    if (currentData) {
+      // On a full disk the older copy remains, with its own timestamp.
+      attempt(() => writeJson(store, key, { currentData, fulfilledTimeStamp }));
+    }
+  }, [store, key, currentData, fulfilledTimeStamp]);
+
+  return { ...query, currentData, ...storedMonth };
+}

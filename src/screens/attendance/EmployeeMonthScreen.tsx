@@ -1,0 +1,108 @@
+import type { EmployeeMonth, MonthView } from '@tapsheet/core/api/months';
+import { isEmployedInMonth } from '@tapsheet/core/timesheet/employment';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton } from '../../components/buttons/FloatingButton';
+import { IconButton } from '../../components/buttons/IconButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { ShareSheetButton } from '../../components/files/ShareSheetButton';
+import { Screen } from '../../components/layout/Screen';
+import { useToday } from '../../hooks/useNow';
+import type { ScreenProps } from '../../navigation/route-params';
+import { useGetEmployeeMonthQuery } from '../../redux/api/attendance-endpoints';
+import { EditActionSheet } from './editing/EditActionSheet';
+import type { MonthAction } from './month/month-context';
+import { getDefaultDate } from './month/month-figures';
+import { MonthContent } from './month/MonthContent';
+import { MonthNavigation } from './month/MonthNavigation';
+import { MonthProvider } from './month/MonthProvider';
+import { EmployeeTotals } from './totals/EmployeeTotals';
+
+function canAddEntries(data: EmployeeMonth | undefined): boolean {
+  return (
+    data?.canEdit === true && isEmployedInMonth(data.calculationInput.employee, data.summary.month)
+  );
+}
+
+export function EmployeeMonthScreen({
+  navigation,
+  route,
+}: ScreenProps<'EmployeeMonth'>): ReactElement {
+  const { employeeId, month, date, isFixOpen } = route.params;
+  const { t } = useTranslation();
+  const defaultDate = getDefaultDate(month, useToday());
+  const query = useGetEmployeeMonthQuery({ employeeId, month });
+  const [chosenAction, setChosenAction] = useState<MonthAction>();
+  const hasLinkedFix = isFixOpen && date !== undefined && query.currentData?.canEdit;
+  const action = chosenAction ?? (hasLinkedFix ? { kind: 'fixDay', date } : undefined);
+
+  function closeAction(): void {
+    setChosenAction(undefined);
+    navigation.setParams({ isFixOpen: false });
+  }
+
+  function renderMonth(view: MonthView): ReactElement {
+    const isReadOnly = !view.canEdit && view.summary.state === 'open';
+    return (
+      <MonthProvider view={view} mode={view.canEdit ? 'edit' : 'read'} onAction={setChosenAction}>
+        <MonthContent key={`${month}/${date}`} focusedDate={date} onRefresh={query.refetch}>
+          {isReadOnly && <Notice icon={Eye} message={t('attendance.month.readOnly')} />}
+          <EmployeeTotals />
+        </MonthContent>
+        {canAddEntries(view) && (
+          <FloatingButton
+            label={t('attendance.record.add')}
+            onPress={() => setChosenAction({ kind: 'addRecord', date: defaultDate })}
+          />
+        )}
+        {action && <EditActionSheet action={action} onClose={closeAction} />}
+      </MonthProvider>
+    );
+  }
+
+  return (
+    <Screen
+      isWide
+      title={query.data?.employee.name ?? t('attendance.overview.title')}
+      actions={
+        <>
+          {canAddEntries(query.currentData) && (
+            <IconButton
+              icon={CalendarPlus}
+              label={t('attendance.absence.add')}
+              onPress={() => setChosenAction({ kind: 'addAbsence', date: defaultDate })}
+            />
+          )}
+          {query.currentData?.summary && <ShareSheetButton employeeId={employeeId} month={month} />}
+        </>
+      }
+    >
+      <MonthNavigation
+        month={month}
+        onChange={nextMonth => navigation.setParams({ month: nextMonth, date: undefined })}
+      />
+      <QueryView
+        query={query}
+        skeleton={<Skeleton cardHeights={[130, 68, 68, 68, 68]} rowCount={0} />}
+      >
+        {data =>
+          data.summary ? (
+            renderMonth(data)
+          ) : (
+            <EmptyState
+              icon={Lock}
+              title={t('attendance.month.otherCentreTitle', { centre: data.employee.centreName })}
+              message={t('attendance.month.otherCentreMessage')}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { absenceInputSchema } from '@tapsheet/core/api/absences';
+import type { EditStep } from '@tapsheet/core/api/day-fixes';
+import type { Absence } from '@tapsheet/core/model/absence';
+import { idSchema } from '@tapsheet/core/model/primitives';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { DateField } from '../../../components/inputs/DateField';
+import { SwitchRow } from '../../../components/inputs/SwitchRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { EqualWidthRow } from '../../../components/supervision/EqualWidthRow';
+import { RequestTypeField } from '../../../components/supervision/RequestTypeField';
+import {
+  useCreateAbsenceMutation,
+  useEditAbsenceMutation,
+} from '../../../redux/api/attendance-endpoints';
+import { useMonthContext } from '../month/month-context';
+import { ChangePreview } from './ChangePreview';
+import { DeleteButton } from './DeleteButton';
+import { ReasonField } from './ReasonField';
+
+const formSchema = absenceInputSchema
+  .omit({ employeeId: true })
+  .required()
+  .extend({ interruptionTypeId: idSchema.nullable().pipe(idSchema) });
+
+interface AbsenceFormSheetProps {
+  /** Undefined for a new absence. */
+  absence?: Absence;
+  initialStartDate: string;
+  onClose: () => void;
+}
+
+export function AbsenceFormSheet({
+  absence,
+  initialStartDate,
+  onClose,
+}: AbsenceFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const employeeId = useMonthContext().view.employee.id;
+  const [createAbsence] = useCreateAbsenceMutation();
+  const [editAbsence] = useEditAbsenceMutation();
+  const form = useZodForm(formSchema, {
+    interruptionTypeId: absence?.interruptionTypeId ?? null,
+    startDate: initialStartDate,
+    endDate: absence?.endDate ?? initialStartDate,
+    isHalfDay: absence?.isHalfDay ?? false,
+    reason: '',
+  });
+  const [interruptionTypeId, startDate, endDate, isHalfDay] = useWatch({
+    control: form.control,
+    name: ['interruptionTypeId', 'startDate', 'endDate', 'isHalfDay'],
+  });
+
+  function buildSteps(): EditStep[] {
+    if (interruptionTypeId === null) {
+      return [];
+    }
+    const values = { interruptionTypeId, startDate, endDate, isHalfDay };
+    return [
+      absence
+        ? { ...values, kind: 'editAbsence', id: absence.id }
+        : { ...values, kind: 'addAbsence' },
+    ];
+  }
+
+  function changeStartDate(date: string): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('startDate', date, options);
+    // A one-day absence moves as a whole.
+    form.setValue('endDate', endDate === startDate || endDate < date ? date : endDate, options);
+  }
+
+  async function submitAbsence(input: z.output<typeof formSchema>): Promise<void> {
+    await (
+      absence
+        ? editAbsence({ ...input, id: absence.id, version: absence.version })
+        : createAbsence({ ...input, employeeId })
+    ).unwrap();
+    showSuccessToast(t('common.saved'));
+  }
+
+  return (
+    <FormSheet
+      title={t(absence ? 'attendance.absence.edit' : 'attendance.absence.add')}
+      form={form}
+      onSubmit={submitAbsence}
+      onClose={onClose}
+    >
+      <FormField form={form} name="interruptionTypeId">
+        {field => <RequestTypeField {...field} />}
+      </FormField>
+      <EqualWidthRow>
+        <DateField
+          label={t('attendance.fields.startDate')}
+          value={startDate}
+          onChange={changeStartDate}
+        />
+        <FormField form={form} name="endDate">
+          {field => (
+            <DateField label={t('attendance.fields.endDate')} minDate={startDate} {...field} />
+          )}
+        </FormField>
+      </EqualWidthRow>
+      <RowGroup>
+        <FormField form={form} name="isHalfDay">
+          {field => <SwitchRow label={t('attendance.absence.halfDay')} {...field} />}
+        </FormField>
+      </RowGroup>
+      <ReasonField form={form} name="reason" />
+      <ChangePreview steps={buildSteps()} />
+      {absence && <DeleteButton subject="absence" item={absence} onDeleted={onClose} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { RecordView } from '@tapsheet/core/api/months';
+import { compact } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeRecord } from '../../../components/attendance/record-appearance';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { TextPart } from '../TextParts';
+import { EntryRow } from './EntryRow';
+import { HistoryButton } from './HistoryButton';
+import { useMonthContext } from './month-context';
+import { findInterruptionType } from './month-figures';
+import { PhotoButton } from './PhotoButton';
+import { PositionButton } from './PositionButton';
+
+interface RecordRowProps {
+  record: RecordView;
+  /** Names the interruption that an end without a type closes. */
+  previousRecord?: RecordView;
+}
+
+function listOriginTexts(t: TFunction, record: RecordView): string[] {
+  const { source, deviceName, deleted, version, editReason: reason } = record;
+  return compact([
+    t(`attendance.record.sources.${source}`),
+    deviceName,
+    deleted ? t('attendance.history.deleted') : version > 1 && t('attendance.history.edited'),
+    reason && t('attendance.history.reason', { reason }),
+  ]);
+}
+
+export function RecordRow({ record, previousRecord }: RecordRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDateTime } = useFormatters();
+  const { view, mode, onAction } = useMonthContext();
+  const { lat, lon, accuracyM, photoRef } = record;
+  const startRecord = previousRecord?.type === 'interruptionStart' ? previousRecord : undefined;
+  const typeId = record.interruptionTypeId ?? startRecord?.interruptionTypeId ?? null;
+  const { label } = describeRecord(t, record.type, findInterruptionType(view, typeId));
+  const sheetTitle = `${label} ${formatDateTime(record.at)}`;
+  const job = view.jobs.find(({ id }) => id === record.jobId);
+  const isPending = record.syncState === 'pending';
+  const warnings = compact([
+    ...record.flags.map(flag => t(`common.findings.${flag}`)),
+    isPending && t('attendance.record.pending'),
+  ]);
+  const details = [
+    ...compact([job && `${job.code} ${job.name}`, ...listOriginTexts(t, record)]).map(text => ({
+      text,
+    })),
+    ...warnings.map((text): TextPart => ({ text, tone: 'warning' })),
+  ];
+  const isPressable = mode === 'edit' || (mode === 'request' && !record.deleted && !isPending);
+
+  return (
+    <EntryRow
+      leading={formatTime(record.at)}
+      title={label}
+      details={details}
+      isDeleted={record.deleted}
+      onPress={isPressable ? () => onAction({ kind: 'editRecord', record }) : undefined}
+    >
+      {record.editReason !== undefined && <HistoryButton subject="record" id={record.id} />}
+      {lat !== null && lon !== null && (
+        <PositionButton title={sheetTitle} position={{ lat, lon, accuracyM }} />
+      )}
+      {photoRef !== null && <PhotoButton title={sheetTitle} photoRef={photoRef} />}
+    </EntryRow>
+  );
+}

@@ -1,0 +1,87 @@
+import type { MonthOverviewItem } from '@tapsheet/core/api/months';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MonthFilter } from '../../../components/attendance/MonthFilterBar';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { NoSearchResult } from '../../../components/feedback/NoSearchResult';
+import type { RefreshHandler } from '../../../components/layout/usePullToRefresh';
+import { CardList } from '../../../components/lists/CardList';
+import { AttentionNotice } from '../../../components/supervision/AttentionNotice';
+import { PresenceSummaryCard } from '../../../components/supervision/PresenceSummaryCard';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useToday } from '../../../hooks/useNow';
+import { useUser } from '../../../hooks/useSession';
+import { useListInterruptionTypesQuery } from '../../../redux/api/catalog-endpoints';
+import { OverviewRow, OverviewTableHeader } from './OverviewRow';
+import { useOverviewRows } from './useOverviewRows';
+
+interface OverviewListProps {
+  items: MonthOverviewItem[];
+  filter: MonthFilter;
+  /** Undefined while the search field is hidden. */
+  searchText: string | undefined;
+  onRefresh: RefreshHandler;
+}
+
+function NoEmployees(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdmin = useUser().role === 'admin';
+  const addAction = {
+    label: t('attendance.overview.addEmployee'),
+    onPress: () => navigation.navigate('EmployeeForm', {}),
+  };
+  return (
+    <EmptyState
+      icon={Users}
+      title={t('attendance.overview.emptyTitle')}
+      message={t('attendance.overview.emptyMessage')}
+      action={isAdmin ? addAction : undefined}
+    />
+  );
+}
+
+export function OverviewList({
+  items,
+  filter,
+  searchText,
+  onRefresh,
+}: OverviewListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
+  const today = useToday();
+  const rows = useOverviewRows(items, searchText);
+  const { data: typeList } = useListInterruptionTypesQuery();
+  return (
+    <CardList
+      items={rows}
+      getKey={row => row.person.employeeId}
+      renderRow={row => (
+        <OverviewRow
+          row={row}
+          today={today}
+          interruptionTypes={typeList?.items ?? []}
+          onPress={() =>
+            navigation.navigate('EmployeeMonth', {
+              employeeId: row.person.employeeId,
+              month: filter.month,
+            })
+          }
+        />
+      )}
+      header={
+        rows.length > 0 && (
+          <>
+            {searchText === undefined && <PresenceSummaryCard centreId={filter.centreId} />}
+            {searchText === undefined && <AttentionNotice {...filter} />}
+            {isTablet && <OverviewTableHeader />}
+          </>
+        )
+      }
+      emptyState={searchText?.trim() ? <NoSearchResult query={searchText} /> : <NoEmployees />}
+      onRefresh={onRefresh}
+    />
+  );
+}

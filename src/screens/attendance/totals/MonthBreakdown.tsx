@@ -1,0 +1,74 @@
+import { orderBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/layout/Card';
+import type { Stat } from '../../../components/layout/StatRow';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../themes/tokens';
+import { listAbsenceStats } from '../absence-hours';
+import { useMonthContext } from '../month/month-context';
+import { FigureLine } from './FigureLine';
+
+const HOUR_FIELDS = ['nightH', 'weekendH', 'publicHolidayH'] as const;
+
+function FigureCard({ title, stats }: { title: string; stats: Stat[] }): ReactElement | null {
+  if (stats.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" weight="medium">
+        {title}
+      </Text>
+      {stats.map((stat, index) => (
+        <FigureLine key={index} {...stat} />
+      ))}
+    </Card>
+  );
+}
+
+/** The figures that payroll and costing need beyond the balance. */
+export function MonthBreakdown(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { summary, jobs, calculationInput } = useMonthContext().view;
+  const workStats = [
+    { label: t('attendance.totals.workedDayCount'), value: String(summary.workedDayCount) },
+    ...HOUR_FIELDS.map(field => ({
+      label: t(`attendance.totals.${field}`),
+      value: formatDuration(summary[field]),
+    })),
+  ];
+  const absenceStats = listAbsenceStats(
+    t,
+    formatDuration,
+    summary.absenceH,
+    calculationInput.interruptionTypes,
+  );
+  const holidayStats =
+    summary.holidayFundH > 0
+      ? [
+          {
+            label: t('attendance.totals.holidayFundH'),
+            value: formatDuration(summary.holidayFundH),
+          },
+        ]
+      : [];
+  const jobHours = jobs.map(job => ({ job, hours: summary.jobH[job.id] ?? 0 }));
+  const jobStats = orderBy(jobHours, ['hours'], ['desc'])
+    .filter(({ hours }) => hours > 0)
+    .map(({ job, hours }) => ({ label: `${job.code} ${job.name}`, value: formatDuration(hours) }));
+  return (
+    <>
+      <FigureCard title={t('attendance.totals.work')} stats={workStats} />
+      <FigureCard title={t('common.figures.absence')} stats={[...absenceStats, ...holidayStats]} />
+      <FigureCard title={t('attendance.totals.jobs')} stats={jobStats} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { createTestApp } from '../../testing/test-app';
+import { fillField, pressControl } from '../../testing/user-actions';
+
+async function openDeviceSetup(deviceState) {
+  const app = await createTestApp({ deviceState });
+  await app.launchAsUser(app.company.admin);
+  await pressControl('Set up this device');
+  await fillField('Device name', 'Vrátnice');
+  return app;
+}
+
+async function startTerminal() {
+  await fillField('Admin PIN', '1234');
+  await pressControl('Start terminal');
+}
+
+test('asks for device-administrator rights and starts a pinned terminal', async () => {
+  const app = await openDeviceSetup({ adminLevel: 'none', adminLevelAfterRequest: 'admin' });
+  expect(screen.getByText('The screen will only be pinned')).toBeOnTheScreen();
+
+  await startTerminal();
+
+  expect(await screen.findByText('Tap your chip')).toBeOnTheScreen();
+  expect(app.device.state.lockLevel).toBe('pinned');
+});
+
+test('registers no terminal when device-administrator rights are refused', async () => {
+  const app = await openDeviceSetup({ adminLevel: 'none', adminLevelAfterRequest: 'none' });
+
+  await startTerminal();
+
+  expect(await screen.findByText('The terminal cannot start')).toBeOnTheScreen();
+  expect(await app.company.repositories.devices.list()).toEqual([]);
+});
+
+test('allows only mobile mode on a device without NFC', async () => {
+  const app = await openDeviceSetup({ nfcStatus: 'unsupported' });
+  expect(screen.getByLabelText(/^Terminal, On the wall/)).toBeDisabled();
+
+  await pressControl('Register device');
+
+  await screen.findByText('Device registered');
+  expect(await app.company.repositories.devices.list()).toMatchObject([
+    { name: 'Vrátnice', mode: 'mobile', adminPinHash: null },
+  ]);
+});

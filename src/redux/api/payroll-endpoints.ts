@@ -2,7 +2,7 @@ import type { MonthCloseInput, MonthScope } from '@tapsheet/core/api/payroll';
 import { baseApi, callApi } from './base-api';
 
 export const {
-  useGetPayrollMonthQuery,
+  useGetPayrollOverviewQuery,
   useGetExportProgressQuery,
   useCloseMonthMutation,
   useReopenMonthMutation,
@@ -10,8 +10,8 @@ export const {
   useCompleteFileExportMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getPayrollMonth: build.query({
-      queryFn: callApi((api, scope: MonthScope) => api.getPayrollMonth(scope)),
+    getPayrollOverview: build.query({
+      queryFn: callApi((api, scope: MonthScope) => api.getPayrollOverview(scope)),
       providesTags: [
         'Attendance',
         'Calendar',
@@ -24,8 +24,6 @@ export const {
     }),
     getExportProgress: build.query({
       queryFn: callApi((api, scope: MonthScope) => api.getExportProgress(scope)),
-      // The progress of one export must not show at the start of the next.
-      keepUnusedDataFor: 0,
     }),
     closeMonth: build.mutation({
       queryFn: callApi((api, input: MonthCloseInput) => api.closeMonth(input)),

@@ -1,3 +1,6 @@
 import type { Route } from '../../navigation/route';
+import { PayrollExportScreen } from './PayrollExportScreen';
 
-export const payrollRoutes: Route[] = [];
+export const payrollRoutes: Route[] = [
+  { name: 'PayrollExport', component: PayrollExportScreen, audiences: ['admin'] },
+];

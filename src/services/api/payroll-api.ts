@@ -3,12 +3,12 @@ import type {
   MonthActionResult,
   MonthCloseInput,
   MonthScope,
-  PayrollMonth,
+  PayrollOverview,
 } from '@tapsheet/core/api/payroll';
 import type { HttpClient } from './http-client';
 
 export interface PayrollApi {
-  getPayrollMonth(scope: MonthScope): Promise<PayrollMonth>;
+  getPayrollOverview(scope: MonthScope): Promise<PayrollOverview>;
   closeMonth(input: MonthCloseInput): Promise<MonthActionResult>;
   reopenMonth(scope: MonthScope): Promise<MonthActionResult>;
   exportMonth(scope: MonthScope): Promise<MonthActionResult>;
@@ -18,7 +18,7 @@ export interface PayrollApi {
 
 export function createPayrollHttpApi(http: HttpClient): PayrollApi {
   return {
-    getPayrollMonth: ({ month, centreId }) =>
+    getPayrollOverview: ({ month, centreId }) =>
       http.get(`/months/${month}/payroll`, { centre: centreId }),
     closeMonth: ({ month, ...body }) => http.post(`/months/${month}/close`, body),
     reopenMonth: ({ month, ...body }) => http.post(`/months/${month}/reopen`, body),

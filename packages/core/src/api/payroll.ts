@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { jobSchema } from '../model/catalog';
 import { deviceSchema } from '../model/device';
 import { employeeSchema } from '../model/employee';
 import { dayFlagSchema, monthSummarySchema } from '../model/month';
@@ -62,15 +63,17 @@ const monthLogEntrySchema = monthEventSchema.extend({
 });
 export type MonthLogEntry = z.infer<typeof monthLogEntrySchema>;
 
-export const payrollMonthSchema = z.object({
+export const payrollOverviewSchema = z.object({
   /** By surname. */
   rows: z.array(payrollRowSchema),
   /** Of an employee whose month is closed, only rejected punches are reported. */
   findings: z.array(monthFindingSchema),
+  /** The jobs that `jobH` of the rows refers to. */
+  jobs: z.array(jobSchema),
   progress: exportProgressSchema,
   /** Newest first. */
   log: z.array(monthLogEntrySchema),
   /** False when the company completes its export with a file. */
   hasBusinessSystem: z.boolean(),
 });
-export type PayrollMonth = z.infer<typeof payrollMonthSchema>;
+export type PayrollOverview = z.infer<typeof payrollOverviewSchema>;

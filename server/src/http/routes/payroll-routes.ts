@@ -4,7 +4,7 @@ import {
   monthActionResultSchema,
   monthActionSchema,
   monthParamsSchema,
-  payrollMonthSchema,
+  payrollOverviewSchema,
 } from '@tapsheet/core/api/payroll';
 import { closeMonth, reopenMonth } from '@tapsheet/core/use-cases/payroll/month-closing';
 import {
@@ -12,7 +12,7 @@ import {
   exportMonth,
   getExportProgress,
 } from '@tapsheet/core/use-cases/payroll/month-export';
-import { getPayrollMonth } from '@tapsheet/core/use-cases/payroll/payroll-month';
+import { getPayrollOverview } from '@tapsheet/core/use-cases/payroll/payroll-overview';
 import type { HttpApp } from '../http-app';
 
 const readSchema = { params: monthParamsSchema, querystring: centreQuerySchema };
@@ -25,9 +25,9 @@ const actionSchema = {
 export function registerPayrollRoutes(app: HttpApp): void {
   app.get(
     '/months/:id/payroll',
-    { schema: { ...readSchema, response: { 200: payrollMonthSchema } } },
+    { schema: { ...readSchema, response: { 200: payrollOverviewSchema } } },
     ({ context, params, query }) =>
-      getPayrollMonth(context, { month: params.id, centreId: query.centre ?? null }),
+      getPayrollOverview(context, { month: params.id, centreId: query.centre ?? null }),
   );
 
   app.post('/months/:id/close', { schema: actionSchema }, ({ context, params, body }) =>

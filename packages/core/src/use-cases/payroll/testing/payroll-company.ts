@@ -1,14 +1,14 @@
 import { createTestCompany } from '../../../testing/test-company';
 import { closeMonth, reopenMonth } from '../month-closing';
 import { exportMonth } from '../month-export';
-import { getPayrollMonth } from '../payroll-month';
+import { getPayrollOverview } from '../payroll-overview';
 
 export const MAY = { month: '2026-05', centreId: null };
 
 /** Adds the administrator's payroll actions to a test company. Their scope defaults to `MAY`. */
 export function addPayrollActions(company) {
   const { adminContext, repositories } = company;
-  const getPayroll = (scope = {}) => getPayrollMonth(adminContext, { ...MAY, ...scope });
+  const getPayroll = (scope = {}) => getPayrollOverview(adminContext, { ...MAY, ...scope });
   return {
     ...company,
     getPayroll,

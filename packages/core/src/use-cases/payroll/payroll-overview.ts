@@ -1,5 +1,5 @@
-import { keyBy } from 'es-toolkit';
-import type { MonthScope, PayrollMonth } from '../../api/payroll';
+import { keyBy, uniq } from 'es-toolkit';
+import type { MonthScope, PayrollOverview } from '../../api/payroll';
 import { requireFound } from '../../errors';
 import { sortBySurname } from '../../text';
 import { requireAdmin } from '../access';
@@ -16,10 +16,10 @@ import { loadMonthLog } from './month-log';
 import { loadScopeMembers } from './month-scope';
 
 /** Returns the figures, the check, the export's progress and the log of a month. */
-export async function getPayrollMonth(
+export async function getPayrollOverview(
   context: UseCaseContext,
   scope: MonthScope,
-): Promise<PayrollMonth> {
+): Promise<PayrollOverview> {
   requireAdmin(context.caller);
   const { month } = scope;
   const pendingIds = await loadPendingEmployeeIds(context, month);
@@ -28,6 +28,7 @@ export async function getPayrollMonth(
   const openSheets = await loadMonthSheets(context, sortBySurname(openEmployees), month);
   const summaries = [...closedSummaries, ...openSheets.map(sheet => sheet.summary)];
   const summaryByEmployeeId = keyBy(summaries, summary => summary.employeeId);
+  const jobIds = uniq(summaries.flatMap(summary => Object.keys(summary.jobH)));
 
   return {
     rows: sortBySurname(employees).map(({ id, name, personalNo, photoRef }) => {
@@ -44,6 +45,7 @@ export async function getPayrollMonth(
       ...(await checkOpenMonth(context, month, openEmployees, openSheets)),
       ...(await checkRejectedRecords(context, month, closedIds)),
     ],
+    jobs: await context.repositories.jobs.list({ ids: jobIds }),
     progress: countExportProgress(closedSummaries, pendingIds),
     log: await loadMonthLog(context, scope),
     hasBusinessSystem: hasBusinessSystem(context),

@@ -1,0 +1,62 @@
+import { sumBy } from 'es-toolkit';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Card } from '../../../components/layout/Card';
+import { StatRow } from '../../../components/layout/StatRow';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useColors } from '../../../themes/theme-context';
+import { radius, spacing } from '../../../themes/tokens';
+import { usePayrollContext } from '../payroll-context';
+
+export function TotalsCard(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDuration, formatMoney } = useFormatters();
+  const { payroll, openSheet } = usePayrollContext();
+  const { rows } = payroll;
+  const wages = formatMoney(sumBy(rows, row => row.wage));
+  const stats = [
+    { label: t('payroll.employees'), value: String(rows.length) },
+    { label: t('common.figures.worked'), value: formatDuration(sumBy(rows, row => row.workedH)) },
+    {
+      label: t('common.figures.paidAbsence'),
+      value: formatDuration(sumBy(rows, row => row.paidAbsenceH)),
+    },
+  ];
+  const statTexts = stats.map(({ label, value }) => `${label} ${value}`);
+  return (
+    <Touchable
+      label={[t('payroll.totalWages'), wages, ...statTexts].join(', ')}
+      onPress={() => openSheet({ name: 'totals' })}
+      style={styles.card}
+    >
+      <Card>
+        <View>
+          <View style={styles.captionRow}>
+            <Text variant="caption" tone="neutral" style={styles.caption}>
+              {t('payroll.totalWages')}
+            </Text>
+            <Text variant="caption" weight="medium" tone="success">
+              {t('payroll.figures.link')}
+            </Text>
+            <ChevronRight size={16} color={colors.toneText.success} />
+          </View>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {wages}
+          </Text>
+        </View>
+        <StatRow stats={stats} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flex: 1 },
+});

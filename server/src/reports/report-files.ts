@@ -9,7 +9,7 @@ import {
 } from '@tapsheet/core/use-cases/reports/month-report';
 import { compact } from 'es-toolkit';
 import { runFileTask } from '../file-worker/worker-pool';
-import { buildMoneyS3Document, createPayrollMapper } from './money-s3/money-s3-document';
+import { buildMoneyS3Document, toPayrollEmployees } from './money-s3/money-s3-document';
 import { buildSheetDocument, createPageMapper } from './pdf/sheet-pages';
 import { LABELS_BY_LANGUAGE } from './report-labels';
 import { buildCsvTable, buildWorkbookTables, toSummaryRows } from './spreadsheets/report-tables';
@@ -56,8 +56,8 @@ export async function createMonthReportFile(
   const { format, language } = query;
   const filter = { month, centreId: query.centre };
   if (format === 'money-s3') {
-    const report = await loadMonthReport(context, filter, createPayrollMapper(context));
-    return toReportFile(report, query, await runFileTask('writeXml', buildMoneyS3Document(report)));
+    const report = await loadMonthReport(context, filter, toPayrollEmployees);
+    return toReportFile(report, query, Buffer.from(buildMoneyS3Document(report)));
   }
   if (format === 'pdf') {
     const report = await loadMonthReport(context, filter, createPageMapper(language));

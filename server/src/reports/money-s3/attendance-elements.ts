@@ -2,7 +2,7 @@ import { getTermOnDate, isEmployedOnDate } from '@tapsheet/core/model/employee';
 import type { TimesheetDay } from '@tapsheet/core/model/month';
 import { getScheduledMinutes } from '@tapsheet/core/timesheet/employment';
 import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
-import type { AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
+import { coversDay, type AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
 import type { ReportEntry, ReportScope } from '@tapsheet/core/use-cases/reports/month-report';
 import { round, sortBy, sumBy } from 'es-toolkit';
 
@@ -39,10 +39,6 @@ function omitZero(amount = 0): number | undefined {
 
 function getAbsenceH({ absenceH }: TimesheetDay, code: string): number {
   return (Object.hasOwn(absenceH, code) && absenceH[code]) || 0;
-}
-
-function coversDay({ startDate, endDate }: AbsenceSpan, { date }: TimesheetDay): boolean {
-  return startDate <= date && date <= endDate;
 }
 
 function toPayrollDays({ employee, days }: ReportEntry, { calendar }: ReportScope): PayrollDay[] {
@@ -123,11 +119,7 @@ function buildWorkElement(workedDays: PayrollDay[]): object {
 }
 
 /** Builds the children of one `Zamestnanec`, apart from the personal number. */
-export function buildAttendanceElements(
-  entry: ReportEntry,
-  scope: ReportScope,
-  spans: AbsenceSpan[],
-): object {
+export function buildAttendanceElements(entry: ReportEntry, scope: ReportScope): object {
   const { fundH, publicHolidayH, weekendH, nightH } = entry.summary;
   const days = toPayrollDays(entry, scope);
   const workedDays = days.filter(day => day.workedH > 0);
@@ -138,7 +130,7 @@ export function buildAttendanceElements(
     NocHodin: omitZero(nightH),
   };
   return {
-    SeznamNepritomnosti: buildAbsenceList(scope, spans, days),
+    SeznamNepritomnosti: buildAbsenceList(scope, entry.absenceSpans, days),
     PracovniFond: {
       FondDnu: days.filter(day => day.fundH > 0).length,
       FondHodin: roundAmount(fundH),

@@ -1,9 +1,12 @@
 import { DomainError } from '@tapsheet/core/errors';
-import type { CompanyContext } from '@tapsheet/core/use-cases/context';
-import { loadAbsenceSpans } from '@tapsheet/core/use-cases/reports/absence-spans';
-import type { BatchMapper, MonthReport } from '@tapsheet/core/use-cases/reports/month-report';
+import type {
+  MonthReport,
+  ReportEntry,
+  ReportScope,
+} from '@tapsheet/core/use-cases/reports/month-report';
 import { countBy } from 'es-toolkit';
 import { buildAttendanceElements } from './attendance-elements';
+import { formatElements } from './xml-elements';
 
 const PERSONAL_NO_LENGTH = 5;
 const MAX_NAMED_EMPLOYEES = 10;
@@ -14,16 +17,12 @@ interface PayrollEmployee {
   attendanceElements: object;
 }
 
-export function createPayrollMapper(context: CompanyContext): BatchMapper<PayrollEmployee> {
-  return async (entries, scope) => {
-    const employeeIds = entries.map(entry => entry.employee.id);
-    const spansByEmployeeId = await loadAbsenceSpans(context, employeeIds, scope.calendar);
-    return entries.map(entry => {
-      const { id, name, personalNo } = entry.employee;
-      const spans = spansByEmployeeId[id] ?? [];
-      return { name, personalNo, attendanceElements: buildAttendanceElements(entry, scope, spans) };
-    });
-  };
+export function toPayrollEmployees(entries: ReportEntry[], scope: ReportScope): PayrollEmployee[] {
+  return entries.map(entry => ({
+    name: entry.employee.name,
+    personalNo: entry.employee.personalNo,
+    attendanceElements: buildAttendanceElements(entry, scope),
+  }));
 }
 
 function padPersonalNo({ personalNo }: PayrollEmployee): string {
@@ -53,17 +52,18 @@ function assertPersonalNos(employees: PayrollEmployee[]): void {
 }
 
 /** Throws `invalidPersonalNo`. */
-export function buildMoneyS3Document({ scope, items }: MonthReport<PayrollEmployee>): object {
+export function buildMoneyS3Document({ scope, items }: MonthReport<PayrollEmployee>): string {
   assertPersonalNos(items);
   const [year, month] = scope.calendar.month.split('-');
   const employeeElements = items.map(employee => ({
     OsobniCislo: padPersonalNo(employee),
     ...employee.attendanceElements,
   }));
-  return {
+  const rootElement = formatElements({
     MoneyData: {
       Obdobi: { Mesic: month, Rok: year },
       SeznamZamestnancu: { Zamestnanec: employeeElements },
     },
-  };
+  });
+  return `<?xml version="1.0" encoding="UTF-8"?>\n${rootElement}`;
 }

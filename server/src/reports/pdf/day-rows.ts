@@ -3,6 +3,7 @@ import type { DaySegment, TimesheetDay } from '@tapsheet/core/model/month';
 import { HOUR_MINUTES, MINUTE_MS } from '@tapsheet/core/timesheet/local-time';
 import { isWorkSegment, type TypesById } from '@tapsheet/core/timesheet/segment-types';
 import { getDurationMinutes, type MinuteSpan } from '@tapsheet/core/timesheet/shift-segments';
+import { coversDay, type AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
 import type { ReportScope } from '@tapsheet/core/use-cases/reports/month-report';
 import { compact, sumBy } from 'es-toolkit';
 import { getAbsenceName, getTypeName, type ReportLabels } from '../report-labels';
@@ -71,12 +72,30 @@ function listEnteredAbsences({ absenceH, segments }: TimesheetDay, format: Sheet
   });
 }
 
-export function formatDay(day: TimesheetDay, format: SheetFormat): DayTexts {
+/** Names the entered absences, such as a business trip, whose hours are in `workedH`. */
+function listWorkedAbsences(
+  day: TimesheetDay,
+  spans: AbsenceSpan[],
+  format: SheetFormat,
+): string[] {
+  return spans
+    .filter(span => day.fundH > 0 && coversDay(span, day))
+    .flatMap(span => format.typesById.get(span.interruptionTypeId) ?? [])
+    .filter(type => type.countsAsWork)
+    .map(type => getTypeName(type, format.language));
+}
+
+export function formatDay(
+  day: TimesheetDay,
+  absenceSpans: AbsenceSpan[],
+  format: SheetFormat,
+): DayTexts {
   const { labels, formatDuration } = format;
   const formatUnlessZero = (hours: number): string => (hours > 0 ? formatDuration(hours) : '');
   const notes = compact([
     ...day.flags.map(flag => labels.flags[flag]),
     day.isHoliday && labels.holiday,
+    ...listWorkedAbsences(day, absenceSpans, format),
     ...listEnteredAbsences(day, format),
     ...listPunchedInterruptions(day, format),
     day.automaticBreakH > 0 && `${labels.automaticBreak} ${formatDuration(day.automaticBreakH)}`,

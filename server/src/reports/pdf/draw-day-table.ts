@@ -1,10 +1,10 @@
 import type { ReportLabels } from '../report-labels';
-import { COLORS, CONTENT, drawRule, drawText, type Pdf } from './drawing';
+import { COLORS, CONTENT, drawRule, drawText, drawWrappedText, type Pdf } from './drawing';
 import type { DayRow } from './sheet-pages';
 
 const ROW_HEIGHT = 14.2;
 const FONT_SIZE = 8;
-const MIN_FONT_SIZE = 5.5;
+const MIN_FONT_SIZE = 5.8;
 
 const DAY_BOX = { left: CONTENT.left + 4, width: 32 };
 const DAY_NUMBER_BOX = { left: CONTENT.left + 2, width: 12, align: 'right' } as const;
@@ -41,7 +41,7 @@ function drawDayRow(pdf: Pdf, day: DayRow, top: number): void {
   drawText(pdf, day.weekday, { ...style, ...WEEKDAY_BOX, color: COLORS.secondaryText });
   for (const { field, box } of COLUMNS) {
     const color = day.isFlagged && field === 'notes' ? COLORS.danger : COLORS.text;
-    drawText(pdf, day[field], { ...style, ...box, color });
+    drawWrappedText(pdf, day[field], { ...style, ...box, color });
   }
 }
 

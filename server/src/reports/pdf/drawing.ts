@@ -3,6 +3,7 @@ import { join } from 'node:path';
 const FONT_DIRECTORY = join(__dirname, '../../../../assets/fonts');
 /** The distance from the vertical centre of a digit to the baseline, as a share of the font size. */
 const BASELINE_OFFSET = 0.36;
+const LINE_SPACING = 1.1;
 
 export const COLORS = {
   text: '#111111',
@@ -32,6 +33,10 @@ export interface TextBox {
   align?: 'left' | 'center' | 'right';
 }
 
+function selectFont(pdf: Pdf, { weight = 'Regular', size }: TextBox): Pdf {
+  return pdf.font(join(FONT_DIRECTORY, `NotoSans-${weight}.ttf`), size);
+}
+
 function cutToWidth(pdf: Pdf, text: string, width: number): string {
   const characters = [...text];
   let line = text;
@@ -47,9 +52,9 @@ export function drawText(pdf: Pdf, text: string, box: TextBox): void {
   if (text === '') {
     return;
   }
-  const { left, width, centreY, size, minSize = size, weight = 'Regular', align = 'left' } = box;
+  const { left, width, centreY, size, minSize = size, align = 'left' } = box;
   const fullLine = text.replace(/[\t\r\n]+/g, ' ');
-  pdf.font(join(FONT_DIRECTORY, `NotoSans-${weight}.ttf`), size);
+  selectFont(pdf, box);
   const fittingSize = Math.floor((10 * size * width) / pdf.widthOfString(fullLine)) / 10;
   const fontSize = Math.min(size, Math.max(minSize, fittingSize));
   pdf.fontSize(fontSize).fillColor(box.color ?? COLORS.text);
@@ -60,6 +65,19 @@ export function drawText(pdf: Pdf, text: string, box: TextBox): void {
     lineBreak: false,
     baseline: 'alphabetic',
   });
+}
+
+/** Like `drawText`, but text that does not fit at `minSize` takes two lines. */
+export function drawWrappedText(pdf: Pdf, text: string, box: TextBox & { minSize: number }): void {
+  const lineBox = { ...box, size: box.minSize };
+  const breakIndex = text.indexOf(' ', text.length / 2 - 1);
+  if (breakIndex < 0 || selectFont(pdf, lineBox).widthOfString(text) <= box.width) {
+    drawText(pdf, text, box);
+    return;
+  }
+  const lineOffset = (box.minSize * LINE_SPACING) / 2;
+  drawText(pdf, text.slice(0, breakIndex), { ...lineBox, centreY: box.centreY - lineOffset });
+  drawText(pdf, text.slice(breakIndex + 1), { ...lineBox, centreY: box.centreY + lineOffset });
 }
 
 export function drawRule(

@@ -110,14 +110,14 @@ function listSections(summary: MonthSummary, format: SheetFormat): SheetPage['se
   ].filter(section => section.figures.length > 0);
 }
 
-function listDayRows({ days, summary }: ReportEntry, format: SheetFormat): DayRow[] {
+function listDayRows({ days, summary, absenceSpans }: ReportEntry, format: SheetFormat): DayRow[] {
   const today = getLocalDate(format.scope.createdAtMs, format.scope.calendar.timezone);
   return days.map((day, index) => {
     const isoWeekday = getIsoWeekday(day.date);
     const isSettled = summary.state !== 'open' || day.date < today;
     const hasBalance = isSettled && (day.fundH > 0 || day.balanceH !== 0);
     return {
-      ...formatDay(day, format),
+      ...formatDay(day, absenceSpans, format),
       dayNumber: String(index + 1),
       weekday: format.formatWeekday(isoWeekday),
       balanceH: hasBalance ? format.formatBalance(day.balanceH) : '',

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
+import PDFDocument from 'pdfkit';
 import { drawDayTable } from './draw-day-table';
 import { COLORS, CONTENT, drawRule, drawText, type Pdf } from './drawing';
 import type { Figure, SheetDocument, SheetPage } from './sheet-pages';
@@ -101,7 +102,6 @@ function drawPage(pdf: Pdf, page: SheetPage, { labels }: SheetDocument): void {
 
 export async function writePdf(document: SheetDocument): Promise<Uint8Array> {
   const { labels, monthName, companyName, pages } = document;
-  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: 'A4',
     margin: 0,

@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { Style, Workbook } from 'exceljs';
+import ExcelJS, { type Style, type Workbook } from 'exceljs';
 import type { ColumnType, ReportTable } from './report-tables';
 
 const FORMAT_BY_COLUMN_TYPE: Record<ColumnType, { width: number; style: Partial<Style> }> = {
@@ -34,7 +34,6 @@ function addWorksheet(workbook: Workbook, { title, columns, rows }: ReportTable)
 
 /** Text is stored as string cells, which Excel never evaluates. */
 export async function writeXlsx(tables: ReportTable[]): Promise<Uint8Array> {
-  const { default: ExcelJS } = await import('exceljs');
   const stream = new PassThrough();
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream,

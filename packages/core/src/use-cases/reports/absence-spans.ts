@@ -9,6 +9,13 @@ export type AbsenceSpan = Pick<
   'interruptionTypeId' | 'startDate' | 'endDate' | 'isHalfDay'
 >;
 
+export function coversDay(
+  { startDate, endDate }: AbsenceSpan,
+  { date }: { date: string },
+): boolean {
+  return startDate <= date && date <= endDate;
+}
+
 function isContinuedBy(span: AbsenceSpan, absence: Absence): boolean {
   return (
     span.interruptionTypeId === absence.interruptionTypeId &&

@@ -5,18 +5,21 @@ import type { Employee } from '../../model/employee';
 import type { MonthSheet } from '../../model/month';
 import { sortBySurname } from '../../text';
 import { getMonthCentreId } from '../../timesheet/employment';
+import { getMonthDateRange } from '../../timesheet/local-time';
 import type { MonthCalendar } from '../../timesheet/month-calendar';
 import { canReadAttendance, canReadWage, requireAdmin, requireUser } from '../access';
 import { requireCentre } from '../catalogs/centres';
 import type { CompanyContext, UseCaseContext } from '../context';
 import { requireEmployee } from '../employees/employee-views';
 import { loadMonthCalendar, loadMonthSheets } from '../months/month-sheets';
+import { loadAbsenceSpans, type AbsenceSpan } from './absence-spans';
 
 /** Small enough that calculating one batch delays other requests by milliseconds. */
 const EMPLOYEE_BATCH_SIZE = 100;
 
 export interface ReportEntry extends MonthSheet {
   employee: Employee;
+  absenceSpans: AbsenceSpan[];
 }
 
 /** What all entries of a report share. */
@@ -73,9 +76,11 @@ async function loadEntries(
 ): Promise<ReportEntry[]> {
   const sheets = await loadMonthSheets(context, employees, month);
   const sheetsByEmployeeId = new Map(sheets.map(sheet => [sheet.summary.employeeId, sheet]));
+  const employeeIds = [...sheetsByEmployeeId.keys()];
+  const spansByEmployeeId = await loadAbsenceSpans(context, employeeIds, getMonthDateRange(month));
   return employees.flatMap(employee => {
     const sheet = sheetsByEmployeeId.get(employee.id);
-    return sheet ? { ...sheet, employee } : [];
+    return sheet ? { ...sheet, employee, absenceSpans: spansByEmployeeId[employee.id] ?? [] } : [];
   });
 }
 

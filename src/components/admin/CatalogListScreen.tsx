@@ -53,7 +53,7 @@ export function CatalogListScreen<Item extends CatalogItem>({
   }
 
   return (
-    <Screen title={t(`admin.home.${catalogName}`)}>
+    <Screen title={t(`admin.home.${catalogName}`)} isWide>
       <QueryView query={query}>
         {({ items }) => (
           <SearchableList

@@ -48,10 +48,13 @@ function Tile({ label, icon, figure, onPress }: TileProps): ReactElement {
               variant={figure.value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.value}
             >
               {figure.value}
             </Text>
-            <Text tone={figure.tone}>{figure.caption}</Text>
+            <Text variant="caption" tone={figure.tone}>
+              {figure.caption}
+            </Text>
           </>
         ) : (
           <View style={[styles.placeholder, { backgroundColor: colors.border }]} />
@@ -101,13 +104,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   tile: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
   figure: {
-    flexGrow: 1,
-    minHeight: typography.display.lineHeight,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    alignContent: 'flex-end',
-    columnGap: spacing.xs,
+    minHeight: typography.display.lineHeight + typography.caption.lineHeight,
+    justifyContent: 'center',
   },
-  placeholder: { width: '60%', height: 28, marginBottom: spacing.xs, borderRadius: radius.small },
+  value: { lineHeight: typography.display.lineHeight },
+  placeholder: { width: '60%', height: 28, borderRadius: radius.small },
 });

@@ -6,7 +6,7 @@ import { EmptyState } from '../feedback/EmptyState';
 import { NoSearchResult } from '../feedback/NoSearchResult';
 import { SearchField } from '../inputs/SearchField';
 import type { RefreshHandler } from '../layout/usePullToRefresh';
-import { CardList } from '../lists/CardList';
+import { ResponsiveList } from './ResponsiveList';
 
 const MAX_ITEMS_WITHOUT_SEARCH = 8;
 
@@ -33,7 +33,7 @@ export function SearchableList<Item>({
   const hasSearch = items.length > MAX_ITEMS_WITHOUT_SEARCH || query !== '';
   return (
     <>
-      <CardList
+      <ResponsiveList
         {...listProps}
         items={filterByQuery(items, query, getSearchText)}
         header={hasSearch && <SearchField query={query} onChange={setQuery} />}

@@ -6,7 +6,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '../buttons/FloatingButton';
 import { Divider } from '../layout/Divider';
 import { usePullToRefresh, type RefreshHandler } from '../layout/usePullToRefresh';
 
-interface CardListProps<Item> {
+export interface CardListProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;

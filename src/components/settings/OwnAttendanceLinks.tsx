@@ -32,13 +32,13 @@ export function OwnAttendanceLinks(): ReactElement | null {
       {isManager && (
         <ListRow
           icon={CalendarDays}
-          title={t('settings.myMonth')}
+          title={t('clock.myMonth')}
           onPress={() => navigation.navigate('MyMonth')}
         />
       )}
       <ListRow
         icon={CloudUpload}
-        title={t('settings.unsentPunches')}
+        title={t('sync.title')}
         value={unsentCount === 0 ? '0' : undefined}
         badge={
           unsentCount > 0

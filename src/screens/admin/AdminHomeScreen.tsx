@@ -48,12 +48,14 @@ export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): React
                 onPress={refetch}
               />
             )}
-            {overview && overview.remainingSetupSteps.length > 0 && (
-              <SetupChecklist remainingSteps={overview.remainingSetupSteps} />
-            )}
-            <HomeTiles overview={overview} />
             <Columns>
-              <PeopleMenu overview={overview} />
+              <>
+                {overview && overview.remainingSetupSteps.length > 0 && (
+                  <SetupChecklist remainingSteps={overview.remainingSetupSteps} />
+                )}
+                <HomeTiles overview={overview} />
+                <PeopleMenu overview={overview} />
+              </>
               <SetupMenu overview={overview} />
             </Columns>
           </ScrollContent>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CalendarEntryRow } from '../../components/admin/CalendarEntryRow';
 import { CompanyDaySheet } from '../../components/admin/CompanyDaySheet';
+import { ResponsiveList } from '../../components/admin/ResponsiveList';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
-import { CardList } from '../../components/lists/CardList';
 import { Text } from '../../components/text/Text';
 import { useToday } from '../../hooks/useNow';
 import { useListCalendarOverridesQuery } from '../../redux/api/company-endpoints';
@@ -28,7 +28,7 @@ export function CalendarScreen(): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
 
   return (
-    <Screen title={t('admin.home.calendar')}>
+    <Screen title={t('admin.home.calendar')} isWide>
       <View style={styles.yearSwitcher}>
         <IconButton
           icon={ChevronLeft}
@@ -47,7 +47,7 @@ export function CalendarScreen(): ReactElement {
       <QueryView query={query}>
         {({ items: overrides }) => (
           <>
-            <CardList
+            <ResponsiveList
               items={listCalendarEntries(year, overrides)}
               getKey={entry => entry.date}
               renderRow={entry => <CalendarEntryRow entry={entry} />}

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { AutomaticBreakSheet } from '../../components/admin/AutomaticBreakSheet';
 import { useSaveCompany } from '../../components/admin/useSaveCompany';
 import { PunchOptionRow } from '../../components/devices/PunchOptionRow';
@@ -17,6 +18,7 @@ import { DateField } from '../../components/inputs/DateField';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSession } from '../../hooks/useSession';
 
 const PHONE_OPTIONS = [
@@ -28,16 +30,38 @@ const PHONE_OPTIONS = [
 const formSchema = companySettingsSchema
   .omit({ defaultHasAutomaticBreak: true, isChecklistHidden: true })
   .extend({ retentionDays: createDecimalTextSchema(companySettingsSchema.shape.retentionDays) });
+type FormValues = z.output<typeof formSchema>;
 
 export function CompanyScreen(): ReactElement {
   const { t } = useTranslation();
   const { company } = useSession();
   const saveCompany = useSaveCompany();
   const [isBreakSheetOpen, setIsBreakSheetOpen] = useState(false);
+  const [unconfirmedValues, setUnconfirmedValues] = useState<FormValues>();
+  const [isSaved, setIsSaved] = useState(false);
   const form = useZodForm(formSchema, { ...company, retentionDays: String(company.retentionDays) });
 
+  async function saveValues(values: FormValues): Promise<void> {
+    await saveCompany(values);
+    setIsSaved(true);
+  }
+
+  async function submitValues(values: FormValues): Promise<void> {
+    if (values.retentionDays < company.retentionDays) {
+      setUnconfirmedValues(values);
+    } else {
+      await saveValues(values);
+    }
+  }
+
   return (
-    <FormScreen title={t('admin.home.company')} form={form} onSubmit={saveCompany}>
+    <FormScreen
+      title={t('admin.home.company')}
+      form={form}
+      onSubmit={submitValues}
+      isFinished={isSaved}
+      shouldStayAfterSubmit
+    >
       <FormTextField form={form} name="name" label={t('admin.company.name')} icon={Building} />
       <FormField form={form} name="trackingStartDate">
         {field => (
@@ -86,6 +110,16 @@ export function CompanyScreen(): ReactElement {
         </RowGroup>
       </FieldFrame>
       {isBreakSheetOpen && <AutomaticBreakSheet onClose={() => setIsBreakSheetOpen(false)} />}
+      {unconfirmedValues && (
+        <ConfirmSheet
+          title={t('admin.company.shortenTitle')}
+          message={t('admin.company.shortenMessage', { count: unconfirmedValues.retentionDays })}
+          confirmLabel={t('admin.company.shorten')}
+          isDestructive
+          onConfirm={() => saveValues(unconfirmedValues)}
+          onClose={() => setUnconfirmedValues(undefined)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -51,8 +51,8 @@ export function DeviceFormScreen({ route }: ScreenProps<'DeviceForm'>): ReactEle
         <DeviceRow device={device} nowMs={nowMs} />
       </RowGroup>
       {device.isOffline && <Notice tone="warning" message={t('admin.devices.offlineNotice')} />}
-      {device.lockLevel === 'pinned' && <Notice message={t('admin.devices.pinnedNotice')} />}
       <DeviceSettingsFields form={form} hasPin />
+      {device.lockLevel === 'pinned' && <Notice message={t('admin.devices.pinnedNotice')} />}
       <Button
         label={t('admin.devices.revoke')}
         icon={Unplug}

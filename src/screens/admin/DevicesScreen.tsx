@@ -20,7 +20,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
     onPress: () => navigation.navigate('DeviceSetup'),
   };
   return (
-    <Screen title={t('admin.home.devices')}>
+    <Screen title={t('admin.home.devices')} isWide>
       <QueryView query={query}>
         {({ items }) => (
           <SearchableList

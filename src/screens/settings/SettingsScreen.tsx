@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { LanguageSwitch } from '../../components/inputs/LanguageSwitch';
+import { Columns } from '../../components/layout/Columns';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/lists/ListRow';
@@ -30,37 +31,43 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('settings.title')} isWide>
       <ScrollContent>
-        <ProfileCard />
-        <OwnAttendanceLinks />
-        <FieldFrame label={t('settings.language')}>
-          <LanguageSwitch />
-        </FieldFrame>
-        <FieldFrame label={t('settings.theme')}>
-          <ThemeSwitch />
-        </FieldFrame>
-        <RowGroup>
-          {!isDemo && (
-            <ListRow
-              icon={KeyRound}
-              title={t('settings.password.title')}
-              onPress={() => navigation.navigate('ChangePassword')}
+        <Columns>
+          <>
+            <ProfileCard />
+            <OwnAttendanceLinks />
+          </>
+          <>
+            <FieldFrame label={t('settings.language')}>
+              <LanguageSwitch />
+            </FieldFrame>
+            <FieldFrame label={t('settings.theme')}>
+              <ThemeSwitch />
+            </FieldFrame>
+            <RowGroup>
+              {!isDemo && (
+                <ListRow
+                  icon={KeyRound}
+                  title={t('settings.password.title')}
+                  onPress={() => navigation.navigate('ChangePassword')}
+                />
+              )}
+              <ListRow
+                icon={Server}
+                title={t('settings.server')}
+                subtitle={serverUrl ?? t('settings.demoServer')}
+              />
+              <ListRow icon={Info} title={t('settings.appVersion')} value={config.appVersion} />
+            </RowGroup>
+            <Button
+              label={t(isDemo ? 'demo.exit' : 'settings.signOut')}
+              icon={LogOut}
+              variant="secondary"
+              onPress={() => (isDemo ? dispatch(signOut()) : setIsConfirmingSignOut(true))}
             />
-          )}
-          <ListRow
-            icon={Server}
-            title={t('settings.server')}
-            subtitle={serverUrl ?? t('settings.demoServer')}
-          />
-          <ListRow icon={Info} title={t('settings.appVersion')} value={config.appVersion} />
-        </RowGroup>
-        <Button
-          label={t(isDemo ? 'demo.exit' : 'settings.signOut')}
-          icon={LogOut}
-          variant="secondary"
-          onPress={() => (isDemo ? dispatch(signOut()) : setIsConfirmingSignOut(true))}
-        />
+          </>
+        </Columns>
       </ScrollContent>
       {isConfirmingSignOut && <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />}
     </Screen>

@@ -34,7 +34,6 @@ export type SetupStep = z.infer<typeof setupStepSchema>;
 /** The figures of Admin home. Counts leave out inactive, archived and revoked rows. */
 export const companyOverviewSchema = z.object({
   presence: z.object({ inCount: z.int(), totalCount: z.int() }),
-  /** The previous month, or the current one when the previous one has no attendance. */
   payroll: z.object({ month: monthSchema, state: monthStateSchema }),
   employeeCount: z.int(),
   chipCount: z.int(),

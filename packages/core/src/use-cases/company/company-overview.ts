@@ -2,11 +2,11 @@ import { setupStepSchema, type CompanyOverview, type SetupStep } from '../../api
 import type { Employee } from '../../model/employee';
 import type { MonthState } from '../../model/month';
 import { isEmployedInMonth } from '../../timesheet/employment';
-import { addMonths, getMonthOfDate } from '../../timesheet/local-time';
 import { requireAdmin } from '../access';
 import { getToday, type CompanyContext, type UseCaseContext } from '../context';
 import { isActiveTerminal, isOfflineTerminal } from '../devices/devices';
 import { listPresence } from '../presence/presence-board';
+import { getPayrollMonth } from './payroll-month';
 
 const STATES_BY_PRIORITY: MonthState[] = ['exportFailed', 'open', 'closed', 'exported'];
 
@@ -18,12 +18,7 @@ async function loadPayrollStatus(
   context: CompanyContext,
   employees: Employee[],
 ): Promise<CompanyOverview['payroll']> {
-  const { trackingStartDate } = context.company;
-  const currentMonth = getMonthOfDate(getToday(context));
-  const month =
-    trackingStartDate && getMonthOfDate(trackingStartDate) >= currentMonth
-      ? currentMonth
-      : addMonths(currentMonth, -1);
+  const month = getPayrollMonth(getToday(context), context.company.trackingStartDate);
   const summaries = await context.repositories.closedMonths.listSummaries({ months: [month] });
   const stateByEmployeeId = new Map(summaries.map(summary => [summary.employeeId, summary.state]));
   const states = employees

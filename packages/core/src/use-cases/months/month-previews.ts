@@ -3,6 +3,7 @@ import type { EditStep } from '../../api/day-fixes';
 import type { DayView, MonthView, RecordView } from '../../api/months';
 import type { SyncRecord } from '../../api/sync';
 import { toInstant } from '../../model/primitives';
+import { listAbsencesOnDate } from '../../timesheet/day-totals';
 import { applyAbsenceChanges, buildNewAbsence } from '../absences/absence-changes';
 import { applyRecordChanges, buildManualRecord } from '../records/record-changes';
 import { getMonthAttendance, recalculateMonth, type MonthAttendance } from './month-view';
@@ -40,7 +41,14 @@ export function resolveEditSteps(
   return written;
 }
 
-/** Returns the days of `view` whose hours or flags would change if `written` were saved. */
+function countsWrittenItem(day: DayView, { records, absences }: MonthAttendance): boolean {
+  return (
+    records.some(record => day.records.includes(record)) ||
+    (day.fundH > 0 && listAbsencesOnDate(absences, day.date).length > 0)
+  );
+}
+
+/** Returns the days of `view` that would count `written`, or whose hours or flags it would change. */
 export function previewDayChanges(
   view: MonthView,
   written: MonthAttendance,
@@ -54,7 +62,9 @@ export function previewDayChanges(
   return zip(recalculateMonth(view, stored, nowMs).days, recalculateMonth(view, edited, nowMs).days)
     .map(([before, after]) => ({ before, after }))
     .filter(
-      ({ before, after }) => !isEqual(pick(before, COMPARED_FIELDS), pick(after, COMPARED_FIELDS)),
+      ({ before, after }) =>
+        countsWrittenItem(after, written) ||
+        !isEqual(pick(before, COMPARED_FIELDS), pick(after, COMPARED_FIELDS)),
     );
 }
 

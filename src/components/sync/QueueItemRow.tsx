@@ -50,7 +50,7 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactElement {
   const { interruptionTypes } = engine.getCatalogs();
   const interruptionType = interruptionTypes.find(({ id }) => id === record.interruptionTypeId);
   const { label, icon, tone } = describeRecord(t, record.type, interruptionType);
-  const time = formatDateTime(Date.parse(record.at));
+  const time = formatDateTime(record.at);
   const name = engine.findEmployee(record.employeeId)?.name ?? t('sync.unknownEmployee');
   const pendingLabel = t(isUploaded ? 'sync.photoPending' : 'sync.pending');
 

@@ -35,7 +35,7 @@ export function RejectedRecordRow({
   const [isConfirming, setIsConfirming] = useState(false);
   const interruptionType = interruptionTypes.find(type => type.id === record.interruptionTypeId);
   const { label, icon, tone } = describeRecord(t, record.type, interruptionType);
-  const description = `${label} · ${formatDateTime(Date.parse(record.at))}`;
+  const description = `${label} · ${formatDateTime(record.at)}`;
 
   return (
     <>

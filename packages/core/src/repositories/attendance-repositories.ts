@@ -23,6 +23,11 @@ export interface RecordFilter {
   updatedAfter?: string;
 }
 
+export interface UsedIds {
+  storedIds: string[];
+  rejectedIds: string[];
+}
+
 export interface RecordRepository {
   /** Ascending by `at`. Includes deleted records. */
   list(filter: RecordFilter): Promise<AttendanceRecord[]>;
@@ -39,6 +44,8 @@ export interface RecordRepository {
     punches: Pick<AttendanceRecord, 'employeeId' | 'at'>[],
     marginMs: number,
   ): Promise<AttendanceRecord[]>;
+  /** The subsets of `ids` that name a record, deleted or not, and that name a rejected record. */
+  findUsedIds(ids: string[]): Promise<UsedIds>;
   /** Fails when an id already exists. */
   insert(records: AttendanceRecord[]): Promise<void>;
   update(record: AttendanceRecord): Promise<void>;

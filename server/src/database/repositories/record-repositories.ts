@@ -6,6 +6,7 @@ import type {
   TimeRange,
 } from '@tapsheet/core/repositories/attendance-repositories';
 import type { TimesheetRecord } from '@tapsheet/core/timesheet/timesheet-record';
+import { omit } from 'es-toolkit';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import {
   insertRows,
@@ -56,19 +57,40 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
       return new Map(rows.map(row => [row.employeeId, row.records]));
     },
 
+    // `offset 0` keeps this one index probe per punch. The planner would otherwise choose a hash
+    // join for a large batch, and read the company's whole history.
     listNear: async (punches, marginMs) => {
-      const margin = sql`${`${marginMs} milliseconds`}::interval`;
-      const { rows } = await sql<AttendanceRecord>`
-        select distinct on (id) ${sql.join(RECORD_COLUMNS.map(sql.ref))}, 'synced' as "syncState"
+      const margin = `${marginMs} milliseconds`;
+      const { rows } = await sql<AttendanceRecord & { companyId: string }>`
+        select distinct on (id) nearby.*, 'synced' as "syncState"
         from unnest(
           ${punches.map(punch => punch.employeeId)}::uuid[],
           ${punches.map(punch => punch.at)}::timestamptz[]
-        ) as punch ("punchEmployeeId", "punchAt")
-        join records on "employeeId" = "punchEmployeeId"
-          and at between "punchAt" - ${margin} and "punchAt" + ${margin}
+        ) as punch ("employeeId", at),
+        lateral (
+          select * from records
+          where "employeeId" = punch."employeeId"
+            and at between punch.at - ${margin}::interval and punch.at + ${margin}::interval
+          offset 0
+        ) as nearby
         where "companyId" = ${companyId} and not deleted
       `.execute(db);
-      return rows;
+      return rows.map(row => omit(row, ['companyId']));
+    },
+
+    findUsedIds: async ids => {
+      const { rows } = await sql<{ id: string; isStored: true | null; isRejected: true | null }>`
+        select id,
+          (select true from records
+            where "companyId" = ${companyId} and id = sent.id) as "isStored",
+          (select true from rejected_records
+            where "companyId" = ${companyId} and id = sent.id) as "isRejected"
+        from unnest(${ids}::uuid[]) as sent (id)
+      `.execute(db);
+      return {
+        storedIds: rows.filter(row => row.isStored).map(row => row.id),
+        rejectedIds: rows.filter(row => row.isRejected).map(row => row.id),
+      };
     },
 
     insert: records =>

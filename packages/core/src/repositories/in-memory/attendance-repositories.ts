@@ -59,6 +59,10 @@ export function createRecordRepository(getTable: TableProvider): RecordRepositor
           ),
       );
     },
+    findUsedIds: async ids => ({
+      storedIds: ids.filter(id => table.getRow(id)),
+      rejectedIds: ids.filter(id => getTable('rejectedRecords').getRow(id)),
+    }),
     insert: async records => {
       const storedRecord = records.find(record => table.getRow(record.id));
       if (storedRecord) {

@@ -36,13 +36,14 @@ async function openBatch({ repositories }: UseCaseContext, items: BatchItem[]): 
     uniq(wellFormedItems.map(item => item.record.employeeId)),
   );
   const ids = compact(items.map(item => item.id));
-  const storedRecords = await repositories.records.list({ ids });
-  const rejections = await repositories.rejectedRecords.list({ ids });
-  const decidedRejections = rejections.filter(({ state }) => state !== 'open');
+  const { storedIds, rejectedIds } = await repositories.records.findUsedIds(ids);
+  const rejections =
+    rejectedIds.length === 0 ? [] : await repositories.rejectedRecords.list({ ids: rejectedIds });
+  const decidedIds = rejections.filter(({ state }) => state !== 'open').map(({ id }) => id);
   return {
     items,
     lockedEmployees,
-    knownIds: new Set([...storedRecords, ...decidedRejections].map(({ id }) => id)),
+    knownIds: new Set([...storedIds, ...decidedIds]),
     openRejections: rejections.filter(({ state }) => state === 'open'),
     outcomeByItem: new Map(),
   };

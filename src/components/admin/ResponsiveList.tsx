@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Card } from '../layout/Card';
 import { CardList, type CardListProps } from '../lists/CardList';
-import { CardGrid } from '../supervision/CardGrid';
+import { CardGrid } from '../lists/CardGrid';
 
 /** Rows in one card on a phone, and a card for each row in two columns on a tablet. */
 export function ResponsiveList<Item>({

@@ -77,12 +77,18 @@ export function AbsenceRequestSheet({
       <EqualWidthRow>
         <DateField
           label={t('supervision.request.startDate')}
+          icon={undefined}
           value={startDate}
           onChange={changeStartDate}
         />
         <FormField form={form} name="endDate">
           {field => (
-            <DateField label={t('supervision.request.endDate')} minDate={startDate} {...field} />
+            <DateField
+              label={t('supervision.request.endDate')}
+              icon={undefined}
+              minDate={startDate}
+              {...field}
+            />
           )}
         </FormField>
       </EqualWidthRow>

@@ -1,6 +1,7 @@
 import type { AttentionItem } from '@tapsheet/core/api/attention';
 import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import { compact } from 'es-toolkit';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { translateError } from '../../i18n/translate-error';
 import { useReviewAttentionItemsMutation } from '../../redux/api/supervision-endpoints';
+import { useColors } from '../../themes/theme-context';
 import { spacing } from '../../themes/tokens';
 import { IconButton } from '../buttons/IconButton';
 import { Touchable } from '../buttons/Touchable';
@@ -55,6 +57,7 @@ interface AttentionCardProps {
 export function AttentionCard({ item, hasOpenRequest }: AttentionCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatTime, formatWeekdayDate } = useFormatters();
+  const colors = useColors();
   const navigation = useAppNavigation();
   const { kind, employeeId, employeeName, date, record } = item;
   const openTone = isDayFlag(kind) ? 'danger' : 'warning';
@@ -88,7 +91,12 @@ export function AttentionCard({ item, hasOpenRequest }: AttentionCardProps): Rea
         <Avatar name={employeeName} photoRef={item.photoRef} />
         <View style={styles.texts}>
           <Text weight="medium">{employeeName}</Text>
-          <Text tone={tone}>{kindLabel}</Text>
+          <View style={styles.kindRow}>
+            <Text tone={tone} style={styles.kindLabel}>
+              {kindLabel}
+            </Text>
+            <ChevronRight size={16} color={colors.toneText[tone]} />
+          </View>
           <Text variant="caption" tone="neutral">
             {details.join('\n')}
           </Text>
@@ -110,4 +118,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   texts: { flex: 1 },
+  kindRow: { flexDirection: 'row', alignItems: 'center' },
+  kindLabel: { flexShrink: 1 },
 });

@@ -87,7 +87,14 @@ export function CorrectionRequestSheet({
       )}
       <EqualWidthRow>
         <FormField form={form} name="date">
-          {field => <DateField label={t('supervision.request.date')} maxDate={today} {...field} />}
+          {field => (
+            <DateField
+              label={t('supervision.request.date')}
+              icon={undefined}
+              maxDate={today}
+              {...field}
+            />
+          )}
         </FormField>
         <FormField form={form} name="time">
           {field => <TimeField label={t('supervision.request.time')} {...field} />}

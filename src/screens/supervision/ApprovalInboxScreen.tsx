@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
-import { CardGrid } from '../../components/supervision/CardGrid';
+import { CardGrid } from '../../components/lists/CardGrid';
 import { InboxCard } from '../../components/supervision/InboxCard';
 import { RejectionSheet } from '../../components/supervision/RejectionSheet';
 import { useInterruptionTypeLookup } from '../../components/supervision/useInterruptionTypeLookup';

@@ -13,7 +13,7 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { BalanceAdjustmentSheet } from '../../components/supervision/BalanceAdjustmentSheet';
 import { BalanceMonthCard } from '../../components/supervision/BalanceMonthCard';
-import { CardGrid } from '../../components/supervision/CardGrid';
+import { CardGrid } from '../../components/lists/CardGrid';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUser } from '../../hooks/useSession';

@@ -8,7 +8,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { CardGrid } from '../../components/supervision/CardGrid';
+import { CardGrid } from '../../components/lists/CardGrid';
 import { NewRequestSheet } from '../../components/supervision/NewRequestSheet';
 import { OwnRequestCard } from '../../components/supervision/OwnRequestCard';
 import { useInterruptionTypeLookup } from '../../components/supervision/useInterruptionTypeLookup';

@@ -16,8 +16,9 @@ import { ChoicePills } from '../../components/inputs/ChoicePills';
 import { Screen } from '../../components/layout/Screen';
 import type { RefreshHandler } from '../../components/layout/usePullToRefresh';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { isDayFlag } from '../../components/supervision/attention-kinds';
 import { AttentionCard } from '../../components/supervision/AttentionCard';
-import { CardGrid } from '../../components/supervision/CardGrid';
+import { CardGrid } from '../../components/lists/CardGrid';
 import { getRequestDates } from '../../components/supervision/request-dates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useNow';
@@ -64,8 +65,8 @@ function ReviewAllButton({
       />
       {itemKeys && (
         <ConfirmSheet
-          title={t('supervision.attention.reviewAll')}
-          message={t('supervision.attention.reviewAllMessage', { itemCount: itemKeys.length })}
+          title={t('supervision.attention.reviewAllTitle', { count: itemKeys.length })}
+          message={t('supervision.attention.reviewAllMessage')}
           confirmLabel={t('supervision.attention.review')}
           onConfirm={() => reviewItems({ month, itemKeys, isReviewed: true }).unwrap()}
           onClose={() => setItemKeys(undefined)}
@@ -85,7 +86,10 @@ function AttentionGrid({ month, list, onRefresh }: AttentionGridProps): ReactEle
   const { t } = useTranslation();
   const hasOpenRequest = useOpenRequestCheck();
   const { visibleItems, ...filter } = useAttentionFilter(list);
-  const reviewableItems = visibleItems.filter(item => item.canEdit && !item.isReviewed);
+  // A flag leaves time uncounted, so it is never reviewed in bulk.
+  const reviewableItems = visibleItems.filter(
+    item => item.canEdit && !item.isReviewed && !isDayFlag(item.kind),
+  );
   const counts = { shownCount: MAX_ATTENTION_ITEMS, totalCount: list.openCount };
   return (
     <CardGrid

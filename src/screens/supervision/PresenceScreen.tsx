@@ -11,16 +11,24 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import type { RefreshHandler } from '../../components/layout/usePullToRefresh';
-import type { PresenceStatus } from '../../components/supervision/presence-status';
+import {
+  getPresenceStatus,
+  type PresenceStatus,
+} from '../../components/supervision/presence-status';
 import { PresenceGrid } from '../../components/supervision/PresenceGrid';
 import { PresenceStatusFilter } from '../../components/supervision/PresenceStatusFilter';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
+import { useSearch } from '../../hooks/useSearch';
 import { useUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
 import { useListPresenceQuery } from '../../redux/api/supervision-endpoints';
 import { spacing } from '../../themes/tokens';
 import { buildPresenceSections } from './presence-sections';
+
+function getSearchText(item: PresenceItem): string {
+  return item.name;
+}
 
 interface PresenceBoardProps {
   items: PresenceItem[];
@@ -30,14 +38,18 @@ interface PresenceBoardProps {
 
 function PresenceBoard({ items, initialCentreId, onRefresh }: PresenceBoardProps): ReactElement {
   const { t } = useTranslation();
-  const [searchQuery, setSearchQuery] = useState('');
+  const search = useSearch(items, getSearchText);
   const [centreId, setCentreId] = useState(initialCentreId);
   const [status, setStatus] = useState<PresenceStatus | null>(null);
   const { data: centreList } = useListCentresQuery();
   const centres = (centreList?.items ?? []).filter(centre =>
     items.some(item => item.centreId === centre.id),
   );
-  const centreItems = items.filter(item => centreId === null || item.centreId === centreId);
+  const isInCentre = (item: PresenceItem): boolean =>
+    centreId === null || item.centreId === centreId;
+  const visibleItems = search.matches
+    .filter(isInCentre)
+    .filter(item => status === null || getPresenceStatus(item) === status);
 
   function clearFilters(): void {
     setCentreId(null);
@@ -46,21 +58,25 @@ function PresenceBoard({ items, initialCentreId, onRefresh }: PresenceBoardProps
 
   return (
     <PresenceGrid
-      sections={buildPresenceSections(centreItems, centres, { searchQuery, status })}
+      sections={buildPresenceSections(visibleItems, items, centres)}
       header={
         <View style={styles.filters}>
           <SearchField
-            query={searchQuery}
+            query={search.query}
             placeholder={t('supervision.presence.search')}
-            onChange={setSearchQuery}
+            onChange={search.setQuery}
           />
           <CentreFilter centres={centres} centreId={centreId} onChange={setCentreId} />
-          <PresenceStatusFilter items={centreItems} value={status} onChange={setStatus} />
+          <PresenceStatusFilter
+            items={items.filter(isInCentre)}
+            value={status}
+            onChange={setStatus}
+          />
         </View>
       }
       emptyState={
         centreId === null && status === null ? (
-          <NoSearchResult query={searchQuery} />
+          <NoSearchResult query={search.query} />
         ) : (
           <EmptyState
             icon={Users}

@@ -1,4 +1,4 @@
-import { groupBy, orderBy, partition } from 'es-toolkit';
+import { chunk, groupBy, orderBy, partition } from 'es-toolkit';
 import {
   attentionKindSchema,
   MAX_ATTENTION_ITEMS,
@@ -19,6 +19,10 @@ import { requireEditRights } from '../records/edit-guards';
 import { getFindingEmployeeId, getFindingKey } from './findings';
 import { listMonthFindings, type Finding } from './month-findings';
 
+// Batches load concurrently, so the database reads on several cores while earlier ones are counted.
+const MAX_BATCH_COUNT = 4;
+const MIN_BATCH_SIZE = 100;
+
 /** Returns the findings by employee id. A closed month has none, because it cannot be changed. */
 async function loadFindings(
   context: CompanyContext,
@@ -32,18 +36,21 @@ async function loadFindings(
     employee => isEmployedInMonth(employee, month) && !closedEmployeeIds.has(employee.id),
   );
   const { recordRange } = await loadMonthCalendar(context, month);
-  const [inputs, records] = await Promise.all([
-    loadMonthInputs(context, openEmployees, month),
-    attentionReviews.listSuspiciousRecords(recordRange),
-  ]);
+  const records = await attentionReviews.listSuspiciousRecords(recordRange);
   const recordsByEmployeeId = groupBy(records, record => record.employeeId);
   const today = getToday(context);
-  return new Map(
-    inputs.map(input => [
-      input.employee.id,
-      listMonthFindings(input, recordsByEmployeeId[input.employee.id] ?? [], today),
-    ]),
-  );
+  const findingsByEmployeeId = new Map<string, Finding[]>();
+
+  async function addBatchFindings(batch: Employee[]): Promise<void> {
+    for (const input of await loadMonthInputs(context, batch, month)) {
+      const { id } = input.employee;
+      findingsByEmployeeId.set(id, listMonthFindings(input, recordsByEmployeeId[id] ?? [], today));
+    }
+  }
+
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(openEmployees.length / MAX_BATCH_COUNT));
+  await Promise.all(chunk(openEmployees, batchSize).map(addBatchFindings));
+  return findingsByEmployeeId;
 }
 
 async function loadItems(

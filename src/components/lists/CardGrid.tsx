@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -13,7 +14,7 @@ interface CardGridProps<Item> {
   renderCard: (item: Item) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   onRefresh: RefreshHandler;
   hasFloatingButton?: boolean;
 }
@@ -31,14 +32,20 @@ export function CardGrid<Item>({
 }: CardGridProps<Item>): ReactElement {
   const columnCount = useIsTablet() ? 2 : 1;
   const refreshControl = usePullToRefresh(onRefresh);
+  // `numColumns` would need a remount on rotation, which drops the state of `header` and `footer`.
+  const rows = chunk(items, columnCount);
   return (
     <FlatList
-      key={columnCount}
-      numColumns={columnCount}
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderCard(item)}</View>
+      data={rows}
+      keyExtractor={row => row.map(getKey).join()}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map(item => (
+            <View key={getKey(item)} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+              {renderCard(item)}
+            </View>
+          ))}
+        </View>
       )}
       ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.cell}>{footer}</View> : null}
@@ -54,5 +61,6 @@ export function CardGrid<Item>({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg - CELL_PADDING, paddingTop: 0 },
   floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  row: { flexDirection: 'row' },
   cell: { gap: spacing.md, padding: CELL_PADDING },
 });

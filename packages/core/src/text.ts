@@ -46,3 +46,9 @@ export function sortBySurname<Person extends { name: string }>(people: Person[])
     .sort((a, b) => compareText(a.sortKey, b.sortKey))
     .map(({ person }) => person);
 }
+
+/** Joins the first `maxCount` names and counts the rest: `A, B, … (+3)`. */
+export function joinNames(names: string[], maxCount = 10): string {
+  const listedNames = names.slice(0, maxCount).join(', ');
+  return names.length > maxCount ? `${listedNames}, … (+${names.length - maxCount})` : listedNames;
+}

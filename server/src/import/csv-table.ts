@@ -14,6 +14,8 @@ import {
 } from './table';
 
 const ENCODINGS = ['UTF-8', 'windows-1250', 'UTF-16LE'];
+/** Detection is slow, so it reads only this far past the first byte that is not ASCII. */
+const ENCODING_SAMPLE_BYTES = 16 * 1024;
 const DELIMITERS = [';', ',', '\t', '|'];
 /** Some programs export `="00042"` to stop Excel from dropping the zeros. */
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
@@ -66,7 +68,8 @@ function parseRows(text: string, delimiter: string): TableRow[] {
 
 /** Returns undefined when the text has no header row. */
 export function readCsvTable(file: Buffer): Table | undefined {
-  const text = decode(file, detect(file, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8');
+  const sample = file.subarray(0, file.findIndex(byte => byte > 0x7f) + ENCODING_SAMPLE_BYTES);
+  const text = decode(file, detect(sample, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8');
   const delimiter = findDelimiter(text);
   return delimiter === undefined ? undefined : { delimiter, rows: parseRows(text, delimiter) };
 }

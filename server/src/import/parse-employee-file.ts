@@ -25,10 +25,16 @@ async function readTable(file: Buffer): Promise<Table | undefined> {
   return signature === ZIP_SIGNATURE ? readXlsxTable(file) : readCsvTable(file);
 }
 
-/** False for a header that a paged export repeats, and for a row of totals. */
-function isEmployeeRow({ cells }: TableRow, { personalNo: column }: Columns): boolean {
-  const label = (column && cells[column.index]?.text) || cells.find(cell => cell.text)?.text || '';
-  return label !== column?.title && !TOTAL_LABEL_PATTERN.test(foldText(label));
+/** False for a repeated header, a row of totals, and a row with text only in ignored columns. */
+function isEmployeeRow({ cells }: TableRow, columns: Columns): boolean {
+  const label = [columns.personalNo, ...Object.values(columns)]
+    .map(column => column && cells[column.index]?.text)
+    .find(Boolean);
+  return (
+    label !== undefined &&
+    label !== columns.personalNo?.title &&
+    !TOTAL_LABEL_PATTERN.test(foldText(label))
+  );
 }
 
 /**

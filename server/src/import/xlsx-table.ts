@@ -1,7 +1,7 @@
 import { DomainError } from '@tapsheet/core/errors';
 import { DAY_MS, HOUR_MS } from '@tapsheet/core/timesheet/local-time';
 import { range } from 'es-toolkit';
-import { Workbook, type CellValue, type Worksheet } from 'exceljs';
+import type { CellValue, Worksheet } from 'exceljs';
 import { assertArchiveLimits } from './archive-limits';
 import { findHeaderRow } from './header';
 import { createTextCell, hasContent, type Cell, type Table, type TableRow } from './table';
@@ -63,7 +63,9 @@ function readRows(worksheet: Worksheet): TableRow[] {
 async function loadWorksheets(file: Buffer): Promise<Worksheet[]> {
   try {
     await assertArchiveLimits(file);
-    const workbook = new Workbook();
+    // Imported here, so that a CSV file or a refused archive never loads it.
+    const { default: ExcelJS } = await import('exceljs');
+    const workbook = new ExcelJS.Workbook();
     await workbook.xlsx.load(Uint8Array.from(file).buffer, { ignoreNodes: IGNORED_NODES });
     return workbook.worksheets;
   } catch (error) {

@@ -1,4 +1,5 @@
 import { DomainError } from '@tapsheet/core/errors';
+import { joinNames } from '@tapsheet/core/text';
 import type {
   MonthReport,
   ReportEntry,
@@ -9,7 +10,6 @@ import { buildAttendanceElements } from './attendance-elements';
 import { formatElements } from './xml-elements';
 
 const PERSONAL_NO_LENGTH = 5;
-const MAX_NAMED_EMPLOYEES = 10;
 
 interface PayrollEmployee {
   name: string;
@@ -40,10 +40,7 @@ function assertPersonalNos(employees: PayrollEmployee[]): void {
   if (names.length === 0) {
     return;
   }
-  const omittedCount = names.length - MAX_NAMED_EMPLOYEES;
-  const employeeNames =
-    names.slice(0, MAX_NAMED_EMPLOYEES).join(', ') +
-    (omittedCount > 0 ? `, … (+${omittedCount})` : '');
+  const employeeNames = joinNames(names);
   throw new DomainError(
     'invalidPersonalNo',
     `Money S3 needs a unique personalNo of ${PERSONAL_NO_LENGTH} characters: ${employeeNames}`,

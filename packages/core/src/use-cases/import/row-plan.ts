@@ -62,6 +62,10 @@ function getValidFrom(employee: Employee, values: ImportValues, today: string): 
   return values.validFrom ?? (termStart > monthStart ? termStart : monthStart);
 }
 
+function getCentreField({ centre }: ImportValues): ImportField {
+  return centre === undefined ? 'centreCode' : 'centre';
+}
+
 function listNewEmployeeFaults({ values, errors }: MatchedRow, staff: StoredStaff): RowFault[] {
   const { personalNo, name, centre = values.centreCode, hourlyRate } = values;
   const namesake = personalNo && name ? staff.findSimilar(personalNo, name) : undefined;
@@ -82,7 +86,7 @@ function listFaults({ staff, today }: PlanningInput, row: MatchedRow): RowFault[
   if (centreMatches.length > 1) {
     faults.push({ code: 'ambiguousCentre', field: 'centre' });
   } else if (centreMatches.some(centre => !centre.active && centre.id !== storedTerm?.centreId)) {
-    faults.push({ code: 'inactiveCentre', field: values.centreCode ? 'centreCode' : 'centre' });
+    faults.push({ code: 'inactiveCentre', field: getCentreField(values) });
   }
   const { employedFrom, employedUntil } = { ...stored, ...values };
   if (employedFrom && employedUntil && employedUntil < employedFrom) {
@@ -102,7 +106,7 @@ function planUpdate(stored: Employee, row: MatchedRow, today: string): RowPlan {
   const changedFields: ImportField[] = [
     ...UNDATED_FIELDS.filter(field => employee[field] !== stored[field]),
     ...listChangedTermFields(getTermOnDate(stored.terms, validFrom), pickTermValues(fields)).map(
-      field => (field === 'centreId' ? 'centre' : field),
+      field => (field === 'centreId' ? getCentreField(row.values) : field),
     ),
     ...(newChipUid ? ['chipUid' as const] : []),
   ];

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DemoBanner } from '../components/demo/DemoBanner';
+import { CrashScreen } from '../components/feedback/CrashScreen';
 import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { KioskLockProvider } from '../components/kiosk/KioskLockProvider';
@@ -32,7 +33,11 @@ export function AppFrame(): ReactElement {
         {isDemo && <DemoBanner />}
         {/* A provider of their own gives the screens no top inset while a banner covers it. */}
         <SafeAreaProvider>
-          <ErrorBoundary key={callerId} onError={services.crashReporter.reportError}>
+          <ErrorBoundary
+            key={callerId}
+            Fallback={CrashScreen}
+            onError={services.crashReporter.reportError}
+          >
             <SessionRoot />
           </ErrorBoundary>
         </SafeAreaProvider>

@@ -1,7 +1,8 @@
-import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { CrashScreen } from './CrashScreen';
+import { Component, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Rendered in place of children that threw. `onRetry` mounts them again. */
+  Fallback?: ComponentType<{ onRetry: () => void }>;
   onError: (error: unknown) => void;
 }
 
@@ -9,7 +10,6 @@ interface ErrorBoundaryState {
   hasCrashed: boolean;
 }
 
-/** Replaces children that threw with `CrashScreen`, which mounts them again. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state = { hasCrashed: false };
 
@@ -24,10 +24,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   private readonly remountChildren = (): void => this.setState({ hasCrashed: false });
 
   override render(): ReactNode {
-    return this.state.hasCrashed ? (
-      <CrashScreen onRetry={this.remountChildren} />
-    ) : (
-      this.props.children
-    );
+    const { Fallback, children } = this.props;
+    return this.state.hasCrashed
+      ? Fallback && <Fallback onRetry={this.remountChildren} />
+      : children;
   }
 }

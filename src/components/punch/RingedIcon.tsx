@@ -8,6 +8,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import type { Tone } from '../../themes/colors';
 import { useColors } from '../../themes/theme-context';
 import { radius } from '../../themes/tokens';
 
@@ -19,17 +20,23 @@ interface RingedIconProps {
   icon: LucideIcon;
   /** The diameter of the outer ring. */
   size: number;
+  tone?: Tone;
   /** Without it the rings expand once. */
   isPulsing?: boolean;
 }
 
-/** An icon on a green disc inside two translucent rings. */
-export function RingedIcon({ icon: Icon, size, isPulsing }: RingedIconProps): ReactElement {
+/** An icon on a disc inside two translucent rings. */
+export function RingedIcon({
+  icon: Icon,
+  size,
+  tone = 'success',
+  isPulsing,
+}: RingedIconProps): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(isMotionReduced ? 1 : MIN_RING_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
-  const fill = { backgroundColor: colors.primary };
+  const fill = { backgroundColor: colors.toneFill[tone] };
 
   useEffect(() => {
     scale.value = isPulsing
@@ -42,7 +49,10 @@ export function RingedIcon({ icon: Icon, size, isPulsing }: RingedIconProps): Re
       <Animated.View style={[styles.circle, styles.outerRing, fill, scaleStyle]} />
       <Animated.View style={[styles.circle, styles.innerRing, fill, scaleStyle]} />
       <View style={[styles.circle, styles.disc, fill]}>
-        <Icon size={size * 0.28} color={colors.onPrimary} />
+        <Icon
+          size={size * 0.28}
+          color={tone === 'success' ? colors.onPrimary : colors.background}
+        />
       </View>
     </View>
   );

@@ -17,6 +17,8 @@ async function createClockApp(options = {}) {
   };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('saves a punch without a position when GPS is on and location is denied', async () => {
   const app = await createClockApp({
     settings: { defaultGpsOn: true },
@@ -145,4 +147,17 @@ test('requests an absence when days are chosen for Holiday', async () => {
       { interruptionTypeId: app.company.types.HOLIDAY.id, startDate: '2026-06-15' },
     ]),
   );
+});
+
+test('returns to the clock when Retry is pressed after a crash', async () => {
+  const app = await createClockApp();
+  jest.spyOn(console, 'error').mockImplementation(noop);
+  jest.spyOn(app.device.services.permissions, 'hasPermission').mockImplementationOnce(() => {
+    throw new Error('permission check failed');
+  });
+  await app.launchClock();
+
+  await pressControl('Retry');
+
+  expect(await screen.findByLabelText('Arrival')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -8,6 +9,8 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToday } from '../../hooks/useNow';
+import { useOwnMonthQuery } from '../../hooks/useOwnMonthQuery';
 import { useUser } from '../../hooks/useSession';
 import { useEmployeeAttendance, useSyncEngine, useSyncStatus } from '../../hooks/useSync';
 import { ClockContent } from './ClockContent';
@@ -51,6 +54,8 @@ function UnavailableClock(): ReactElement {
 
 export function MobileClockScreen(): ReactElement {
   const attendance = useEmployeeAttendance(useUser().employeeId ?? '');
+  // Stores the month on the device, so that My month also opens offline.
+  useOwnMonthQuery(getMonthOfDate(useToday()));
   return (
     <Screen isWide>
       <ClockHeader attendance={attendance} />

@@ -3,9 +3,9 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { CheckPhotoPreview } from '../../components/punch/CheckPhotoPreview';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/text/Text';
-import { useServices } from '../../hooks/useRuntime';
 import type { CameraHandle } from '../../services/camera/camera';
 import { useColors } from '../../themes/theme-context';
 import { radius } from '../../themes/tokens';
@@ -19,7 +19,6 @@ interface PhotoSheetProps {
 export function PhotoSheet({ isSaving, onSubmit, onClose }: PhotoSheetProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { CameraPreview } = useServices();
   const cameraRef = useRef<CameraHandle>(null);
   return (
     <Sheet
@@ -35,7 +34,7 @@ export function PhotoSheet({ isSaving, onSubmit, onClose }: PhotoSheetProps): Re
       }
     >
       <View style={[styles.frame, { borderColor: colors.primary }]}>
-        <CameraPreview ref={cameraRef} style={StyleSheet.absoluteFill} />
+        <CheckPhotoPreview ref={cameraRef} />
       </View>
       <Text tone="neutral" align="center">
         {t('clock.photo.hint')}

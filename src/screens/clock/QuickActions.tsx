@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Appearance } from '../../components/attendance/record-appearance';
+import { Button } from '../../components/buttons/Button';
 import { Touchable } from '../../components/buttons/Touchable';
 import { IconBadge } from '../../components/lists/IconBadge';
 import { describeAction, getActionKey } from '../../components/punch/punch-appearance';
@@ -67,8 +68,15 @@ export function QuickActions({
 
   const sortedActions = sortBy(actions, [getSortKey]);
   const moreActions = [...sortedActions.slice(QUICK_ACTION_COUNT), ...otherActions];
-  if (actions.length === 0 && otherActions.length === 0) {
-    return null;
+  if (actions.length === 0) {
+    return otherActions.length === 0 ? null : (
+      <Button
+        label={t('terminal.punch.otherAction')}
+        variant="secondary"
+        isCompact
+        onPress={() => onShowMore(otherActions)}
+      />
+    );
   }
   return (
     <View style={styles.row}>

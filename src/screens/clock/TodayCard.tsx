@@ -10,6 +10,7 @@ import { SegmentBar, stackSegments } from '../../components/attendance/SegmentBa
 import { Card } from '../../components/layout/Card';
 import { Badge } from '../../components/lists/Badge';
 import { describePunchState } from '../../components/punch/punch-appearance';
+import { SyncBadges } from '../../components/punch/SyncBadges';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCachedCatalogs } from '../../hooks/useSync';
@@ -56,7 +57,7 @@ export function TodayCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
+      <View style={styles.row}>
         <View accessible style={styles.hours}>
           <Text variant="display">{formatDuration(today.workedMinutes / HOUR_MINUTES)}</Text>
           {today.fundMinutes > 0 && (
@@ -68,21 +69,27 @@ export function TodayCard({
         <Badge {...status} />
       </View>
       <ProgressBar today={today} />
-      <Text variant="caption" tone="neutral">
-        {getProgressText()}
-      </Text>
+      <View style={styles.row}>
+        <Text variant="caption" tone="neutral" style={styles.progressText}>
+          {getProgressText()}
+        </Text>
+        <SyncBadges />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
-  summary: {
+  card: { gap: 6, paddingTop: 10, paddingBottom: spacing.sm },
+  // As high as a badge, so that its appearance does not move the punch button.
+  row: {
+    minHeight: 26,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  progressText: { flex: 1 },
   hours: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
 });

@@ -5,8 +5,8 @@ import { createTestApp } from '../../testing/test-app';
 import { advanceTime, pressControl, pressHardwareBack } from '../../testing/user-actions';
 import { CHIP_UID, createTerminalApp, enterPin, openPinPad } from './testing/terminal-app';
 
-async function launchTerminal(options = {}) {
-  const app = await createTerminalApp(options);
+async function launchTerminal() {
+  const app = await createTerminalApp();
   await app.launchTerminal();
   return app;
 }
@@ -112,10 +112,10 @@ test('stays locked on Company login after revocation and a restart until the PIN
 });
 
 test('reports a crash and returns to idle by itself', async () => {
-  const app = await launchTerminal({ deviceSettings: { photoOn: true } });
-  const error = new Error('camera view failed');
+  const app = await launchTerminal();
+  const error = new Error('permission check failed');
   jest.spyOn(console, 'error').mockImplementation(noop);
-  app.device.services.CameraPreview = () => {
+  app.device.services.permissions.hasPermission = () => {
     throw error;
   };
   await app.tapChip(CHIP_UID);

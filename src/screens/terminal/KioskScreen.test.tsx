@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { advanceTime, fillField, pressControl } from '../../testing/user-actions';
 import { CHIP_UID, createTerminalApp } from './testing/terminal-app';
 
@@ -8,6 +9,8 @@ async function launchAndTap(app) {
   await app.launchTerminal();
   await app.tapChip(CHIP_UID);
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('shows "Chip not registered" and creates no record for an unknown chip', async () => {
   const app = await createTerminalApp();
@@ -40,6 +43,17 @@ test('keeps one record when the same chip and action repeat after 30 s', async (
   expect(await app.listServerRecords()).toMatchObject([{ type: 'arrival', source: 'chip' }]);
 });
 
+test('answers a repeated tap with the saved punch instead of offering Departure', async () => {
+  const app = await createTerminalApp();
+  await launchAndTap(app);
+  await pressControl('Arrival');
+
+  await app.tapChip(CHIP_UID);
+
+  expect(screen.getByText('Arrival already saved at 08:00')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Departure')).toBeNull();
+});
+
 test("shows today's hours and balance after a departure", async () => {
   const app = await createTerminalApp({ now: '2026-06-15T16:15:00+02:00' });
   await app.addRecord({ type: 'arrival', at: '2026-06-15T08:00:00+02:00' });
@@ -61,6 +75,40 @@ test('returns to idle with the waiting count 5 s after an offline punch', async 
   await advanceTime(5000);
 
   expect(screen.getByText('Offline · 1 waiting')).toBeOnTheScreen();
+});
+
+test('syncs three offline punches in time order when the network returns', async () => {
+  const app = await createTerminalApp();
+  await app.launchTerminal();
+  await app.updateDevice({ isConnected: false });
+  for (const action of ['Arrival', 'Break', 'End of break']) {
+    await app.tapChip(CHIP_UID);
+    await pressControl(action);
+    await advanceTime(120_000);
+  }
+
+  await app.updateDevice({ isConnected: true });
+
+  await waitFor(() => expect(screen.queryByText(/waiting/)).not.toBeOnTheScreen());
+  const uploadedRecords = app.httpAdapter.mock.calls
+    .filter(([request]) => request.url === '/records')
+    .flatMap(([request]) => JSON.parse(request.data).records);
+  expect(uploadedRecords.map(record => record.type)).toEqual([
+    'arrival',
+    'interruptionStart',
+    'interruptionEnd',
+  ]);
+  expect(await app.listServerRecords()).toHaveLength(3);
+});
+
+test('does not call a chip unregistered before the first download', async () => {
+  const app = await createTerminalApp({ deviceState: { isConnected: false } });
+  await app.launchAsTerminal(app.terminal);
+  await screen.findByText('Waiting for a connection');
+
+  await app.tapChip(CHIP_UID);
+
+  expect(screen.getByText('The terminal is not ready')).toBeOnTheScreen();
 });
 
 test('returns an abandoned punch screen to idle after 15 s', async () => {
@@ -171,6 +219,19 @@ describe('with check photos on', () => {
     await waitFor(async () =>
       expect(await app.listServerRecords()).toMatchObject([{ flags: ['missingPhoto'] }]),
     );
+  });
+
+  test('saves a punch when the camera view throws', async () => {
+    const app = await createTerminalApp({ deviceSettings });
+    jest.spyOn(console, 'error').mockImplementation(noop);
+    app.device.services.CameraPreview = () => {
+      throw new Error('the device has no front camera');
+    };
+    await launchAndTap(app);
+
+    await pressControl('Arrival');
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
   test("keeps the next person's screen when the previous photo ends late", async () => {

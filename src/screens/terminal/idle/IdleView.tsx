@@ -5,7 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Logo } from '../../../components/brand/Logo';
 import { LanguageSwitch } from '../../../components/inputs/LanguageSwitch';
+import { SyncBadges } from '../../../components/punch/SyncBadges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useKioskLock, useKioskLockState } from '../../../hooks/useKioskLock';
 import { useServices } from '../../../hooks/useRuntime';
 import { useIsDemo, useSession } from '../../../hooks/useSession';
@@ -16,7 +18,6 @@ import { useTerminalLayout } from '../useTerminalLayout';
 import { KioskClock } from './KioskClock';
 import { ReaderPrompt } from './ReaderPrompt';
 import { SampleChips } from './SampleChips';
-import { StatusBadges } from './StatusBadges';
 
 /** Appears after a temporary unlock, and when someone has removed the app's rights. */
 function LockButton(): ReactElement | null {
@@ -47,6 +48,7 @@ interface IdleViewProps {
 export function IdleView({ onOpenMenu, onTurnOnNfc, onSampleChip }: IdleViewProps): ReactElement {
   const { caller } = useSession();
   const isDemo = useIsDemo();
+  const isTablet = useIsTablet();
   const { isLandscape, scaleSize } = useTerminalLayout();
   const padding = { paddingHorizontal: scaleSize(32), paddingTop: scaleSize(28) };
   return (
@@ -57,7 +59,7 @@ export function IdleView({ onOpenMenu, onTurnOnNfc, onSampleChip }: IdleViewProp
           <TerminalText variant="label" numberOfLines={2} style={styles.fill}>
             {caller.kind === 'terminal' && caller.device.name}
           </TerminalText>
-          <StatusBadges />
+          <SyncBadges isLarge={isTablet} />
         </View>
         <View style={[styles.body, isLandscape && styles.landscapeBody]}>
           <KioskClock onLongPress={onOpenMenu} />

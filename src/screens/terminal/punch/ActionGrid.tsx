@@ -30,7 +30,7 @@ export function ActionGrid({ primaryAction, actions, onSelect }: ActionGridProps
         </View>
       )}
       {rows.length > 0 && (
-        <View style={styles.secondary}>
+        <View style={isCompact && isLandscape ? styles.wideSecondary : styles.secondary}>
           <ScrollView persistentScrollbar contentContainerStyle={[styles.growing, { gap }]}>
             {rows.map((row, rowIndex) => (
               <View key={rowIndex} style={[styles.row, styles.growing, { gap }]}>
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   primary: { flex: 5, minHeight: 104 },
   secondary: { flex: 9 },
+  wideSecondary: { flex: 14 },
 });

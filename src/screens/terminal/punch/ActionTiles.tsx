@@ -51,8 +51,8 @@ export function ActionTile({
       onPress={() => onPress(action)}
       style={[
         styles.tile,
-        isCompact && styles.compactTile,
         { backgroundColor: colors.surface, borderRadius: scaleSize(radius.sheet) },
+        isCompact && styles.compactTile,
       ]}
     >
       <IconBadge icon={icon} tone={tone} size={isCompact ? 40 : scaleSize(64)} />
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },
-  compactTile: { flexDirection: 'row', justifyContent: 'flex-start' },
+  compactTile: { flexDirection: 'row', justifyContent: 'flex-start', borderRadius: radius.card },
   label: { flexShrink: 1 },
 });

@@ -1,18 +1,16 @@
-import CircleX from 'lucide-react-native/icons/circle-x';
+import X from 'lucide-react-native/icons/x';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconBadge } from '../../../components/lists/IconBadge';
 import type { RefusalReason } from '../useKioskFlow';
-import { useTerminalLayout } from '../useTerminalLayout';
 import { ResultFrame } from './ResultFrame';
 
 // An unsaved punch costs wages, so its message stays longer.
 const STORAGE_FAILURE_TIMEOUT_MS = 15_000;
 
 const APPEARANCE_BY_REASON = {
-  unknownChip: { icon: CircleX, tone: 'danger' },
+  unknownChip: { icon: X, tone: 'danger' },
   notLoaded: { icon: CloudDownload, tone: 'warning' },
   storageFailure: { icon: TriangleAlert, tone: 'danger' },
 } as const;
@@ -24,12 +22,11 @@ interface RefusalViewProps {
 
 export function RefusalView({ reason, onDone }: RefusalViewProps): ReactElement {
   const { t } = useTranslation();
-  const { scaleSize } = useTerminalLayout();
   const { icon, tone } = APPEARANCE_BY_REASON[reason];
   return (
     <ResultFrame
       tone={tone}
-      icon={<IconBadge icon={icon} tone={tone} size={scaleSize(160)} />}
+      icon={icon}
       title={t(`terminal.${reason}.title`)}
       message={t(`terminal.${reason}.message`)}
       timeoutMs={reason === 'storageFailure' ? STORAGE_FAILURE_TIMEOUT_MS : undefined}

@@ -1,7 +1,9 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { RingedIcon } from '../../../components/punch/RingedIcon';
 import type { Tone } from '../../../themes/colors';
 import { useColors } from '../../../themes/theme-context';
 import { spacing } from '../../../themes/tokens';
@@ -13,7 +15,7 @@ const RESULT_TIMEOUT_MS = 5000;
 
 interface ResultFrameProps extends PropsWithChildren {
   tone: Tone;
-  icon: ReactNode;
+  icon: LucideIcon;
   title: string;
   message: string;
   timeoutMs?: number;
@@ -57,7 +59,7 @@ export function ResultFrame({
     <SafeAreaView style={styles.frame}>
       <GradientBackground tone={tone} />
       <ScrollView contentContainerStyle={[styles.content, { gap: scaleSize(24) }]}>
-        {icon}
+        <RingedIcon icon={icon} tone={tone} size={scaleSize(232)} />
         <View style={styles.texts}>
           <TerminalText role="heading" variant="hero" align="center">
             {title}

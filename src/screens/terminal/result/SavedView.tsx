@@ -8,9 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { getBalanceTone } from '../../../components/attendance/record-appearance';
 import { Card } from '../../../components/layout/Card';
 import type { Stat } from '../../../components/layout/StatRow';
-import { IconBadge } from '../../../components/lists/IconBadge';
 import { describeAction } from '../../../components/punch/punch-appearance';
-import { RingedIcon } from '../../../components/punch/RingedIcon';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCachedCatalogs } from '../../../hooks/useSync';
 import type { EmployeeAttendance, PunchOutcome } from '../../../services/sync/sync-engine';
@@ -74,7 +72,6 @@ export function SavedView({
   onDone,
 }: SavedViewProps): ReactElement {
   const { t } = useTranslation();
-  const { scaleSize } = useTerminalLayout();
   const action = describeAction(t, record, useCachedCatalogs().interruptionTypes).label;
   const time = useFormatters().formatTime(record.at);
 
@@ -82,7 +79,7 @@ export function SavedView({
     return (
       <ResultFrame
         tone="info"
-        icon={<IconBadge icon={CheckCheck} tone="info" size={scaleSize(160)} />}
+        icon={CheckCheck}
         title={t('terminal.punch.alreadySaved', { action, time })}
         message={employee.name}
         onDone={onDone}
@@ -94,7 +91,7 @@ export function SavedView({
   return (
     <ResultFrame
       tone="success"
-      icon={<RingedIcon icon={Check} size={scaleSize(232)} />}
+      icon={Check}
       title={t('common.saved')}
       message={`${employee.name} · ${t('terminal.punch.recordAt', { action, time })}`}
       onDone={onDone}

@@ -2,16 +2,15 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/lists/Badge';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useIsTablet } from '../../../hooks/useIsTablet';
-import { useSyncStatus } from '../../../hooks/useSync';
-import { spacing } from '../../../themes/tokens';
+import { Badge } from '../lists/Badge';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSyncStatus } from '../../hooks/useSync';
+import { spacing } from '../../themes/tokens';
 
-export function StatusBadges(): ReactElement {
+/** Empty while the device is online and has sent every punch. */
+export function SyncBadges({ isLarge }: { isLarge?: boolean }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isTablet = useIsTablet();
   const { pendingCount, failedCount } = useSyncStatus();
   const connectionLabel = compact([
     !isOnline && t('terminal.status.offline'),
@@ -20,14 +19,14 @@ export function StatusBadges(): ReactElement {
   return (
     <View aria-live="polite" style={styles.badges}>
       {connectionLabel !== '' && (
-        <Badge label={connectionLabel} tone="warning" hasDot isLarge={isTablet} />
+        <Badge label={connectionLabel} tone="warning" hasDot isLarge={isLarge} />
       )}
       {failedCount > 0 && (
         <Badge
           label={t('terminal.status.failed', { count: failedCount })}
           tone="danger"
           hasDot
-          isLarge={isTablet}
+          isLarge={isLarge}
         />
       )}
     </View>

@@ -25,6 +25,26 @@ export function matchTimeRange(range: TimeRange | undefined): Expression<SqlBool
     : sql`true`;
 }
 
+/** One employee's records as parallel arrays, which PostgreSQL builds twice as fast as objects. */
+interface TimesheetColumns {
+  employeeId: string;
+  types: TimesheetRecord['type'][];
+  instantsMs: number[];
+  interruptionTypeIds: (string | null)[];
+  jobIds: (string | null)[];
+  confirmations: boolean[];
+}
+
+function zipTimesheetColumns(columns: TimesheetColumns): TimesheetRecord[] {
+  return columns.types.map((type, index) => ({
+    type,
+    atMs: Number(columns.instantsMs[index]),
+    interruptionTypeId: columns.interruptionTypeIds[index] ?? null,
+    jobId: columns.jobIds[index] ?? null,
+    isConfirmed: columns.confirmations[index] === true,
+  }));
+}
+
 export function createRecordRepository(scope: CompanyScope): RecordRepository {
   const { db, companyId } = scope;
   return {
@@ -41,20 +61,19 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
         .execute(),
 
     listForTimesheets: async (employeeIds, range) => {
-      const { rows } = await sql<{ employeeId: string; records: TimesheetRecord[] }>`
-        select "employeeId", json_agg(json_build_object(
-          'type', type,
-          'atMs', round(date_part('epoch', at) * 1000),
-          'interruptionTypeId', "interruptionTypeId",
-          'jobId', "jobId",
-          'isConfirmed', "isConfirmed"
-        )) as records
+      const { rows } = await sql<TimesheetColumns>`
+        select "employeeId",
+          to_json(array_agg(type)) as types,
+          to_json(array_agg((date_part('epoch', at) * 1000)::bigint)) as "instantsMs",
+          to_json(array_agg("interruptionTypeId")) as "interruptionTypeIds",
+          to_json(array_agg("jobId")) as "jobIds",
+          to_json(array_agg("isConfirmed")) as confirmations
         from records
         where "companyId" = ${companyId} and not deleted
           and ${matchAnyOf('employeeId', employeeIds)} and ${matchTimeRange(range)}
         group by "employeeId"
       `.execute(db);
-      return new Map(rows.map(row => [row.employeeId, row.records]));
+      return new Map(rows.map(row => [row.employeeId, zipTimesheetColumns(row)]));
     },
 
     // `offset 0` keeps this one index probe per punch. The planner would otherwise choose a hash

@@ -9,10 +9,9 @@ import { describeInterruptionType } from '../attendance/record-appearance';
 import { FormField, FormTextField } from '../forms/FormField';
 import { FormSheet } from '../forms/FormSheet';
 import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
+import { DateRangeFields } from '../inputs/DateRangeFields';
 import { SwitchRow } from '../inputs/SwitchRow';
 import { RowGroup } from '../lists/RowGroup';
-import { EqualWidthRow } from './EqualWidthRow';
 import { optionalNoteSchema } from './optional-note-schema';
 import { RequestPreview } from './RequestPreview';
 import { RequestTypeField } from './RequestTypeField';
@@ -51,11 +50,6 @@ export function AbsenceRequestSheet({
   });
   const { interruptionTypeId, startDate, endDate, isHalfDay } = form.watch();
 
-  function changeStartDate(date: string): void {
-    form.setValue('startDate', date, { shouldDirty: true });
-    form.setValue('endDate', date > endDate ? date : endDate, { shouldValidate: true });
-  }
-
   // The edit log needs a reason, and the type's name is enough of one for a holiday.
   function submitRequest({ note, ...change }: z.output<typeof formSchema>): Promise<void> {
     const type = typeList?.items.find(({ id }) => id === change.interruptionTypeId);
@@ -74,24 +68,18 @@ export function AbsenceRequestSheet({
       <FormField form={form} name="interruptionTypeId">
         {field => <RequestTypeField {...field} />}
       </FormField>
-      <EqualWidthRow>
-        <DateField
-          label={t('supervision.request.startDate')}
-          icon={undefined}
-          value={startDate}
-          onChange={changeStartDate}
-        />
-        <FormField form={form} name="endDate">
-          {field => (
-            <DateField
-              label={t('supervision.request.endDate')}
-              icon={undefined}
-              minDate={startDate}
-              {...field}
-            />
-          )}
-        </FormField>
-      </EqualWidthRow>
+      <FormField form={form} name="endDate">
+        {({ error }) => (
+          <DateRangeFields
+            startDate={startDate}
+            endDate={endDate}
+            error={error}
+            onChange={(name, date) =>
+              form.setValue(name, date, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        )}
+      </FormField>
       <RowGroup>
         <FormField form={form} name="isHalfDay">
           {field => <SwitchRow label={t('supervision.request.halfDay')} {...field} />}

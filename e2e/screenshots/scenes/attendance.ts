@@ -119,7 +119,7 @@ export async function captureMyMonth({
   captureScreen,
 }) {
   await signIn(TEST_LOGINS.employee);
-  await pressControl(t('attendance.myMonth'));
+  await pressControl(t('clock.myMonth'));
   await getText(t('attendance.totals.wageSoFar')).waitFor();
   await captureScreen('my-month');
   await pressControl(t('attendance.totals.calculation'));

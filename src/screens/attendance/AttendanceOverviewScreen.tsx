@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthFilterBar, type MonthFilter } from '../../components/attendance/MonthFilterBar';
+import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ProfileButton } from '../../components/buttons/ProfileButton';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -35,6 +36,7 @@ export function AttendanceOverviewScreen({
   });
   const isSearching = searchText !== undefined;
   const isHome = role === 'supervisor';
+  const hasClockButton = isHome && employeeId !== null && !isSearching;
 
   const actions = (
     <>
@@ -44,13 +46,6 @@ export function AttendanceOverviewScreen({
         onPress={() => setSearchText(isSearching ? undefined : '')}
       />
       <InboxButton />
-      {isHome && employeeId !== null && (
-        <IconButton
-          icon={Timer}
-          label={t('attendance.overview.ownClock')}
-          onPress={() => navigation.navigate('MobileClock')}
-        />
-      )}
       {isHome && <ProfileButton />}
     </>
   );
@@ -73,10 +68,18 @@ export function AttendanceOverviewScreen({
             items={items}
             filter={filter}
             searchText={searchText}
+            hasFloatingButton={hasClockButton}
             onRefresh={query.refetch}
           />
         )}
       </QueryView>
+      {hasClockButton && (
+        <FloatingButton
+          icon={Timer}
+          label={t('attendance.overview.ownClock')}
+          onPress={() => navigation.navigate('MobileClock')}
+        />
+      )}
     </Screen>
   );
 }

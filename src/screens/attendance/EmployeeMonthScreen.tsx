@@ -1,14 +1,12 @@
 import type { EmployeeMonth, MonthView } from '@tapsheet/core/api/months';
 import { isEmployedInMonth } from '@tapsheet/core/timesheet/employment';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { ShareSheetButton } from '../../components/files/ShareSheetButton';
@@ -48,13 +46,14 @@ export function EmployeeMonthScreen({
   }
 
   function renderMonth(view: MonthView): ReactElement {
-    const isReadOnly = !view.canEdit && view.summary.state === 'open';
     return (
       <MonthProvider view={view} mode={view.canEdit ? 'edit' : 'read'} onAction={setChosenAction}>
-        <MonthContent key={`${month}/${date}`} focusedDate={date} onRefresh={query.refetch}>
-          {isReadOnly && <Notice icon={Eye} message={t('attendance.month.readOnly')} />}
-          <EmployeeTotals />
-        </MonthContent>
+        <MonthContent
+          key={`${month}/${date}`}
+          Totals={EmployeeTotals}
+          focusedDate={date}
+          onRefresh={query.refetch}
+        />
         {canAddEntries(view) && (
           <FloatingButton
             label={t('attendance.record.add')}

@@ -37,9 +37,7 @@ function OwnMonth({ serverView, ...contentProps }: OwnMonthProps): ReactElement 
   const isOpen = view.summary.state === 'open';
   return (
     <MonthProvider view={view} mode={isOpen ? 'request' : 'read'} onAction={setAction}>
-      <MonthContent {...contentProps}>
-        <OwnTotals />
-      </MonthContent>
+      <MonthContent Totals={OwnTotals} {...contentProps} />
       {isOpen && (
         <FloatingButton
           label={t('attendance.absence.request')}

@@ -205,6 +205,11 @@ function toTimesheetDay(day: CountedDay): TimesheetDay {
   };
 }
 
+/** Like `calculateMonthSheet`, without building the days. */
+export function calculateMonthSummary(input: MonthInput): MonthSummary {
+  return summarizeDays(countDays(input), input);
+}
+
 /** Calculates one employee's open month. A running shift is not included. */
 export function calculateMonthSheet(input: MonthInput): MonthSheet {
   const days = countDays(input);

@@ -16,6 +16,7 @@ import { useUpdateEmployeeMutation } from '../../../redux/api/employee-endpoints
 import { useMonthContext } from '../month/month-context';
 import { listDayFixes } from '../month/month-figures';
 import { ChangePreview } from './ChangePreview';
+import { DayRecordsCaption } from './DayRecordsCaption';
 import { buildFixSteps, getProposedValues, listFixOptions, type FixOption } from './fix-steps';
 import { FixAbsenceField } from './FixAbsenceField';
 import { FixOptionRow } from './FixOptionRow';
@@ -93,6 +94,7 @@ function FixForm({ date, options, initialOption, onClose }: FixFormProps): React
       fieldByErrorCode={{ futureTime: 'at' }}
       onClose={onClose}
     >
+      <DayRecordsCaption date={date} />
       <OpenRequestNotice date={date} onNavigate={onClose} />
       <RowGroup>
         {options.map((candidate, index) => (

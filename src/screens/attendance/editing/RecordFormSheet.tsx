@@ -1,7 +1,6 @@
 import type { EditStep } from '@tapsheet/core/api/day-fixes';
 import type { RecordView } from '@tapsheet/core/api/months';
 import { recordChangesSchema } from '@tapsheet/core/api/record-edits';
-import { recordTypeSchema } from '@tapsheet/core/model/record';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,6 @@ import { showSuccessToast } from '../../../components/feedback/toasts';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useZodForm } from '../../../components/forms/useZodForm';
-import { ChoicePills } from '../../../components/inputs/ChoicePills';
-import { RequestTypeField } from '../../../components/supervision/RequestTypeField';
 import { useServices } from '../../../hooks/useRuntime';
 import {
   useAddManualRecordMutation,
@@ -24,14 +21,9 @@ import { InstantField } from './InstantField';
 import { JobField } from './JobField';
 import { ReasonField } from './ReasonField';
 import type { RecordValues } from './record-defaults';
+import { RecordKindField, type RecordKind } from './RecordKindField';
 
-const formSchema = recordChangesSchema
-  .omit({ deleted: true, version: true })
-  .required()
-  .refine(values => values.type !== 'interruptionStart' || values.interruptionTypeId !== null, {
-    path: ['interruptionTypeId'],
-    error: 'common.validation.required',
-  });
+const formSchema = recordChangesSchema.omit({ deleted: true, version: true }).required();
 
 interface RecordFormSheetProps {
   /** Undefined for a new record. */
@@ -59,10 +51,11 @@ export function RecordFormSheet({
   const step: EditStep = record
     ? { ...values, kind: 'editRecord', id: record.id }
     : { ...values, kind: 'addRecord' };
-  const typeOptions = recordTypeSchema.options.map(value => ({
-    value,
-    label: t(`common.recordTypes.${value}`),
-  }));
+
+  function changeKind(kind: RecordKind): void {
+    form.setValue('type', kind.type, { shouldDirty: true });
+    form.setValue('interruptionTypeId', kind.interruptionTypeId, { shouldDirty: true });
+  }
 
   async function submitRecord(output: z.output<typeof formSchema>): Promise<void> {
     const input = { ...output, jobId: output.type === 'departure' ? null : output.jobId };
@@ -82,14 +75,7 @@ export function RecordFormSheet({
       fieldByErrorCode={{ futureTime: 'at' }}
       onClose={onClose}
     >
-      <FormField form={form} name="type">
-        {field => <ChoicePills options={typeOptions} {...field} />}
-      </FormField>
-      {type === 'interruptionStart' && (
-        <FormField form={form} name="interruptionTypeId">
-          {field => <RequestTypeField hasBreak {...field} />}
-        </FormField>
-      )}
+      <RecordKindField value={{ type, interruptionTypeId }} onChange={changeKind} />
       <FormField form={form} name="at">
         {field => <InstantField initialValue={initialValues.at} {...field} />}
       </FormField>

@@ -1,5 +1,4 @@
 import type { DayView } from '@tapsheet/core/api/months';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import { useMonthContext } from './month-context';
 import { RecordRow } from './RecordRow';
 
 const BUTTON_LABELS = {
-  edit: { addRecord: 'attendance.record.add', addAbsence: 'attendance.absence.add' },
+  edit: { addRecord: 'attendance.record.add', addAbsence: 'attendance.day.addAbsence' },
   request: { addRecord: 'attendance.record.request', addAbsence: 'attendance.absence.request' },
 } as const;
 
@@ -56,7 +55,6 @@ export function DayDetails({ day }: { day: DayView }): ReactElement {
                 key={kind}
                 isCompact
                 variant="secondary"
-                icon={Plus}
                 label={t(BUTTON_LABELS[mode][kind])}
                 onPress={() => onAction({ kind, date: day.date })}
                 style={styles.button}
@@ -72,5 +70,5 @@ export function DayDetails({ day }: { day: DayView }): ReactElement {
 const styles = StyleSheet.create({
   footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

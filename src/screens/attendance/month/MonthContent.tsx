@@ -1,5 +1,6 @@
+import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/buttons/FloatingButton';
@@ -8,6 +9,9 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { usePullToRefresh, type RefreshHandler } from '../../../components/layout/usePullToRefresh';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { spacing } from '../../../themes/tokens';
+import { BalanceSheet } from '../totals/BalanceSheet';
+import { MonthBreakdown } from '../totals/MonthBreakdown';
+import type { TotalsProps } from '../totals/TotalsCard';
 import { DayList } from './DayList';
 import { useMonthContext } from './month-context';
 import { UpcomingCard } from './UpcomingCard';
@@ -15,21 +19,18 @@ import { UpcomingCard } from './UpcomingCard';
 export const SUMMARY_COLUMN_WIDTH = 380;
 
 interface MonthContentProps {
-  children: ReactNode;
+  Totals: ComponentType<TotalsProps>;
   /** The day that starts expanded and scrolled into view. */
   focusedDate: string | undefined;
   onRefresh: RefreshHandler;
 }
 
-/** Puts `children`, the totals, above the days, or beside them on a tablet. */
-export function MonthContent({
-  children,
-  focusedDate,
-  onRefresh,
-}: MonthContentProps): ReactElement {
+/** Puts the totals above the days, or beside them on a tablet. */
+export function MonthContent({ Totals, focusedDate, onRefresh }: MonthContentProps): ReactElement {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const { view } = useMonthContext();
+  const { view, mode } = useMonthContext();
+  const [isCalculationOpen, setIsCalculationOpen] = useState(false);
   const refreshControl = usePullToRefresh(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -41,19 +42,26 @@ export function MonthContent({
     }
   }
 
+  const isClosed = view.summary.state !== 'open';
   const summary = (
     <>
-      {view.summary.state !== 'open' && (
-        <Notice icon={Lock} message={t('attendance.month.closed')} />
+      {mode === 'read' && (
+        <Notice
+          icon={isClosed ? Lock : Eye}
+          message={t(isClosed ? 'attendance.month.closed' : 'attendance.month.readOnly')}
+        />
       )}
-      {children}
+      <Totals onShowCalculation={() => setIsCalculationOpen(true)} />
     </>
   );
   return (
     <View style={styles.columns}>
       {isTablet && (
         <View style={styles.summaryColumn}>
-          <ScrollContent>{summary}</ScrollContent>
+          <ScrollContent>
+            {summary}
+            <MonthBreakdown />
+          </ScrollContent>
         </View>
       )}
       <View style={styles.dayColumn}>
@@ -67,6 +75,7 @@ export function MonthContent({
           <DayList focusedDate={focusedDate} onFocusedDayLayout={scrollToFocusedDay} />
         </ScrollView>
       </View>
+      {isCalculationOpen && <BalanceSheet onClose={() => setIsCalculationOpen(false)} />}
     </View>
   );
 }

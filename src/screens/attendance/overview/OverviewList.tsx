@@ -22,6 +22,7 @@ interface OverviewListProps {
   filter: MonthFilter;
   /** Undefined while the search field is hidden. */
   searchText: string | undefined;
+  hasFloatingButton: boolean;
   onRefresh: RefreshHandler;
 }
 
@@ -47,7 +48,7 @@ export function OverviewList({
   items,
   filter,
   searchText,
-  onRefresh,
+  ...listProps
 }: OverviewListProps): ReactElement {
   const navigation = useAppNavigation();
   const isTablet = useIsTablet();
@@ -81,7 +82,7 @@ export function OverviewList({
         )
       }
       emptyState={searchText?.trim() ? <NoSearchResult query={searchText} /> : <NoEmployees />}
-      onRefresh={onRefresh}
+      {...listProps}
     />
   );
 }

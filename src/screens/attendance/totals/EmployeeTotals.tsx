@@ -1,30 +1,39 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatRow } from '../../../components/layout/StatRow';
-import { useColors } from '../../../themes/theme-context';
-import { TotalsCard } from './TotalsCard';
+import { Text } from '../../../components/text/Text';
+import { useToday } from '../../../hooks/useNow';
+import { spacing } from '../../../themes/tokens';
+import { useMonthContext } from '../month/month-context';
+import { isMonthInProgress } from '../month/month-figures';
+import { TotalsCard, type TotalsProps } from './TotalsCard';
 import { useMonthStats } from './useMonthStats';
 
-export function EmployeeTotals(): ReactElement {
+export function EmployeeTotals(props: TotalsProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const { summary, employee } = useMonthContext().view;
+  const isInProgress = isMonthInProgress(summary, useToday());
   const { worked, absence, fund, balance } = useMonthStats();
-  const stats = [worked, absence, fund, { ...balance, label: t('common.figures.balance') }];
   return (
-    <TotalsCard stats={[worked, absence, fund, balance]}>
-      <View style={styles.row}>
-        <View style={styles.stats}>
-          <StatRow stats={stats} />
-        </View>
-        <ChevronRight size={20} color={colors.toneText.neutral} />
+    <TotalsCard {...props} stats={[worked, absence, fund, balance]}>
+      <StatRow
+        stats={[worked, absence, fund, { ...balance, label: t('common.figures.balance') }]}
+      />
+      <View style={styles.footer}>
+        <Text variant="caption" tone="neutral" style={styles.note}>
+          {employee.centreName}
+          {isInProgress && ` · ${t('attendance.totals.untilYesterday')}`}
+        </Text>
+        <Text variant="caption" weight="medium" tone="success">
+          {t('attendance.totals.details')}
+        </Text>
       </View>
     </TotalsCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  stats: { flex: 1 },
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  note: { flex: 1 },
 });

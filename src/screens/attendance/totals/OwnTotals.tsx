@@ -8,10 +8,10 @@ import { Text } from '../../../components/text/Text';
 import { useColors } from '../../../themes/theme-context';
 import { spacing } from '../../../themes/tokens';
 import { useMonthContext } from '../month/month-context';
-import { TotalsCard } from './TotalsCard';
+import { TotalsCard, type TotalsProps } from './TotalsCard';
 import { useMonthStats } from './useMonthStats';
 
-export function OwnTotals(): ReactElement {
+export function OwnTotals(props: TotalsProps): ReactElement {
   const colors = useColors();
   const { workedH, paidAbsenceH, fundH } = useMonthContext().view.summary;
   const { balance, wage, worked, fund, toil } = useMonthStats();
@@ -20,7 +20,7 @@ export function OwnTotals(): ReactElement {
     { length: paidAbsenceH, tone: 'info' },
   ]);
   return (
-    <TotalsCard stats={compact([balance, wage, worked, fund, toil])}>
+    <TotalsCard {...props} stats={compact([balance, wage, worked, fund, toil])}>
       <View>
         <View style={styles.row}>
           <View style={styles.balanceLabel}>

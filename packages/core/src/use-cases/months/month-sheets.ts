@@ -3,7 +3,11 @@ import type { Employee } from '../../model/employee';
 import type { MonthSheet, MonthSummary } from '../../model/month';
 import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
-import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
+import {
+  calculateMonthSheet,
+  calculateMonthSummary,
+  type MonthInput,
+} from '../../timesheet/month-sheet';
 import type { CompanyContext } from '../context';
 
 // These loaders check no access and return wages. Their callers do both.
@@ -94,6 +98,6 @@ export async function loadMonthSummaries(
   const openInputs = await loadOpenInputs(context, includedEmployees, month, closedSummaries);
   return [
     ...closedSummaries.filter(summary => isCentreIncluded(summary.centreId)),
-    ...openInputs.map(input => calculateMonthSheet(input).summary),
+    ...openInputs.map(input => calculateMonthSummary(input)),
   ];
 }

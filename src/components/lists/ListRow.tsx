@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from '../buttons/Touchable';
 import { Text } from '../text/Text';
 import { Badge } from './Badge';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   subtitle?: string;
   /** Colours the title and the icon. */

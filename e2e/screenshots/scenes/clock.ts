@@ -53,3 +53,10 @@ export async function captureClockPhoto({
   await getText(t('clock.permissions.location.blocked')).waitFor();
   await captureScreen('clock-location-blocked');
 }
+
+export async function captureFirstLoad({ t, page, signIn, getText, captureScreen }) {
+  await page.route('**/sync/bootstrap*', route => route.abort());
+  await signIn(TEST_LOGINS.employee);
+  await getText(t('clock.firstLoadFailed')).waitFor();
+  await captureScreen('clock-first-load');
+}

@@ -139,3 +139,22 @@ export async function captureDemoTerminal({ t, pressControl, getControl, capture
   await pressControl('Pavel Kučera');
   await captureScreen('terminal-demo-arrival');
 }
+
+export async function captureFirstLoad(app) {
+  const { t, page, pressControl, getText, captureScreen } = app;
+  await fillSetupForm(app);
+  await page.route('**/sync/bootstrap*', route => route.abort());
+  await pressControl(t('terminal.setup.modes.terminal.submit'));
+  await getText(t('terminal.firstLoad.failedTitle')).waitFor();
+  await captureScreen('terminal-first-load');
+}
+
+export async function captureMissingDeparture(app) {
+  const { chips, records } = await getSampleRepositories(app.api);
+  const [chip] = await chips.list({ uids: [CHIPS.notAtWork] });
+  const lastDeparture = (await records.list({ employeeIds: [chip.employeeId] })).at(-1);
+  await records.update({ ...lastDeparture, deleted: true, version: 2 });
+  await startTerminal(app);
+  await app.tapChip(CHIPS.notAtWork);
+  await app.captureScreen('terminal-missing-departure');
+}

@@ -79,6 +79,9 @@ export async function createTestApp({ now = TEST_NOW, deviceState = {}, settings
       await screen.unmountAsync();
       await launchApp();
     },
+    /** A request that uses a worker thread takes real time, which fake timers do not wait for. */
+    waitForResponses: () =>
+      act(() => Promise.allSettled(httpAdapter.mock.results.map(result => result.value))),
     tapChip: uid => act(async () => device.tapChip(uid)),
     updateDevice: changes => act(async () => device.updateState(changes)),
   };

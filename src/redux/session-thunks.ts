@@ -5,6 +5,7 @@ import { requestLogin } from '../services/api/account-api';
 import type { DemoRole } from '../services/demo/demo-callers';
 import type { Runtime } from '../services/runtime';
 import { getCallerId, isDemoSession, type AppSession } from '../services/session/session';
+import { baseApi } from './api/base-api';
 import { sessionEnded, sessionStarted } from './reducers/session-reducer';
 import { settingsChanged } from './reducers/settings-reducer';
 import type { AppThunk } from './store';
@@ -46,6 +47,8 @@ export function changePassword(session: AppSession, change: PasswordChange): App
   return async (dispatch, _, runtime) => {
     const result = await runtime.createApiClient(session).changePassword(change);
     await dispatch(startUserSession(session.serverUrl, result));
+    // A profile that was requested before the change would restore `mustChangePassword`.
+    dispatch(baseApi.util.resetApiState());
   };
 }
 

@@ -1,12 +1,20 @@
 import { buildDevice } from '@tapsheet/core/testing/entity-builders';
 import { TEST_LOGINS } from '../../../dev/dev-settings';
 
-export async function captureAdminHome({ t, signIn, getControl, getText, captureScreen }) {
+export async function captureAdminHome({
+  t,
+  signIn,
+  updateDevice,
+  getControl,
+  getText,
+  captureScreen,
+}) {
   await signIn(TEST_LOGINS.admin);
   await getText(t('admin.home.monthStates.open')).waitFor();
   await captureScreen('admin-home');
   await getControl(t('admin.home.setUpDevice')).scrollIntoViewIfNeeded();
-  await captureScreen('admin-home-setup');
+  await updateDevice({ isConnected: false });
+  await captureScreen('admin-home-offline');
 }
 
 export async function captureChecklist({ t, signIn, pressControl, getText, captureScreen }) {
@@ -77,10 +85,35 @@ export async function captureCalendar({ t, signIn, pressControl, captureScreen }
   await captureScreen('admin-calendar-add');
 }
 
-export async function captureCompany({ t, signIn, pressControl, getText, captureScreen }) {
+export async function captureCompany({
+  t,
+  signIn,
+  pressControl,
+  fillField,
+  getText,
+  captureScreen,
+}) {
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.company'));
   await captureScreen('admin-company');
   await getText(t('admin.company.serverHint')).scrollIntoViewIfNeeded();
   await captureScreen('admin-company-retention');
+  await fillField(t('admin.company.retention'), '30');
+  await pressControl(t('common.save'));
+  await captureScreen('admin-company-shorten');
+  await pressControl(t('admin.company.shorten'));
+  await getText(t('admin.home.people')).waitFor();
+}
+
+export async function captureDemoAdministration({ t, pressControl, getText, captureScreen }) {
+  await pressControl(t('auth.tryDemo'));
+  await pressControl(t('demo.bannerLabel'));
+  await pressControl(t('common.roles.admin'));
+  await pressControl(t('admin.home.devices'));
+  await getText(t('admin.devices.lockLevels.locked')).waitFor();
+  await captureScreen('admin-demo-devices');
+  await pressControl(t('common.back'));
+  await pressControl(t('settings.title'));
+  await getText(t('demo.exit')).scrollIntoViewIfNeeded();
+  await captureScreen('admin-demo-settings');
 }

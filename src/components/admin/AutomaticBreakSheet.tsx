@@ -23,16 +23,21 @@ const formSchema = z.object({
 
 export function AutomaticBreakSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { defaultHasAutomaticBreak } = useSession().company;
+  const wasEnabled = useSession().company.defaultHasAutomaticBreak ?? false;
   const today = useToday();
   const saveCompany = useSaveCompany();
   const form = useZodForm(formSchema, {
-    isEnabled: defaultHasAutomaticBreak ?? false,
-    // After the first answer, employees may have individual settings that this would overwrite.
-    isForEveryone: defaultHasAutomaticBreak === null,
+    isEnabled: wasEnabled,
+    isForEveryone: false,
     validFrom: getDefaultValidFrom(today),
   });
   const isForEveryone = useWatch({ control: form.control, name: 'isForEveryone' });
+
+  // Saving an unchanged answer must not overwrite the settings of individual employees.
+  function changeAnswer(isEnabled: boolean): void {
+    form.setValue('isEnabled', isEnabled, { shouldDirty: true });
+    form.setValue('isForEveryone', isEnabled !== wasEnabled);
+  }
 
   return (
     <FormSheet
@@ -49,7 +54,13 @@ export function AutomaticBreakSheet({ onClose }: { onClose: () => void }): React
       <Text tone="neutral">{t('admin.automaticBreak.explanation')}</Text>
       <RowGroup>
         <FormField form={form} name="isEnabled">
-          {field => <SwitchRow label={t('admin.automaticBreak.enable')} {...field} />}
+          {field => (
+            <SwitchRow
+              label={t('admin.automaticBreak.enable')}
+              value={field.value}
+              onChange={changeAnswer}
+            />
+          )}
         </FormField>
         <FormField form={form} name="isForEveryone">
           {field => (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Card } from '../layout/Card';
+import type { RefreshHandler } from '../layout/usePullToRefresh';
 import { CardList, type CardListProps } from '../lists/CardList';
 import { CardGrid } from '../lists/CardGrid';
 
@@ -9,7 +10,7 @@ import { CardGrid } from '../lists/CardGrid';
 export function ResponsiveList<Item>({
   renderRow,
   ...listProps
-}: CardListProps<Item>): ReactElement {
+}: CardListProps<Item> & { onRefresh: RefreshHandler }): ReactElement {
   const isTablet = useIsTablet();
   if (!isTablet) {
     return <CardList {...listProps} renderRow={renderRow} />;

@@ -61,6 +61,17 @@ describe('checklist', () => {
     expect(terms.at(-1)).toMatchObject({ validFrom: '2026-06-01', hasAutomaticBreak: true });
   });
 
+  test("keeps an employee's own automatic break when the answer is no", async () => {
+    const app = await launchAsAdmin();
+    const employee = await app.company.addEmployee({ term: { hasAutomaticBreak: true } });
+
+    await pressControl('Decide about breaks');
+    await pressControl('Save');
+
+    await screen.findByText('Breaks decided');
+    expect(await app.company.repositories.employees.list()).toEqual([employee]);
+  });
+
   test('disappears when it is hidden unfinished', async () => {
     await launchAsAdmin();
 

@@ -1,10 +1,14 @@
-import { listCalendarEntries } from '@tapsheet/core/use-cases/calendar/calendar';
+import {
+  listCalendarEntries,
+  type CalendarEntry,
+} from '@tapsheet/core/use-cases/calendar/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CalendarEntryRow } from '../../components/admin/CalendarEntryRow';
+import { CalendarEntrySheet } from '../../components/admin/CalendarEntrySheet';
 import { CompanyDaySheet } from '../../components/admin/CompanyDaySheet';
 import { ResponsiveList } from '../../components/admin/ResponsiveList';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
@@ -25,6 +29,7 @@ export function CalendarScreen(): ReactElement {
   const today = useToday();
   const query = useListCalendarOverridesQuery();
   const [year, setYear] = useState(getYear(today));
+  const [selectedEntry, setSelectedEntry] = useState<CalendarEntry>();
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -50,7 +55,9 @@ export function CalendarScreen(): ReactElement {
             <ResponsiveList
               items={listCalendarEntries(year, overrides)}
               getKey={entry => entry.date}
-              renderRow={entry => <CalendarEntryRow entry={entry} />}
+              renderRow={entry => (
+                <CalendarEntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />
+              )}
               header={
                 <Text variant="caption" tone="neutral">
                   {t('admin.calendar.hint')}
@@ -71,6 +78,9 @@ export function CalendarScreen(): ReactElement {
           </>
         )}
       </QueryView>
+      {selectedEntry && (
+        <CalendarEntrySheet entry={selectedEntry} onClose={() => setSelectedEntry(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ export interface Runtime {
   reachabilityEvents: Emitter<boolean>;
   /** Emits the id of a caller that the server no longer accepts. */
   sessionExpiryEvents: Emitter<string>;
+  /** Emits once the sandbox has the last punches of a demo role that the visitor has left. */
+  demoUploadEvents: Emitter<void>;
   createApiClient(session: AppSession): ApiClient;
 }
 
@@ -52,6 +54,7 @@ export function createRuntime(services: Services): Runtime {
     demoSandbox,
     reachabilityEvents,
     sessionExpiryEvents,
+    demoUploadEvents: createEmitter(),
     createApiClient,
   };
 }

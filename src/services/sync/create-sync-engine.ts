@@ -11,7 +11,7 @@ import { savePunch } from './save-punch';
 import type { SyncContext } from './sync-context';
 import type { Catalogs, SyncEngine, SyncStatus } from './sync-engine';
 import { createSyncScheduler } from './sync-scheduler';
-import { uploadQueue } from './uploader';
+import { uploadPhotos, uploadPunches } from './uploader';
 
 const EMPTY_CATALOGS: Catalogs = { centres: [], interruptionTypes: [], jobs: [] };
 
@@ -60,7 +60,10 @@ async function uploadDemoQueue(
   session: AppSession,
   callbacks: SyncCallbacks,
 ): Promise<void> {
-  await uploadQueue(openSyncContext(runtime, session, { ...callbacks, notifyListeners: noop }));
+  const context = openSyncContext(runtime, session, { ...callbacks, notifyListeners: noop });
+  await uploadPunches(context);
+  await uploadPhotos(context);
+  runtime.demoUploadEvents.emit();
 }
 
 /** Only reads from storage; nothing runs before `startSync`. */
@@ -96,13 +99,16 @@ export function createSyncEngine(
 
   function startSync(): Unsubscribe {
     const stopScheduler = canSync(session) ? scheduler.startSync() : noop;
+    if (!isDemoSession(session)) {
+      return stopScheduler;
+    }
+    const unsubscribe = runtime.demoUploadEvents.subscribe(scheduler.syncNow);
     return () => {
       stopScheduler();
-      if (isDemoSession(session)) {
-        uploadDemoQueue(runtime, session, callbacks).catch(
-          runtime.services.crashReporter.reportError,
-        );
-      }
+      unsubscribe();
+      uploadDemoQueue(runtime, session, callbacks).catch(
+        context.services.crashReporter.reportError,
+      );
     };
   }
 

@@ -1,13 +1,23 @@
+import { isKeptRejectionCode } from '@tapsheet/core/api/records';
 import type { DeviceReport, SyncData } from '@tapsheet/core/api/sync';
 import type { User } from '@tapsheet/core/model/user';
 import { isDemoSession } from '../session/session';
 import { getPhoneDeviceId, removePhoneDeviceId } from './phone-identity';
+import type { PunchQueue } from './punch-queue';
 import type { SyncContext } from './sync-context';
+
+/** Includes the failed punches of which the server keeps no copy, so a month close warns of them. */
+function countUndeliveredPunches(queue: PunchQueue): number {
+  const failedEntries = queue
+    .listEntries('failed')
+    .filter(({ isUploaded, failureCode }) => !isUploaded && !isKeptRejectionCode(failureCode));
+  return queue.countEntries('pending') + failedEntries.length + queue.listUnreadableIds().length;
+}
 
 async function requestSyncData(context: SyncContext, fields: DeviceReport): Promise<SyncData> {
   const { api, cache, clock, queue, session } = context;
   const { config, systemClock } = context.services;
-  const pendingCount = queue.countEntries('pending');
+  const pendingCount = countUndeliveredPunches(queue);
   const report = { ...fields, pendingCount, appVersion: config.appVersion };
   const cursor = cache.getCursor();
   const startMs = systemClock.getElapsedRealtimeMs();

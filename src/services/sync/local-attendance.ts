@@ -5,7 +5,7 @@ import { toInstant } from '@tapsheet/core/model/primitives';
 import { sortByName } from '@tapsheet/core/text';
 import { DUPLICATE_WINDOW_MS } from '@tapsheet/core/timesheet/duplicates';
 import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
-import { getPunchState } from '@tapsheet/core/timesheet/punch-state';
+import { getPunchState, type PunchState } from '@tapsheet/core/timesheet/punch-state';
 import { groupRecordsByDay } from '@tapsheet/core/timesheet/record-days';
 import { compareRecords, toTimesheetRecords } from '@tapsheet/core/timesheet/timesheet-record';
 import { calculateToday } from '@tapsheet/core/timesheet/today';
@@ -16,6 +16,12 @@ import { mergeRecentJobIds, type EmployeeEntry } from './cache-entries';
 import { toQueuedRecord } from './queue-entry';
 import type { SyncContext } from './sync-context';
 import type { EmployeeAttendance, PunchSettings } from './sync-engine';
+
+/** `records` are the recent ones of the cache and the queue, in time order. */
+interface EmployeeState extends EmployeeEntry {
+  state: PunchState;
+  nowMs: number;
+}
 
 export function getPunchSettings({ cache, session }: SyncContext): PunchSettings {
   const { caller, company } = session;
@@ -54,52 +60,64 @@ function findRecentPunch(sortedRecords: SyncRecord[], nowMs: number): SyncRecord
   return isRecent ? lastPunch : undefined;
 }
 
+/** What a press depends on. Undefined for an employee who is not in the cache. */
+export function findEmployeeState(
+  context: SyncContext,
+  employeeId: string,
+): EmployeeState | undefined {
+  const { cache, clock } = context;
+  const company = cache.getCompanyEntry()?.company;
+  const entry = cache.findEmployeeEntry(employeeId);
+  if (!company || !entry) {
+    return undefined;
+  }
+  const { timezone } = company;
+  const nowMs = clock.getNowMs();
+  // A failed punch stays queued indefinitely, and may be dated far in the past or the future.
+  const startInstant = toInstant(getRecordsStartMs({ clock, company }));
+  const endInstant = toInstant(nowMs + FUTURE_TOLERANCE_MS);
+  const records = mergeQueuedRecords(context, employeeId, entry).filter(
+    ({ at }) => startInstant <= at && at <= endInstant,
+  );
+  const { hasOvernightShifts } = getTermOnDate(entry.employee.terms, getLocalDate(nowMs, timezone));
+  const state = getPunchState({
+    records: toTimesheetRecords(records),
+    timezone,
+    hasOvernightShifts,
+    nowMs,
+  });
+  return { ...entry, records, state, nowMs };
+}
+
 export function getAttendance(
   context: SyncContext,
   employeeId: string,
 ): EmployeeAttendance | undefined {
-  const { cache, clock } = context;
-  const companyEntry = cache.getCompanyEntry();
-  const entry = cache.findEmployeeEntry(employeeId);
-  if (!companyEntry || !entry) {
+  const companyEntry = context.cache.getCompanyEntry();
+  const employeeState = findEmployeeState(context, employeeId);
+  if (!companyEntry || !employeeState) {
     return undefined;
   }
-  const { company, calendar, centres, interruptionTypes } = companyEntry;
-  const { timezone, trackingStartDate } = company;
-  const { employee, absences } = entry;
-  const nowMs = clock.getNowMs();
-  const { centreId, hasOvernightShifts } = getTermOnDate(
-    employee.terms,
-    getLocalDate(nowMs, timezone),
-  );
-
-  // A failed punch stays queued indefinitely, and may be dated far in the past or the future.
-  const from = toInstant(getRecordsStartMs({ clock, company }));
-  const until = toInstant(nowMs + FUTURE_TOLERANCE_MS);
-  const recentRecords = mergeQueuedRecords(context, employeeId, entry).filter(
-    ({ at }) => from <= at && at <= until,
-  );
-  const timesheetInput = { records: toTimesheetRecords(recentRecords), timezone, nowMs };
+  const { timezone, trackingStartDate } = companyEntry.company;
+  const { employee, absences, records, state, nowMs } = employeeState;
   const today = calculateToday({
-    ...timesheetInput,
+    records: toTimesheetRecords(records),
     employee,
     absences,
-    interruptionTypes,
-    trackingStartDate,
-    overrides: calendar,
-  });
-  const recordsByDate = groupRecordsByDay(recentRecords, {
+    interruptionTypes: companyEntry.interruptionTypes,
+    overrides: companyEntry.calendar,
     timezone,
-    terms: employee.terms,
+    trackingStartDate,
     nowMs,
   });
+  const recordsByDate = groupRecordsByDay(records, { timezone, terms: employee.terms, nowMs });
   return {
     employee,
-    centre: centres.find(centre => centre.id === centreId),
-    state: getPunchState({ ...timesheetInput, hasOvernightShifts }),
+    centre: companyEntry.centres.find(centre => centre.id === employee.centreId),
+    state,
     today,
     todayRecords: recordsByDate.get(today.date) ?? [],
-    recentPunch: findRecentPunch(recentRecords, nowMs),
+    recentPunch: findRecentPunch(records, nowMs),
   };
 }
 

@@ -85,8 +85,11 @@ export function openPunchQueue(store: KeyValueStore, ownerId: string): PunchQueu
     const updatedEntry = { ...entry, ...getChanges(entry) };
     unindexEntry(id);
     indexEntry(updatedEntry);
-    // Full storage must not stop the upload. The older stored entry is safe to send again.
-    attempt(() => writeJson(store, keyPrefix + id, updatedEntry));
+    // A late photo, position or response must not restore a key that another engine removed.
+    if (store.getString(keyPrefix + id) !== undefined) {
+      // Full storage must not stop the upload. The older stored entry is safe to send again.
+      attempt(() => writeJson(store, keyPrefix + id, updatedEntry));
+    }
   }
 
   for (const key of store.getAllKeys().filter(storedKey => storedKey.startsWith(keyPrefix))) {

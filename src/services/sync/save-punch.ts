@@ -1,7 +1,7 @@
 import { requireFound } from '@tapsheet/core/errors';
 import type { RecordFlag } from '@tapsheet/core/model/record';
 import { isDemoSession } from '../session/session';
-import { getAttendance, getPunchSettings, listRecords } from './local-attendance';
+import { findEmployeeState, getPunchSettings } from './local-attendance';
 import {
   buildPress,
   findRepeatedPunch,
@@ -42,13 +42,11 @@ export async function savePunch(
   request: PunchRequest,
   onComplete: () => void,
 ): Promise<PunchOutcome> {
-  const { session, services, clock, queue, incompleteIds } = context;
+  const { session, services, queue, incompleteIds } = context;
   const { employeeId, takePhoto } = request;
   const pressContext: PressContext = {
     source: session.caller.kind === 'terminal' ? 'chip' : 'mobile',
-    state: requireFound(getAttendance(context, employeeId), 'employee', employeeId).state,
-    records: listRecords(context, employeeId),
-    nowMs: clock.getNowMs(),
+    ...requireFound(findEmployeeState(context, employeeId), 'employee', employeeId),
   };
   const repeatedPunch = findRepeatedPunch(request, pressContext);
   if (repeatedPunch) {

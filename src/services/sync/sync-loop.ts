@@ -2,8 +2,8 @@ export interface SyncLoopOptions {
   /** `signal` aborts when the loop stops. */
   runTask(signal: AbortSignal): Promise<void>;
   onFailure(error: unknown, failureCount: number): void;
-  /** The delay before the next run, after `failureCount` consecutive failures. */
-  getDelayMs(failureCount: number): number;
+  /** The delay after `failureCount` consecutive failures; undefined schedules no next run. */
+  getDelayMs(failureCount: number): number | undefined;
 }
 
 /** Repeats a task, and never runs it twice at the same time. */
@@ -12,8 +12,8 @@ export interface SyncLoop {
   stopLoop(): void;
   /** Resolves after a run that began after this call, or at once while the loop is stopped. */
   runNow(): Promise<void>;
-  /** Whether the last run failed. */
-  isFailing(): boolean;
+  /** Like `runNow`, but does not cut short the delay that follows a failure. */
+  runUnlessFailing(): void;
 }
 
 export function createSyncLoop({ runTask, onFailure, getDelayMs }: SyncLoopOptions): SyncLoop {
@@ -34,8 +34,9 @@ export function createSyncLoop({ runTask, onFailure, getDelayMs }: SyncLoopOptio
         onFailure(error, failureCount);
       }
     }
-    if (!signal.aborted) {
-      timer = setTimeout(runNow, getDelayMs(failureCount));
+    const delayMs = getDelayMs(failureCount);
+    if (!signal.aborted && delayMs !== undefined) {
+      timer = setTimeout(runNow, delayMs);
     }
   }
 
@@ -65,6 +66,10 @@ export function createSyncLoop({ runTask, onFailure, getDelayMs }: SyncLoopOptio
       clearTimeout(timer);
     },
     runNow,
-    isFailing: () => failureCount > 0,
+    runUnlessFailing: () => {
+      if (failureCount === 0) {
+        void runNow();
+      }
+    },
   };
 }

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../subscription';
 import { downloadChanges } from './downloader';
 import type { SyncContext } from './sync-context';
 import { createSyncLoop } from './sync-loop';
-import { uploadQueue } from './uploader';
+import { uploadPhotos, uploadPunches } from './uploader';
 
 /** Lets a terminal know another device's punch within 15 s. */
 const TERMINAL_POLL_INTERVAL_MS = 10_000;
@@ -22,8 +22,9 @@ export interface SyncScheduler {
 }
 
 // The jitter keeps the devices of a company from returning to a restarted server all at once.
-function getBackoffMs(failureCount: number): number {
-  return Math.min(BASE_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS) * random(0.75, 1);
+function getBackoffMs(failureCount: number): number | undefined {
+  const backoffMs = Math.min(BASE_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
+  return failureCount === 0 ? undefined : backoffMs * random(0.75, 1);
 }
 
 export function createSyncScheduler(context: SyncContext): SyncScheduler {
@@ -44,14 +45,23 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
     }
   }
 
-  const uploadLoop = createSyncLoop({
+  const punchLoop = createSyncLoop({
     runTask: async signal => {
-      if (await uploadQueue(context, signal)) {
+      // The batches before a failed one may have photos.
+      const punchCount = await uploadPunches(context, signal).finally(photoLoop.runUnlessFailing);
+      if (punchCount > 0) {
         void downloadLoop.runNow();
       }
     },
     onFailure: reportAppError,
-    getDelayMs: failureCount => (failureCount === 0 ? MAX_BACKOFF_MS : getBackoffMs(failureCount)),
+    getDelayMs: getBackoffMs,
+  });
+
+  // A separate loop, so that a slow or failing photo never delays a punch.
+  const photoLoop = createSyncLoop({
+    runTask: signal => uploadPhotos(context, signal),
+    onFailure: reportAppError,
+    getDelayMs: getBackoffMs,
   });
 
   const downloadLoop = createSyncLoop({
@@ -60,10 +70,13 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
         return;
       }
       await downloadChanges(context, signal);
-      // The server answers again, so the rest of the upload's backoff is skipped.
+      // The server answers again, so the rest of each backoff is skipped.
       if (downloadFailureCode !== null) {
-        void uploadLoop.runNow();
+        void punchLoop.runNow();
+        void photoLoop.runNow();
       }
+      // A failed punch that an administrator has applied may still have its photo.
+      photoLoop.runUnlessFailing();
       setDownloadFailureCode(null);
     },
     onFailure: (error, failureCount) => {
@@ -74,8 +87,10 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
       isTerminal || failureCount > 0 ? TERMINAL_POLL_INTERVAL_MS : PHONE_POLL_INTERVAL_MS,
   });
 
+  const loops = [punchLoop, photoLoop, downloadLoop];
+
   async function syncNow(): Promise<void> {
-    await Promise.all([uploadLoop.runNow(), downloadLoop.runNow()]);
+    await Promise.all(loops.map(loop => loop.runNow()));
   }
 
   function syncIfAvailable(isAvailable: boolean): void {
@@ -86,22 +101,16 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
 
   return {
     startSync: () => {
-      uploadLoop.startLoop();
-      downloadLoop.startLoop();
+      loops.forEach(loop => loop.startLoop());
       const stopFunctions = [
-        uploadLoop.stopLoop,
-        downloadLoop.stopLoop,
+        ...loops.map(loop => loop.stopLoop),
         network.subscribeToConnection(syncIfAvailable),
         appLifecycle.subscribeToForeground(syncIfAvailable),
       ];
       return () => stopFunctions.forEach(stopFunction => stopFunction());
     },
     syncNow,
-    requestUpload: () => {
-      if (!uploadLoop.isFailing()) {
-        void uploadLoop.runNow();
-      }
-    },
+    requestUpload: punchLoop.runUnlessFailing,
     getDownloadFailureCode: () => downloadFailureCode,
   };
 }

@@ -1,5 +1,5 @@
 import { MAX_BATCH_LENGTH, type RecordResult } from '@tapsheet/core/api/records';
-import { takeWhile } from 'es-toolkit';
+import { chunk, takeWhile } from 'es-toolkit';
 import { isErrorCode, toApiFailure, type FailureCode } from '../api/api-failure';
 import type { QueuedPunch, QueueEntry } from './queue-entry';
 import type { SyncContext } from './sync-context';
@@ -74,40 +74,33 @@ async function uploadPhoto(
   queue.updateEntry(id, () => ({ photoUri: null }));
 }
 
-/** Sends one batch, or one photo when no punch is ready. Returns false when nothing was left. */
-async function uploadNext(context: SyncContext): Promise<boolean> {
-  const { queue, incompleteIds } = context;
-  const entries = takeWhile(
-    queue.listEntries('pending'),
-    ({ punch }) => !incompleteIds.has(punch.id),
+/**
+ * Uploads the waiting punches in time order, and resolves with their count. Rejects at the first
+ * failure that a retry may overcome.
+ */
+export async function uploadPunches(context: SyncContext, signal?: AbortSignal): Promise<number> {
+  const entries = context.queue.listEntries('pending').filter(entry => !entry.isUploaded);
+  const punches = takeWhile(
+    entries.map(entry => entry.punch),
+    punch => !context.incompleteIds.has(punch.id),
   );
-  const punches = entries.filter(entry => !entry.isUploaded).map(entry => entry.punch);
-  const [firstEntry] = entries;
-  if (punches.length > 0) {
-    await uploadBatch(context, punches.slice(0, MAX_BATCH_LENGTH));
-  } else if (firstEntry?.photoUri) {
-    await uploadPhoto(context, firstEntry.punch.id, firstEntry.photoUri);
-  } else {
-    return false;
+  for (const batch of chunk(punches, MAX_BATCH_LENGTH)) {
+    if (signal?.aborted) {
+      break;
+    }
+    await uploadBatch(context, batch).finally(context.notifyListeners);
+    context.onUploaded();
   }
-  context.notifyListeners();
-  return true;
+  return punches.length;
 }
 
-/**
- * Uploads the pending punches in time order, then their photos, and resolves with whether it sent
- * anything. Rejects at the first failure that a retry may overcome.
- */
-export async function uploadQueue(context: SyncContext, signal?: AbortSignal): Promise<boolean> {
-  let hasUploaded = false;
-  try {
-    while (!signal?.aborted && (await uploadNext(context))) {
-      hasUploaded = true;
-    }
-  } finally {
-    if (hasUploaded) {
+/** Uploads the photos whose punches the server has. Rejects like `uploadPunches`. */
+export async function uploadPhotos(context: SyncContext, signal?: AbortSignal): Promise<void> {
+  for (const { punch, isUploaded, photoUri } of context.queue.listEntries('pending')) {
+    if (isUploaded && photoUri !== null && !signal?.aborted) {
+      await uploadPhoto(context, punch.id, photoUri);
+      context.notifyListeners();
       context.onUploaded();
     }
   }
-  return hasUploaded;
 }

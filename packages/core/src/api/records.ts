@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../model/primitives';
-import { attendanceRecordSchema, rejectedRecordSchema } from '../model/record';
+import { attendanceRecordSchema, rejectedRecordSchema, type RejectedRecord } from '../model/record';
 import { errorSchema } from './common';
 
 export const MAX_BATCH_LENGTH = 500;
@@ -45,6 +45,11 @@ export type RecordResults = z.infer<typeof recordResultsSchema>;
 
 export const photoReferenceSchema = z.object({ photoRef: idSchema });
 export type PhotoReference = z.infer<typeof photoReferenceSchema>;
+
+/** Whether the server keeps a punch that it refused with `code`, for an administrator to decide. */
+export function isKeptRejectionCode(code: unknown): code is RejectedRecord['errorCode'] {
+  return rejectedRecordSchema.shape.errorCode.options.some(option => option === code);
+}
 
 export const rejectedRecordViewSchema = rejectedRecordSchema.extend({ employeeName: z.string() });
 export type RejectedRecordView = z.infer<typeof rejectedRecordViewSchema>;

@@ -1,12 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
-import type { RecordResult, RecordResults } from '../../api/records';
+import { isKeptRejectionCode, type RecordResult, type RecordResults } from '../../api/records';
 import type { DomainError } from '../../errors';
 import type { Employee } from '../../model/employee';
-import {
-  rejectedRecordSchema,
-  type AttendanceRecord,
-  type RejectedRecord,
-} from '../../model/record';
+import { type AttendanceRecord, type RejectedRecord } from '../../model/record';
 import { compareRecords } from '../../timesheet/timesheet-record';
 import { getNowInstant, runInTransaction, type UseCaseContext } from '../context';
 import { addManualRecord } from '../records/record-edits';
@@ -75,9 +71,8 @@ async function storePunches(transaction: UseCaseContext, batch: Batch): Promise<
     } catch (caughtError) {
       const error = requireDomainError(caughtError);
       outcomeByItem.set(item, toRejectedOutcome(error));
-      const errorCode = rejectedRecordSchema.shape.errorCode.safeParse(error.code).data;
-      if (errorCode) {
-        rejectionsById.set(id, { id, record, errorCode, state: 'open' });
+      if (isKeptRejectionCode(error.code)) {
+        rejectionsById.set(id, { id, record, errorCode: error.code, state: 'open' });
       }
     }
   }

@@ -1,0 +1,186 @@
+import { MAX_PHOTO_BYTES } from '@tapsheet/core/model/photo';
+import { addPunchTeam } from '@tapsheet/core/use-cases/punches/testing/punch-team';
+import { range } from 'es-toolkit';
+import { setUpSuiteDatabase } from '../../testing/suite-database';
+import { createTestServer } from '../../testing/test-server';
+import { waitUntil } from '../../testing/wait-until';
+
+const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xd9]);
+
+const suite = setUpSuiteDatabase();
+let server;
+let team;
+let terminalClient;
+
+beforeEach(async () => {
+  server = await createTestServer({ database: suite.database });
+  team = await addPunchTeam(server.company);
+  terminalClient = await server.createTerminalClient(team.terminal);
+});
+
+async function postRecords(records) {
+  const response = await terminalClient.post('/records', { records });
+  return response.json().results.map(({ status, error }) => error?.code ?? status);
+}
+
+function postPhoto(recordId, content) {
+  const body = new FormData();
+  body.append('photo', new Blob([content]), 'photo.jpg');
+  return terminalClient.post(`/records/${recordId}/photo`, body);
+}
+
+async function countBlockedQueries() {
+  const { rowCount } = await suite.pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+/** Blocks each request at the employee's lock, in order, and then releases the lock. */
+async function runConcurrently(requestFunctions) {
+  const responses = [];
+  await team.repositories.runInTransaction(async ({ employees }) => {
+    await employees.lock([team.employee.id]);
+    for (const sendRequest of requestFunctions) {
+      responses.push(Promise.resolve(sendRequest()));
+      await waitUntil(async () => (await countBlockedQueries()) === responses.length);
+    }
+  });
+  return Promise.all(responses);
+}
+
+describe('POST /records', () => {
+  test('stores the well-formed records of a batch with malformed ones', async () => {
+    const statuses = await postRecords([7, { id: '\u0000' }, team.buildPunch()]);
+
+    expect(statuses).toEqual(['invalidInput', 'invalidInput', 'stored']);
+  });
+
+  test('answers an empty batch with no results', async () => {
+    expect(await postRecords([])).toEqual([]);
+  });
+
+  test('refuses more than 500 records', async () => {
+    const records = range(501).map(() => team.buildPunch());
+
+    const response = await terminalClient.post('/records', { records });
+
+    expect([response.statusCode, await team.listRecords()]).toEqual([400, []]);
+  });
+
+  test('documents the fields of a record', async () => {
+    const { paths } = (await server.anonymousClient.get('/openapi.json')).json();
+
+    const { schema } = paths['/records'].post.requestBody.content['application/json'];
+
+    expect(schema.properties.records.items.required).toEqual([
+      'id',
+      'employeeId',
+      'type',
+      'at',
+      'source',
+    ]);
+  });
+});
+
+describe('concurrent requests', () => {
+  const closeMay = () => server.adminClient.post('/months/2026-05/close', { acceptWarnings: true });
+  const postMayShift = () =>
+    postRecords([
+      team.buildPunch('05-15 08:00:00'),
+      team.buildPunch('05-15 16:00:00', { type: 'departure' }),
+    ]);
+
+  test('store the same batch once', async () => {
+    const batch = [team.buildPunch()];
+
+    const results = await runConcurrently([() => postRecords(batch), () => postRecords(batch)]);
+
+    expect(results).toEqual([['stored'], ['duplicate']]);
+  });
+
+  test('store one of two arrivals within 60 s', async () => {
+    const results = await runConcurrently([
+      () => postRecords([team.buildPunch('06-15 08:00:00')]),
+      () => postRecords([team.buildPunch('06-15 08:00:30')]),
+    ]);
+
+    expect(results).toEqual([['stored'], ['duplicate']]);
+  });
+
+  test('reject a punch that waited for a month close', async () => {
+    const [, statuses] = await runConcurrently([closeMay, postMayShift]);
+
+    expect(statuses).toEqual(['monthClosed', 'monthClosed']);
+  });
+
+  test('count a punch for which a month close waited', async () => {
+    await runConcurrently([postMayShift, closeMay]);
+
+    expect(await team.repositories.closedMonths.listSummaries({})).toMatchObject([{ workedH: 8 }]);
+  });
+});
+
+describe('rejected records', () => {
+  let punch;
+
+  beforeEach(async () => {
+    punch = team.buildPunch();
+    await team.changeEmployee({ archivedAt: '2026-06-10T00:00:00.000Z' });
+    await postRecords([punch]);
+  });
+
+  test('are listed with their ids', async () => {
+    const response = await server.adminClient.get('/rejected-records');
+
+    expect(response.json().items).toMatchObject([{ id: punch.id, errorCode: 'employeeArchived' }]);
+  });
+
+  test.each([
+    ['apply', 'applied'],
+    ['dismiss', 'dismissed'],
+  ])('answer /%s with the state %s', async (action, state) => {
+    const response = await server.adminClient.post(`/rejected-records/${punch.id}/${action}`);
+
+    expect(response.json()).toMatchObject({ state });
+  });
+});
+
+describe('photos', () => {
+  test.each(['/records/:id/photo', '/photos/:photoRef'])('GET %s returns the JPEG', async path => {
+    const { id } = await team.addPunch('06-15 08:00', 'arrival');
+    const { photoRef } = (await postPhoto(id, JPEG)).json();
+
+    const response = await server.adminClient.get(
+      path.replace(':id', id).replace(':photoRef', photoRef),
+    );
+
+    expect([response.headers['content-type'], response.rawPayload]).toEqual(['image/jpeg', JPEG]);
+  });
+
+  test('an upload over the size limit is refused', async () => {
+    const { id } = await team.addPunch('06-15 08:00', 'arrival');
+
+    const response = await postPhoto(id, Buffer.concat([JPEG], MAX_PHOTO_BYTES + 1));
+
+    expect(response.statusCode).toBe(413);
+  });
+});
+
+describe('GET /sync/changes', () => {
+  test('returns a punch that was stored after the bootstrap', async () => {
+    const { cursor } = (await terminalClient.get('/sync/bootstrap')).json();
+    const punch = team.buildPunch();
+    await postRecords([punch]);
+
+    const response = await terminalClient.get(`/sync/changes?cursor=${cursor}&pendingCount=2`);
+
+    expect(response.json().records).toMatchObject([{ id: punch.id }]);
+  });
+
+  test('refuses a malformed cursor', async () => {
+    const response = await terminalClient.get('/sync/changes?cursor=yesterday');
+
+    expect(response.statusCode).toBe(400);
+  });
+});

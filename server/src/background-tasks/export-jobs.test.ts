@@ -4,6 +4,7 @@ import { parseConfig, serverConfigSchema } from '../config';
 import { createExportingCompany, setUpFlexiStandIn } from '../payroll/testing/flexi-fixture';
 import { startServer } from '../start-server';
 import { setUpSuiteDatabase } from '../testing/suite-database';
+import { runAdminStatement } from '../testing/test-database';
 import { TEST_SERVER_CONFIG } from '../testing/test-server';
 import { waitUntil } from '../testing/wait-until';
 
@@ -109,4 +110,24 @@ test('sends new figures after the old ones that another server is still sending'
   await company.waitForExport();
 
   expect(await readOutcome(company)).toEqual({ state: 'exported', hours: ['10'], wages: ['2000'] });
+});
+
+test('resumes an export after a database outage that stopped the runner', async () => {
+  const company = await createPendingCompany();
+  const [resumeWrite, server] = await Promise.all([suspendWageWrite(), startTestServer()]);
+  const name = new URL(suite.databaseUrl).pathname.slice(1);
+  const logWarning = jest.spyOn(server.app.log, 'warn');
+  const logConnectionLoss = jest.spyOn(console, 'error').mockImplementation();
+  cleanups.push(() => logConnectionLoss.mockRestore());
+
+  await runAdminStatement(`alter database ${name} allow_connections false`);
+  await runAdminStatement(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+  );
+  resumeWrite();
+  await waitUntil(() => logWarning.mock.calls.some(([text]) => text.startsWith('Runner stopping')));
+  await runAdminStatement(`alter database ${name} allow_connections true`);
+  await company.waitForExport();
+
+  expect(await readOutcome(company)).toEqual({ state: 'exported', hours: ['8'], wages: ['1600'] });
 });

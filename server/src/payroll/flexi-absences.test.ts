@@ -93,3 +93,14 @@ test('does not write to an absence that ended with the month before', async () =
 
   expect(await company.listRows()).toMatchObject([{ state: 'exported' }]);
 });
+
+test('keeps an absence of the month before whose start was corrected in Flexi', async () => {
+  const company = await createExportingCompany(flexi);
+  await company.addTypeAbsence('SICK', '2026-04-27', '2026-04-30');
+  await company.sendMonth(APRIL);
+  flexi.listRows('nepritomnost')[0].platiOd = '2026-04-25';
+
+  await company.sendMonth(MAY);
+
+  expect(listStoredPeriods()).toEqual(['2026-04-25 2026-04-30']);
+});

@@ -1,7 +1,7 @@
-import { addDays, getMonthDateRange } from '@tapsheet/core/timesheet/local-time';
+import { addDays, getMonthDateRange, getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import { mergeAbsencePeriods } from '@tapsheet/core/use-cases/payroll/absence-periods';
 import type { AbsencePeriod, PayrollEntry } from '@tapsheet/core/use-cases/payroll/business-system';
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import { z } from 'zod';
 import type { FlexiHttp, FlexiRow } from './flexi-http';
 import type { PersonFields } from './flexi-people';
@@ -54,11 +54,19 @@ function toPeriod({ cisMzdSloz, platiOd, platiDo, hodin1Den }: StoredAbsence): A
   };
 }
 
+function isRowOf(row: StoredAbsence, period: AbsencePeriod): boolean {
+  return isEqual(toPeriod(row), period);
+}
+
+function isOutsideMonth({ startDate, endDate }: AbsencePeriod, month: string): boolean {
+  return getMonthOfDate(endDate) < month || getMonthOfDate(startDate) > month;
+}
+
 function listPartsOutsideMonth(period: AbsencePeriod, month: string): AbsencePeriod[] {
-  const { startDate, endDate } = getMonthDateRange(month);
-  if (period.endDate < startDate || period.startDate > endDate) {
+  if (isOutsideMonth(period, month)) {
     return [period];
   }
+  const { startDate, endDate } = getMonthDateRange(month);
   const parts: AbsencePeriod[] = [];
   if (period.startDate < startDate) {
     parts.push({ ...period, endDate: addDays(startDate, -1) });
@@ -82,13 +90,15 @@ export function buildAbsenceWrites(
   // The code is users' text, so it is encoded to keep Flexi's identifier syntax out of the id.
   const getId = ({ startDate, code }: AbsencePeriod): string =>
     buildExternalId(entry.employeeId, startDate, Buffer.from(code).toString('base64url'));
-  const storedPeriods = storedRows.map(toPeriod);
-  const keptPeriods = storedPeriods.flatMap(period => listPartsOutsideMonth(period, month));
+  const keptPeriods = storedRows.flatMap(row => listPartsOutsideMonth(toPeriod(row), month));
   const periods = mergeAbsencePeriods([...keptPeriods, ...entry.absences]);
   // A row of another month may be locked in Flexi, so it is written only when it changes.
-  const otherMonthPeriods = storedPeriods.filter(period => keptPeriods.includes(period));
+  const [unchangedRows, replacedRows] = partition(
+    storedRows,
+    row => isOutsideMonth(toPeriod(row), month) && periods.some(period => isRowOf(row, period)),
+  );
   const rows = periods
-    .filter(period => !otherMonthPeriods.some(otherPeriod => isEqual(otherPeriod, period)))
+    .filter(period => !unchangedRows.some(row => isRowOf(row, period)))
     .map(period => ({
       id: getId(period),
       ...person,
@@ -97,5 +107,5 @@ export function buildAbsenceWrites(
       platiDo: period.endDate,
       hodin1Den: period.firstDayH === null ? '' : formatDecimal(period.firstDayH),
     }));
-  return [...buildDeletions(storedRows, periods.map(getId)), ...rows];
+  return [...buildDeletions(replacedRows, rows), ...rows];
 }

@@ -49,6 +49,5 @@ export function buildJobHourWrites(
       poznam: `${job.code} ${job.name}`,
     }),
   }));
-  const currentIds = rows.map(row => row.id);
-  return [...buildDeletions(storedRows, currentIds), ...rows];
+  return [...buildDeletions(storedRows, rows), ...rows];
 }

@@ -42,10 +42,10 @@ export function groupOwnRows<Row extends StoredRow>(rows: Row[]): Map<string, Ow
   return rowsByEmployeeId;
 }
 
-/** Builds the rows that delete each of `storedRows` whose external id is not in `currentIds`. */
-export function buildDeletions(storedRows: OwnRow[], currentIds: string[]): FlexiRow[] {
+/** Builds the rows that delete each of `storedRows` that `currentRows` does not replace. */
+export function buildDeletions(storedRows: OwnRow[], currentRows: FlexiRow[]): FlexiRow[] {
   return storedRows
-    .filter(row => !currentIds.includes(row.externalId))
+    .filter(row => !currentRows.some(({ id }) => id === row.externalId))
     .map(row => ({ id: row.externalId, '@action': 'delete' }));
 }
 

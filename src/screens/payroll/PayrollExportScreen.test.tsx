@@ -107,7 +107,7 @@ test('completes the export with a file when the company has no business system',
   await app.openPayroll();
 
   await pressControl('Share as a file');
-  await pressControl(/^CSV/);
+  await pressControl(/^Money S3/);
   await pressControl('Mark as exported');
 
   expect(await screen.findByText('Handed over as a file')).toBeOnTheScreen();

@@ -14,7 +14,6 @@ import { useToday } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { PayrollContent } from './overview/PayrollContent';
 import { PayrollContext, type PayrollSheet } from './payroll-context';
-import { getPayrollStage } from './payroll-stage';
 import { PayrollSheets } from './sheets/PayrollSheets';
 import { usePayrollOverviewQuery } from './usePayrollOverviewQuery';
 
@@ -38,7 +37,7 @@ export function PayrollExportScreen(): ReactElement {
 
   const actions = query.currentData && (
     <>
-      {getPayrollStage(query.currentData) === 'open' && (
+      {query.currentData.rows.length > 0 && (
         <IconButton
           icon={Share2}
           label={t('payroll.share')}

@@ -6,13 +6,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { WriteStatus } from '../../../components/feedback/WriteStatus';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useExportMonthMutation } from '../../../redux/api/payroll-endpoints';
 import { spacing } from '../../../themes/tokens';
 import { usePayrollContext } from '../payroll-context';
 import { getPayrollStage } from '../payroll-stage';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const EXPORT_LABEL_BY_STAGE = {
   closed: 'payroll.export.action',
@@ -23,21 +23,17 @@ const EXPORT_LABEL_BY_STAGE = {
 function ExportButton({ stage }: { stage: keyof typeof EXPORT_LABEL_BY_STAGE }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { scope, refetchPayroll } = usePayrollContext();
-  const [exportMonth] = useExportMonthMutation();
-  const { runAction, isRunning, error } = useAsyncAction(async () => {
-    await exportMonth(scope).unwrap();
-    await refetchPayroll();
-  });
+  const { scope } = usePayrollContext();
+  const [exportMonth, { isLoading, error }] = useExportMonthMutation();
   return (
     <>
-      <WriteStatus error={error} />
+      <ErrorNotice error={error} />
       <Button
         label={t(EXPORT_LABEL_BY_STAGE[stage])}
         icon={stage === 'exportFailed' ? RefreshCw : Send}
         isDisabled={!isOnline}
-        isLoading={isRunning || stage === 'exporting'}
-        onPress={runAction}
+        isLoading={isLoading || stage === 'exporting'}
+        onPress={() => exportMonth(scope)}
       />
     </>
   );
@@ -47,13 +43,13 @@ function ExportButton({ stage }: { stage: keyof typeof EXPORT_LABEL_BY_STAGE }):
 export function PayrollButtons(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
   const { payroll, openSheet } = usePayrollContext();
   const { hasBusinessSystem } = payroll;
   const stage = getPayrollStage(payroll);
   if (stage === 'open') {
     return (
       <View style={styles.buttons}>
-        <WriteStatus />
         <Button
           label={t('payroll.close.action')}
           icon={Lock}
@@ -63,15 +59,18 @@ export function PayrollButtons(): ReactElement {
       </View>
     );
   }
+  const canExport = hasBusinessSystem && stage !== 'exported';
   return (
     <View style={styles.buttons}>
-      {hasBusinessSystem && stage !== 'exported' && <ExportButton stage={stage} />}
-      <Button
-        label={t('payroll.share')}
-        icon={FileSpreadsheet}
-        variant={hasBusinessSystem || stage === 'exported' ? 'secondary' : 'primary'}
-        onPress={() => openSheet({ name: 'share' })}
-      />
+      {canExport && <ExportButton stage={stage} />}
+      {!(canExport && isShortWindow) && (
+        <Button
+          label={t('payroll.share')}
+          icon={FileSpreadsheet}
+          variant={hasBusinessSystem || stage === 'exported' ? 'secondary' : 'primary'}
+          onPress={() => openSheet({ name: 'share' })}
+        />
+      )}
     </View>
   );
 }

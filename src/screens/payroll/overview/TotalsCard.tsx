@@ -6,19 +6,33 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { StatRow } from '../../../components/layout/StatRow';
+import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useColors } from '../../../themes/theme-context';
 import { radius, spacing } from '../../../themes/tokens';
 import { usePayrollContext } from '../payroll-context';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function TotalsCard(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDuration, formatMoney } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const { payroll, openSheet } = usePayrollContext();
-  const { rows } = payroll;
+  const { rows, findings, progress } = payroll;
   const wages = formatMoney(sumBy(rows, row => row.wage));
+  const openTotals = (): void => openSheet({ name: 'totals' });
+
+  // Leaves room for the first findings or failures to show without scrolling.
+  if (isShortWindow && (findings.length > 0 || progress.failedCount > 0)) {
+    return (
+      <Card isFlush>
+        <ListRow title={t('payroll.totalWages')} value={wages} onPress={openTotals} />
+      </Card>
+    );
+  }
+
   const stats = [
     { label: t('payroll.employees'), value: String(rows.length) },
     { label: t('common.figures.worked'), value: formatDuration(sumBy(rows, row => row.workedH)) },
@@ -31,7 +45,7 @@ export function TotalsCard(): ReactElement {
   return (
     <Touchable
       label={[t('payroll.totalWages'), wages, ...statTexts].join(', ')}
-      onPress={() => openSheet({ name: 'totals' })}
+      onPress={openTotals}
       style={styles.card}
     >
       <Card>

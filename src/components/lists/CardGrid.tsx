@@ -15,7 +15,7 @@ interface CardGridProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState?: ReactElement;
-  onRefresh: RefreshHandler;
+  onRefresh?: RefreshHandler;
   hasFloatingButton?: boolean;
 }
 

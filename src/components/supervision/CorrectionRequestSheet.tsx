@@ -9,11 +9,12 @@ import { z } from 'zod';
 import { useToday } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
+import { describeRecord } from '../attendance/record-appearance';
 import { FormField, FormTextField } from '../forms/FormField';
 import { FormSheet } from '../forms/FormSheet';
 import { useZodForm } from '../forms/useZodForm';
-import { ChoicePills } from '../inputs/ChoicePills';
 import { DateField } from '../inputs/DateField';
+import { SelectField } from '../inputs/SelectField';
 import { TimeField } from '../inputs/TimeField';
 import { EqualWidthRow } from './EqualWidthRow';
 import { RequestPreview } from './RequestPreview';
@@ -78,7 +79,14 @@ export function CorrectionRequestSheet({
       onClose={onClose}
     >
       <FormField form={form} name="type">
-        {field => <ChoicePills options={typeOptions} {...field} />}
+        {field => (
+          <SelectField
+            label={t('supervision.request.record')}
+            icon={describeRecord(t, field.value).icon}
+            options={typeOptions}
+            {...field}
+          />
+        )}
       </FormField>
       {values.type === 'interruptionStart' && (
         <FormField form={form} name="interruptionTypeId">

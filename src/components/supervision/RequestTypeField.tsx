@@ -13,12 +13,13 @@ interface RequestTypeFieldProps {
   hasBreak?: boolean;
 }
 
-/** Chooses an active interruption type. */
+/** Chooses an active interruption type, or keeps the current one. */
 export function RequestTypeField({ hasBreak, ...field }: RequestTypeFieldProps): ReactElement {
   const { t } = useTranslation();
   const { data } = useListInterruptionTypesQuery();
   const options = (data?.items ?? [])
-    .filter(type => type.active && (hasBreak || type.code !== BREAK_CODE))
+    .filter(type => type.active || type.id === field.value)
+    .filter(type => hasBreak || type.code !== BREAK_CODE)
     .map(type => {
       const { label, icon, tone } = describeInterruptionType(t, type);
       return { value: type.id, label, icon, leading: <IconBadge icon={icon} tone={tone} /> };

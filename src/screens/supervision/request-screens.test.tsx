@@ -122,3 +122,21 @@ describe('a supervisor', () => {
     expect(screen.queryByLabelText('Approve')).toBeNull();
   });
 });
+
+test('the demo shows the request of its employee to its supervisor', async () => {
+  const switchRole = async role => {
+    await pressControl('Demo: switch role or exit');
+    await pressControl(role);
+  };
+  await app.launchApp();
+  await pressControl('Try demo');
+  await switchRole('Employee');
+
+  await pressControl(/Report when you left/);
+  await pressControl('Send request');
+  await screen.findByText('Request sent');
+  await switchRole('Supervisor');
+  await pressControl('Requests');
+
+  expect(await screen.findByText('“Forgot to punch”')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { NfcStatus } from '../services/nfc/nfc-reader';
 import { useServices } from './useRuntime';
 
@@ -18,10 +18,15 @@ export function useNfcStatus(): NfcStatus | undefined {
 /** Calls `onChip` with the UID of each tapped chip while `isEnabled`. */
 export function useChipListener(onChip: (uid: string) => void, isEnabled = true): void {
   const { nfc } = useServices();
-  const handleChip = useEffectEvent(onChip);
+  // A new subscription on every render would restart the reader and read a held chip again.
+  const onChipRef = useRef(onChip);
+
+  useEffect(() => {
+    onChipRef.current = onChip;
+  });
 
   useEffect(
-    () => (isEnabled ? nfc.subscribeToChips(uid => handleChip(uid)) : undefined),
+    () => (isEnabled ? nfc.subscribeToChips(uid => onChipRef.current(uid)) : undefined),
     [nfc, isEnabled],
   );
 }

@@ -73,7 +73,15 @@ export async function captureEmployees({
   await captureScreen('employees-archive');
 }
 
-export async function captureChips({ t, signIn, pressControl, getText, tapChip, captureScreen }) {
+export async function captureChips({
+  t,
+  signIn,
+  pressControl,
+  getControl,
+  getText,
+  tapChip,
+  captureScreen,
+}) {
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.chips'));
   await getText(SAMPLE_NAMES.missingDeparture).waitFor();

@@ -1,17 +1,11 @@
 import type { Centre } from '@tapsheet/core/model/catalog';
-import type { Role, User } from '@tapsheet/core/model/user';
+import type { User } from '@tapsheet/core/model/user';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '../../themes/colors';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Avatar } from '../lists/Avatar';
 import { ListRow } from '../lists/ListRow';
-
-const TONE_BY_ROLE: Record<Role, Tone> = {
-  admin: 'success',
-  supervisor: 'info',
-  employee: 'neutral',
-};
 
 interface AccountRowProps {
   user: User;
@@ -21,10 +15,12 @@ interface AccountRowProps {
 
 export function AccountRow({ user, centres, onPress }: AccountRowProps): ReactElement {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const centreNames = centres
     .filter(centre => user.centreIds.includes(centre.id))
     .map(centre => centre.name);
   const rightsText = compact([
+    t(`common.roles.${user.role}`),
     centreNames.join(', '),
     user.role === 'supervisor' && !user.canEdit && t('people.accounts.readOnly'),
   ]).join(' · ');
@@ -32,9 +28,10 @@ export function AccountRow({ user, centres, onPress }: AccountRowProps): ReactEl
     <ListRow
       leading={<Avatar name={user.name} />}
       title={user.name}
-      subtitle={compact([user.name !== user.email && user.email, rightsText]).join('\n')}
-      badge={{ label: t(`common.roles.${user.role}`), tone: TONE_BY_ROLE[user.role] }}
-      trailing={null}
+      subtitle={compact([user.name !== user.email && user.email, !isTablet && rightsText]).join(
+        '\n',
+      )}
+      value={isTablet ? rightsText : undefined}
       onPress={onPress}
     />
   );

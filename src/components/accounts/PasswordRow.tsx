@@ -31,6 +31,7 @@ function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () => void
     <FormSheet
       title={t('people.accounts.resetPassword')}
       form={form}
+      submitLabel={t('people.accounts.resetPassword')}
       onSubmit={resetPassword}
       onClose={onClose}
     >

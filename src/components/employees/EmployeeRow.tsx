@@ -29,7 +29,7 @@ export function EmployeeColumnHeadings({ isArchive }: { isArchive: boolean }): R
         <Cell variant="caption" align="right">
           {t('people.terms.dailyFund')}
         </Cell>
-        <Cell variant="caption" align="right">
+        <Cell variant="caption" align="right" style={styles.wideCell}>
           {t(isArchive ? 'people.employee.employment' : 'people.chips.chip')}
         </Cell>
       </View>
@@ -65,20 +65,15 @@ export function EmployeeRow({
   }
 
   const status = getStatus();
+  const summary = compact([personalNo, centreName]).join(' · ');
   const rowProps = { leading: <Avatar name={name} photoRef={photoRef} />, title: name, onPress };
   if (!isTablet) {
-    return (
-      <ListRow
-        {...rowProps}
-        subtitle={compact([personalNo, centreName]).join(' · ')}
-        badge={status}
-        trailing={status && null}
-      />
-    );
+    return <ListRow {...rowProps} subtitle={summary} badge={status} trailing={status && null} />;
   }
   return (
     <ListRow
       {...rowProps}
+      aria-label={compact([name, summary, status?.label]).join(', ')}
       subtitle={personalNo}
       trailing={
         <View style={styles.cells}>
@@ -87,7 +82,7 @@ export function EmployeeRow({
           <Cell align="right">
             {dailyFundHours !== undefined && formatDuration(dailyFundHours)}
           </Cell>
-          <Cell align="right" tone={status?.tone ?? 'neutral'}>
+          <Cell align="right" tone={status?.tone ?? 'neutral'} style={styles.wideCell}>
             {status?.label ?? chipUid}
           </Cell>
         </View>
@@ -100,4 +95,5 @@ const styles = StyleSheet.create({
   headings: { flexDirection: 'row', paddingHorizontal: spacing.lg },
   cells: { width: '64%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cell: { flex: 1 },
+  wideCell: { flex: 1.5 },
 });

@@ -1,6 +1,6 @@
 import { getTermOnDate, type Employee, type EmploymentTerm } from '@tapsheet/core/model/employee';
 import { addDays } from '@tapsheet/core/timesheet/local-time';
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -34,14 +34,18 @@ export function TermHistory({ terms }: Pick<Employee, 'terms'>): ReactElement | 
   }
 
   function describeValues(term: EmploymentTerm): string {
-    return compact([
+    const payValues = [
       centres?.find(centre => centre.id === term.centreId)?.name,
       t('people.terms.perHour', { amount: formatMoney(term.hourlyRate, 2) }),
       t('people.terms.perDay', { duration: formatDuration(term.dailyFundHours) }),
-      term.workWeekdays.map(formatWeekday).join(',\u00A0') || t('people.terms.noWorkWeekdays'),
+    ];
+    const scheduleValues = [
+      term.workWeekdays.map(formatWeekday).map(upperFirst).join(', ') ||
+        t('people.terms.noWorkWeekdays'),
       term.hasOvernightShifts && t('people.terms.overnightShifts'),
       term.hasAutomaticBreak && t('people.terms.automaticBreak'),
-    ]).join(' · ');
+    ];
+    return [payValues, scheduleValues].map(values => compact(values).join(' · ')).join('\n');
   }
 
   return (

@@ -29,7 +29,7 @@ function getInitialValues(
     return {
       employeeId: employeeId ?? null,
       name: '',
-      account: { ...getEmptyAccountValues(isDemo), role: 'employee' },
+      account: { ...getEmptyAccountValues(isDemo), role: employeeId ? 'employee' : 'supervisor' },
     };
   }
   const { name, role, email, centreIds, canEdit } = user;
@@ -78,6 +78,7 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
       }}
       isFinished={isRemoved}
     >
+      {user && !isDemo && <PasswordRow user={user} />}
       <FormField form={form} name="employeeId">
         {field => (
           <SelectField
@@ -101,7 +102,6 @@ export function AccountFormScreen({ route }: ScreenProps<'AccountForm'>): ReactE
       <FormProvider {...form}>
         <AccountFields />
       </FormProvider>
-      {user && !isDemo && <PasswordRow user={user} />}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
+import { isUtf8 } from 'node:buffer';
 import { DomainError } from '@tapsheet/core/errors';
 import { CsvError, parse } from 'csv-parse/sync';
 import { decode } from 'iconv-lite';
-import { detect } from 'jschardet';
 import { findHeaderRow } from './header';
 import {
   createRowLimitError,
@@ -13,12 +13,32 @@ import {
   type TableRow,
 } from './table';
 
-const ENCODINGS = ['UTF-8', 'windows-1250', 'UTF-16LE'];
-/** Detection is slow, so it reads only this far past the first byte that is not ASCII. */
-const ENCODING_SAMPLE_BYTES = 16 * 1024;
+const UTF_16_BYTE_ORDER_MARK = 'fffe';
 const DELIMITERS = [';', ',', '\t', '|'];
 /** Some programs export `="00042"` to stop Excel from dropping the zeros. */
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
+/** `relax_quotes` joins the lines from a quote that is left open up to the next quote. */
+const JOINED_LINES_PATTERN = /^"[^"\r\n]*[\r\n]/;
+
+/** The three encodings in which Czech Excel saves text. */
+function getEncoding(file: Buffer): string {
+  if (file.toString('hex', 0, 2) === UTF_16_BYTE_ORDER_MARK) {
+    return 'utf-16le';
+  }
+  return isUtf8(file) ? 'utf-8' : 'windows-1250';
+}
+
+function createQuoteError(rowNumber: number): DomainError {
+  return new DomainError('unclosedQuote', `row ${rowNumber} has an unclosed quote`, { rowNumber });
+}
+
+function toTableRow(fields: string[], rowNumber: number): TableRow {
+  if (fields.some(field => JOINED_LINES_PATTERN.test(field))) {
+    throw createQuoteError(rowNumber);
+  }
+  const cells = fields.map(field => createTextCell(field.replace(TEXT_FORMULA_PATTERN, '$1')));
+  return { rowNumber, cells };
+}
 
 /** Finds the delimiter that splits one of the first lines into known headers. */
 function findDelimiter(text: string): string | undefined {
@@ -46,11 +66,9 @@ function parseRows(text: string, delimiter: string): TableRow[] {
       ltrim: true,
       on_record: (fields, { records, empty_lines }) => {
         rowNumber = records + empty_lines;
-        const cells = fields.map(field =>
-          createTextCell(field.replace(TEXT_FORMULA_PATTERN, '$1')),
-        );
-        if (hasContent(cells)) {
-          rows.push({ rowNumber, cells });
+        const row = toTableRow(fields, rowNumber);
+        if (hasContent(row.cells)) {
+          rows.push(row);
         }
         if (rows.length > MAX_TABLE_ROWS) {
           throw createRowLimitError();
@@ -59,17 +77,14 @@ function parseRows(text: string, delimiter: string): TableRow[] {
       },
     });
   } catch (error) {
-    throw error instanceof CsvError
-      ? new DomainError('unclosedQuote', error.message, { rowNumber: rowNumber + 1 })
-      : error;
+    throw error instanceof CsvError ? createQuoteError(rowNumber + 1) : error;
   }
   return rows;
 }
 
 /** Returns undefined when the text has no header row. */
 export function readCsvTable(file: Buffer): Table | undefined {
-  const sample = file.subarray(0, file.findIndex(byte => byte > 0x7f) + ENCODING_SAMPLE_BYTES);
-  const text = decode(file, detect(sample, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8');
+  const text = decode(file, getEncoding(file));
   const delimiter = findDelimiter(text);
   return delimiter === undefined ? undefined : { delimiter, rows: parseRows(text, delimiter) };
 }

@@ -1,4 +1,8 @@
-import { MAX_IMPORT_BYTES, type ImportResult } from '@tapsheet/core/api/employee-import';
+import {
+  importResultSchema,
+  MAX_IMPORT_BYTES,
+  type ImportResult,
+} from '@tapsheet/core/api/employee-import';
 import { DomainError } from '@tapsheet/core/errors';
 import { useEffect, useState } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
@@ -47,10 +51,6 @@ export function useEmployeeImport(): EmployeeImport {
     [fileUri, files, crashReporter],
   );
 
-  async function loadPreview(file: PickedFile): Promise<void> {
-    setState({ step: 'preview', file, preview: await api.importEmployees(file, { dryRun: true }) });
-  }
-
   const chooseAction = useAsyncAction(async () => {
     const file = await files.pickFile(IMPORT_MIME_TYPES);
     if (!file) {
@@ -61,16 +61,19 @@ export function useEmployeeImport(): EmployeeImport {
     if (file.sizeBytes > MAX_IMPORT_BYTES) {
       throw new DomainError('payloadTooLarge', `file must be at most ${MAX_IMPORT_BYTES} bytes`);
     }
-    await loadPreview(file);
+    setState({ step: 'preview', file, preview: await api.importEmployees(file, { dryRun: true }) });
   });
 
   const confirmAction = useAsyncAction(async (file: PickedFile) => {
     const { data: counts, error } = await importEmployees(file);
     if (counts) {
       setState({ step: 'done', counts });
-    } else if (toApiFailure(error).code === 'invalidRows') {
+      return;
+    }
+    const { code, details } = toApiFailure(error);
+    if (code === 'invalidRows') {
       // The company has changed since the preview.
-      await loadPreview(file);
+      setState({ step: 'preview', file, preview: importResultSchema.parse(details) });
     }
   });
 

@@ -24,7 +24,8 @@ interface ImportPlan {
 
 function toRowResult(file: ParsedEmployeeFile, row: ParsedRow, plan: RowPlan): RowResult {
   if (plan.status !== 'refused') {
-    return { ...row, status: plan.status, changedFields: plan.changedFields };
+    const values = { ...row.values, name: plan.employee.name };
+    return { ...row, values, status: plan.status, changedFields: plan.changedFields };
   }
   const planErrors = plan.faults.map(fault => ({
     ...fault,

@@ -107,6 +107,8 @@ export async function captureEmployeeMonth({
   await pressControl(new RegExp(`^${t('common.recordTypes.departure')} `));
   await pickValue(t('attendance.fields.time'), '17:00');
   await captureScreen('record-form');
+  await pressControl(t('attendance.fields.type'));
+  await captureScreen('record-form-types');
 }
 
 export async function captureMyMonth({

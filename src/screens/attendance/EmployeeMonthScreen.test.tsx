@@ -150,6 +150,19 @@ describe('adding', () => {
     ).toBeOnTheScreen();
   });
 
+  test('stores one record with the last time when a lost response is retried', async () => {
+    await app.openEmployeeMonth();
+    await pressControl('Add record');
+    app.dropNextResponse('/records');
+    await submitWithReason();
+    await screen.findByLabelText(/^Monday 15 June, Since 08:00/);
+
+    await app.pickTime('Time', '09:00');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText(/^Monday 15 June, Since 09:00/)).toBeOnTheScreen();
+  });
+
   test('refuses a record in the future', async () => {
     await app.openEmployeeMonth();
     await pressControl('Add record');
@@ -165,7 +178,7 @@ describe('adding', () => {
     await pressControl('Add absence');
     await pressControl('Type');
     await pressControl('Holiday');
-    await app.pickDate('Last day', '2026-06-22');
+    await app.pickDate('To', '2026-06-22');
 
     await submitWithReason();
 

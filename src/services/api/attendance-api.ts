@@ -16,7 +16,7 @@ import type { HttpClient } from './http-client';
 export interface AttendanceApi {
   listMonthOverview(query: MonthQuery): Promise<ItemList<MonthOverviewItem>>;
   getEmployeeMonth(employeeId: string, month: string): Promise<EmployeeMonth>;
-  /** A retry with the same `id` stores nothing more. */
+  /** A retry with the same `id` never adds a second record. */
   addManualRecord(input: ManualRecordInput & { id: string }): Promise<{ id: string }>;
   editRecord(id: string, changes: RecordChanges): Promise<AttendanceRecord>;
   listRecordEdits(id: string): Promise<ItemList<EditLogView>>;
@@ -26,20 +26,26 @@ export interface AttendanceApi {
   applyDayFix(employeeId: string, request: DayFixRequest): Promise<EmployeeMonth>;
 }
 
+async function postManualRecord(
+  http: HttpClient,
+  input: ManualRecordInput & { id: string },
+): Promise<{ id: string }> {
+  const records = [{ ...input, source: 'manual' }];
+  const [result] = (await http.post<RecordResults>('/records', { records })).results;
+  // A batch answers 200 and reports a refusal in the record's result.
+  if (result?.error) {
+    const { code, message, details } = result.error;
+    throw new DomainError(code as ErrorCode, message, details);
+  }
+  // After a lost response, the user may have changed the form before retrying.
+  return result?.status === 'duplicate' ? http.patch(`/records/${input.id}`, input) : input;
+}
+
 export function createAttendanceHttpApi(http: HttpClient): AttendanceApi {
   return {
     listMonthOverview: query => http.get('/months', query),
     getEmployeeMonth: (employeeId, month) => http.get(`/employees/${employeeId}/months/${month}`),
-    addManualRecord: async input => {
-      const records = [{ ...input, source: 'manual' }];
-      const { results } = await http.post<RecordResults>('/records', { records });
-      // A batch answers 200 and reports a refusal in the record's result.
-      const error = results[0]?.error;
-      if (error) {
-        throw new DomainError(error.code as ErrorCode, error.message, error.details);
-      }
-      return { id: input.id };
-    },
+    addManualRecord: input => postManualRecord(http, input),
     editRecord: (id, changes) => http.patch(`/records/${id}`, changes),
     listRecordEdits: id => http.get(`/records/${id}/edits`),
     createAbsence: input => http.post('/absences', input),

@@ -10,10 +10,9 @@ import { showSuccessToast } from '../../../components/feedback/toasts';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useZodForm } from '../../../components/forms/useZodForm';
-import { DateField } from '../../../components/inputs/DateField';
+import { DateRangeFields } from '../../../components/inputs/DateRangeFields';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import { EqualWidthRow } from '../../../components/supervision/EqualWidthRow';
 import { RequestTypeField } from '../../../components/supervision/RequestTypeField';
 import {
   useCreateAbsenceMutation,
@@ -69,13 +68,6 @@ export function AbsenceFormSheet({
     ];
   }
 
-  function changeStartDate(date: string): void {
-    const options = { shouldDirty: true, shouldValidate: true };
-    form.setValue('startDate', date, options);
-    // A one-day absence moves as a whole.
-    form.setValue('endDate', endDate === startDate || endDate < date ? date : endDate, options);
-  }
-
   async function submitAbsence(input: z.output<typeof formSchema>): Promise<void> {
     await (
       absence
@@ -95,18 +87,11 @@ export function AbsenceFormSheet({
       <FormField form={form} name="interruptionTypeId">
         {field => <RequestTypeField {...field} />}
       </FormField>
-      <EqualWidthRow>
-        <DateField
-          label={t('attendance.fields.startDate')}
-          value={startDate}
-          onChange={changeStartDate}
-        />
-        <FormField form={form} name="endDate">
-          {field => (
-            <DateField label={t('attendance.fields.endDate')} minDate={startDate} {...field} />
-          )}
-        </FormField>
-      </EqualWidthRow>
+      <DateRangeFields
+        startDate={startDate}
+        endDate={endDate}
+        onChange={(name, date) => form.setValue(name, date, { shouldDirty: true })}
+      />
       <RowGroup>
         <FormField form={form} name="isHalfDay">
           {field => <SwitchRow label={t('attendance.absence.halfDay')} {...field} />}

@@ -39,6 +39,7 @@ export function InstantField({
       <DateField
         label={t('attendance.fields.date')}
         value={getDate(value)}
+        icon={undefined}
         maxDate={today}
         onChange={date => changeInstant(date, getTime(value))}
       />

@@ -24,12 +24,19 @@ export function DayDetails({ day }: { day: DayView }): ReactElement {
   const { view, mode, onAction } = useMonthContext();
   const rows = [
     ...day.records.map((record, index) => (
-      <RecordRow key={record.id} record={record} previousRecord={day.records[index - 1]} />
+      <RecordRow
+        key={record.id}
+        record={record}
+        dayDate={day.date}
+        previousRecord={day.records[index - 1]}
+      />
     )),
     ...listDayAbsences(view, day.date).map(absence => (
       <AbsenceRow key={absence.id} absence={absence} />
     )),
-    ...day.deletedRecords.map(record => <RecordRow key={record.id} record={record} />),
+    ...day.deletedRecords.map(record => (
+      <RecordRow key={record.id} record={record} dayDate={day.date} />
+    )),
   ];
   return (
     <>

@@ -1,4 +1,5 @@
 import type { RecordView } from '@tapsheet/core/api/months';
+import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
 import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -15,6 +16,8 @@ import { PositionButton } from './PositionButton';
 
 interface RecordRowProps {
   record: RecordView;
+  /** The day that lists the record. An overnight record also shows its own date. */
+  dayDate: string;
   /** Names the interruption that an end without a type closes. */
   previousRecord?: RecordView;
 }
@@ -29,9 +32,9 @@ function listOriginTexts(t: TFunction, record: RecordView): string[] {
   ]);
 }
 
-export function RecordRow({ record, previousRecord }: RecordRowProps): ReactElement {
+export function RecordRow({ record, dayDate, previousRecord }: RecordRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime, formatDateTime } = useFormatters();
+  const { formatTime, formatDateTime, formatDayMonth } = useFormatters();
   const { view, mode, onAction } = useMonthContext();
   const { lat, lon, accuracyM, photoRef } = record;
   const startRecord = previousRecord?.type === 'interruptionStart' ? previousRecord : undefined;
@@ -44,10 +47,14 @@ export function RecordRow({ record, previousRecord }: RecordRowProps): ReactElem
     ...record.flags.map(flag => t(`common.findings.${flag}`)),
     isPending && t('attendance.record.pending'),
   ]);
+  const date = getLocalDate(Date.parse(record.at), view.calculationInput.timezone);
+  const facts = compact([
+    date !== dayDate && formatDayMonth(date),
+    job && `${job.code} ${job.name}`,
+    ...listOriginTexts(t, record),
+  ]);
   const details = [
-    ...compact([job && `${job.code} ${job.name}`, ...listOriginTexts(t, record)]).map(text => ({
-      text,
-    })),
+    ...facts.map(text => ({ text })),
     ...warnings.map((text): TextPart => ({ text, tone: 'warning' })),
   ];
   const isPressable = mode === 'edit' || (mode === 'request' && !record.deleted && !isPending);

@@ -1,4 +1,5 @@
 import { addTestTeam } from '@tapsheet/core/testing/test-team';
+import { AxiosError } from 'axios';
 import { createTestApp } from '../../../testing/test-app';
 import { pressControl } from '../../../testing/user-actions';
 
@@ -12,9 +13,23 @@ export async function createAttendanceApp() {
     await pressControl(label);
   }
 
+  /** The server handles the next request to `url`, but the device times out. */
+  function dropNextResponse(url) {
+    const sendRequest = app.httpAdapter.getMockImplementation();
+    app.httpAdapter.mockImplementation(async config => {
+      const response = await sendRequest(config);
+      if (config.url !== url) {
+        return response;
+      }
+      app.httpAdapter.mockImplementation(sendRequest);
+      throw new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT, config);
+    });
+  }
+
   return {
     ...app,
     team,
+    dropNextResponse,
     openEmployeeMonth: async (user = team.supervisor) => {
       await app.launchAsUser(user);
       if (user.role === 'admin') {

@@ -1,5 +1,8 @@
 import { revokeDevice } from '@tapsheet/core/use-cases/devices/devices';
-import { applyRejectedRecord } from '@tapsheet/core/use-cases/punches/rejected-records';
+import {
+  applyRejectedRecord,
+  dismissRejectedRecord,
+} from '@tapsheet/core/use-cases/punches/rejected-records';
 import { DAY_MS } from '@tapsheet/core/timesheet/local-time';
 import { range } from 'es-toolkit';
 import { saveManagedPhone } from './phone-identity';
@@ -168,11 +171,14 @@ describe('a terminal', () => {
     expect(await team.repositories.devices.list()).toMatchObject([{ pendingCount: 1 }]);
   });
 
-  test('removes a failed punch that an administrator has applied', async () => {
+  test.each([
+    ['applied', applyRejectedRecord],
+    ['dismissed', dismissRejectedRecord],
+  ])('removes a failed punch that an administrator has %s', async (_, decideRejection) => {
     await team.closeMonth('2026-06');
     const { record } = await device.savePunch(ARRIVAL);
     await team.repositories.closedMonths.remove('2026-06', [team.employee.id]);
-    await applyRejectedRecord(team.adminContext, record.id);
+    await decideRejection(team.adminContext, record.id);
 
     await harness.advanceSeconds(10);
 

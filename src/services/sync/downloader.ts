@@ -1,24 +1,35 @@
 import { isKeptRejectionCode } from '@tapsheet/core/api/records';
-import type { DeviceReport, SyncData } from '@tapsheet/core/api/sync';
+import {
+  MAX_REPORTED_REJECTION_COUNT,
+  type DeviceReport,
+  type SyncData,
+} from '@tapsheet/core/api/sync';
 import type { User } from '@tapsheet/core/model/user';
+import { partition, shuffle } from 'es-toolkit';
 import { isDemoSession } from '../session/session';
 import { getPhoneDeviceId, removePhoneDeviceId } from './phone-identity';
 import type { PunchQueue } from './punch-queue';
 import type { SyncContext } from './sync-context';
 
-/** Includes the failed punches of which the server keeps no copy, so a month close warns of them. */
-function countUndeliveredPunches(queue: PunchQueue): number {
-  const failedEntries = queue
-    .listEntries('failed')
-    .filter(({ isUploaded, failureCode }) => !isUploaded && !isKeptRejectionCode(failureCode));
-  return queue.countEntries('pending') + failedEntries.length + queue.listUnreadableIds().length;
+function describeQueue(queue: PunchQueue): Pick<DeviceReport, 'pendingCount' | 'rejectedIds'> {
+  const [keptEntries, refusedEntries] = partition(
+    queue.listEntries('failed').filter(entry => !entry.isUploaded),
+    entry => isKeptRejectionCode(entry.failureCode),
+  );
+  // Shuffled, so that successive polls cover more ids than one request may carry.
+  const reportedEntries = shuffle(keptEntries).slice(0, MAX_REPORTED_REJECTION_COUNT);
+  return {
+    // Includes the failed punches of which the server has no copy, so a month close warns of them.
+    pendingCount:
+      queue.countEntries('pending') + refusedEntries.length + queue.listUnreadableIds().length,
+    rejectedIds: reportedEntries.map(entry => entry.punch.id).join() || undefined,
+  };
 }
 
 async function requestSyncData(context: SyncContext, fields: DeviceReport): Promise<SyncData> {
   const { api, cache, clock, queue, session } = context;
   const { config, systemClock } = context.services;
-  const pendingCount = countUndeliveredPunches(queue);
-  const report = { ...fields, pendingCount, appVersion: config.appVersion };
+  const report = { ...fields, ...describeQueue(queue), appVersion: config.appVersion };
   const cursor = cache.getCursor();
   const startMs = systemClock.getElapsedRealtimeMs();
   const data = await (cursor ? api.getChanges({ ...report, cursor }) : api.getBootstrap(report));
@@ -44,27 +55,18 @@ async function requestPhoneData(context: SyncContext, user: User): Promise<SyncD
   return data;
 }
 
-/** An administrator may have applied a punch that this device holds as failed. */
-function resolveAppliedPunches({ queue }: SyncContext, { records }: SyncData): number {
-  const failedEntries = queue.listEntries('failed').filter(entry => !entry.isUploaded);
-  const failedIds = new Set(failedEntries.map(entry => entry.punch.id));
-  const appliedRecords = records.filter(record => failedIds.has(record.id));
-  for (const { id } of appliedRecords) {
-    queue.updateEntry(id, () => ({ isUploaded: true, failureCode: null }));
-  }
-  return appliedRecords.length;
-}
-
 async function applyDownload(
   context: SyncContext,
   data: SyncData,
   signal: AbortSignal,
 ): Promise<void> {
-  const { cache } = context;
+  const { cache, queue } = context;
   const previousEntry = cache.getCompanyEntry();
-  const appliedCount = resolveAppliedPunches(context, data);
+  for (const id of data.decidedIds) {
+    queue.updateEntry(id, () => ({ isUploaded: true, failureCode: null }));
+  }
   const hasChanged = await cache.applySyncData(data, signal);
-  if (hasChanged || appliedCount > 0) {
+  if (hasChanged || data.decidedIds.length > 0) {
     context.notifyListeners();
   }
   if (cache.getCompanyEntry() !== previousEntry) {

@@ -12,15 +12,17 @@ const SEED = 20260615;
 const PUNCH_COUNT = 10_000;
 const PRESSES_PER_ROUND = 100;
 const EMPLOYEE_COUNT = 1000;
+const FAULT_RATE = 0.2;
 const TIMEOUT_MS = 120_000;
 
+const refuseRequest = respondWithError(422, 'invalidInput');
 const FAULTS = [
   timeOut,
   dropResponse,
   dropResponse,
   respondAsCaptivePortal,
   respondWithError(401, 'unauthorized'),
-  respondWithError(422, 'invalidInput'),
+  refuseRequest,
   respondWithError(500, 'internalError'),
   respondWithError(503, 'serviceUnavailable'),
 ];
@@ -36,6 +38,13 @@ function createRandom(seed) {
 
 const getRandom = createRandom(SEED);
 const pickRandom = items => items[Math.floor(getRandom() * items.length)];
+
+function selectFault({ data }, refusedEmployeeId) {
+  if (getRandom() < FAULT_RATE) {
+    return pickRandom(FAULTS);
+  }
+  return data?.includes(refusedEmployeeId) ? refuseRequest : undefined;
+}
 
 /** Punches offline, so that the devices disagree, and then lets most of them reconnect. */
 async function runRound(harness, devices, employees) {
@@ -84,7 +93,7 @@ test(
     for (const device of devices) {
       await device.signInAsTerminal(await team.addDevice());
       await harness.advanceSeconds(10);
-      device.setFaults(() => (getRandom() < 0.3 ? pickRandom(FAULTS) : undefined));
+      device.setFaults(request => selectFault(request, employees[0].id));
     }
 
     const punches = [];

@@ -33,12 +33,23 @@ export const syncRecordSchema = attendanceRecordSchema.pick({
 });
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 
+export const MAX_REPORTED_REJECTION_COUNT = 50;
+const idListSchema = z.array(idSchema).max(MAX_REPORTED_REJECTION_COUNT);
+
 /** What a device reports about itself with each poll. A terminal's token already names it. */
 export const deviceReportSchema = z.object({
   deviceId: idSchema.optional(),
   pendingCount: z.coerce.number().pipe(deviceSchema.shape.pendingCount).optional(),
   lockLevel: lockLevelSchema.optional(),
   appVersion: codeSchema.optional(),
+  /** The comma-separated ids of the rejected punches that the device still holds. */
+  rejectedIds: z
+    .string()
+    .refine(
+      ids => idListSchema.safeParse(ids.split(',')).success,
+      `must be at most ${MAX_REPORTED_REJECTION_COUNT} comma-separated UUIDs`,
+    )
+    .optional(),
 });
 export type DeviceReport = z.infer<typeof deviceReportSchema>;
 
@@ -66,6 +77,8 @@ export const syncDataSchema = z.object({
   /** The device drops the records before this instant. */
   recordsFrom: instantSchema,
   absences: z.array(absenceSchema),
+  /** The reported `rejectedIds` that an administrator has applied or dismissed. */
+  decidedIds: z.array(idSchema),
   /**
    * Every employee and chip that the device may keep. Null when none was removed. Listing the
    * removed ones instead would disclose the chips of other centres.

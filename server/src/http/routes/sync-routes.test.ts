@@ -178,8 +178,8 @@ describe('GET /sync/changes', () => {
     expect(response.json().records).toMatchObject([{ id: punch.id }]);
   });
 
-  test('refuses a malformed cursor', async () => {
-    const response = await terminalClient.get('/sync/changes?cursor=yesterday');
+  test.each(['cursor=yesterday', 'cursor=1-1&rejectedIds=abc'])('refuses %s', async query => {
+    const response = await terminalClient.get(`/sync/changes?${query}`);
 
     expect(response.statusCode).toBe(400);
   });

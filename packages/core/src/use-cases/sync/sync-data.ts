@@ -6,6 +6,21 @@ import { createCursor, findChangesStart } from './sync-cursor';
 import { saveDeviceReport } from './sync-devices';
 import { getSyncScope } from './sync-scope';
 
+async function listDecidedIds(
+  { repositories }: UseCaseContext,
+  { rejectedIds }: DeviceReport,
+): Promise<string[]> {
+  if (rejectedIds === undefined) {
+    return [];
+  }
+  const ids = rejectedIds.split(',');
+  const rejections = await repositories.rejectedRecords.list({
+    ids,
+    states: ['applied', 'dismissed'],
+  });
+  return rejections.map(rejection => rejection.id);
+}
+
 async function loadSyncData(
   context: UseCaseContext,
   report: DeviceReport,
@@ -28,6 +43,7 @@ async function loadSyncData(
     centres: await centres.list({ updatedAfter }),
     interruptionTypes: await interruptionTypes.list({ updatedAfter }),
     jobs: await jobs.list({ updatedAfter }),
+    decidedIds: await listDecidedIds(context, report),
     recordsFrom: toInstant(getRecordsStartMs(context)),
     // Read last, because the device sets its clock by it.
     serverTime: getNowInstant(context),

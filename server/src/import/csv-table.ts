@@ -7,6 +7,7 @@ import {
   createRowLimitError,
   createTextCell,
   hasContent,
+  MAX_COLUMNS,
   MAX_LEADING_ROWS,
   MAX_TABLE_ROWS,
   type Table,
@@ -36,7 +37,9 @@ function toTableRow(fields: string[], rowNumber: number): TableRow {
   if (fields.some(field => JOINED_LINES_PATTERN.test(field))) {
     throw createQuoteError(rowNumber);
   }
-  const cells = fields.map(field => createTextCell(field.replace(TEXT_FORMULA_PATTERN, '$1')));
+  const cells = fields
+    .slice(0, MAX_COLUMNS)
+    .map(field => createTextCell(field.replace(TEXT_FORMULA_PATTERN, '$1')));
   return { rowNumber, cells };
 }
 
@@ -47,7 +50,7 @@ function findDelimiter(text: string): string | undefined {
     findHeaderRow(
       lines.map((line, index) => ({
         rowNumber: index + 1,
-        cells: line.split(delimiter).map(createTextCell),
+        cells: line.split(delimiter, MAX_COLUMNS).map(createTextCell),
       })),
     ),
   );
@@ -56,8 +59,10 @@ function findDelimiter(text: string): string | undefined {
 function parseRows(text: string, delimiter: string): TableRow[] {
   const rows: TableRow[] = [];
   let rowNumber = 0;
+  // Excel can append a million rows of bare delimiters, and the parser skips empty lines faster.
+  const compactText = text.replace(new RegExp(`^[ ${delimiter}]+$`, 'gm'), '');
   try {
-    parse(text, {
+    parse(compactText, {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
@@ -70,7 +75,7 @@ function parseRows(text: string, delimiter: string): TableRow[] {
         if (hasContent(row.cells)) {
           rows.push(row);
         }
-        if (rows.length > MAX_TABLE_ROWS) {
+        if (records > MAX_TABLE_ROWS) {
           throw createRowLimitError();
         }
         return null;

@@ -6,6 +6,8 @@ import type { ZodType } from 'zod';
 export const MAX_LEADING_ROWS = 50;
 /** A reader refuses a longer table at once. The exact limit applies to the data rows later. */
 export const MAX_TABLE_ROWS = MAX_IMPORT_ROWS + MAX_LEADING_ROWS;
+/** Cells further to the right are not read. */
+export const MAX_COLUMNS = 256;
 
 export interface Cell {
   text: string;

@@ -69,6 +69,21 @@ test('reads the first worksheet that has a header row', async () => {
   expect(rows[0].values.name).toBe('Eva');
 });
 
+test('reads a workbook with a filter over whole columns', async () => {
+  const filter = { name: '_xlnm._FilterDatabase', ranges: ['Staff!$A$1:$ZZ$1048576'] };
+  const bytes = await buildXlsx(
+    [
+      ['Osobní číslo', 'Jméno'],
+      ['1', 'Eva'],
+    ],
+    ({ workbook }) => Object.defineProperty(workbook.definedNames, 'model', { value: [filter] }),
+  );
+
+  const { rows } = await parseEmployeeFile(bytes);
+
+  expect(rows).toHaveLength(1);
+});
+
 test('refuses a small file that expands beyond the limit', async () => {
   const bytes = await buildXlsx([['Osobní číslo', 'Jméno']], ({ workbook }) =>
     workbook.addImage({ buffer: Buffer.alloc(MAX_EXPANDED_BYTES), extension: 'png' }),

@@ -1,10 +1,17 @@
 import { DomainError } from '@tapsheet/core/errors';
 import { DAY_MS, HOUR_MS } from '@tapsheet/core/timesheet/local-time';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import type { CellValue, Worksheet } from 'exceljs';
 import { assertArchiveLimits } from './archive-limits';
 import { findHeaderRow } from './header';
-import { createTextCell, hasContent, type Cell, type Table, type TableRow } from './table';
+import {
+  createTextCell,
+  hasContent,
+  MAX_COLUMNS,
+  type Cell,
+  type Table,
+  type TableRow,
+} from './table';
 
 const EXCEL_PRECISION = 15;
 /** The day to which exceljs attaches a time that has no date. */
@@ -52,7 +59,7 @@ function toCell(value: CellValue, numberFormat = ''): Cell {
 function readRows(worksheet: Worksheet): TableRow[] {
   const rows: TableRow[] = [];
   worksheet.eachRow((row, rowNumber) => {
-    const cells = range(1, row.cellCount + 1)
+    const cells = range(1, Math.min(row.cellCount, MAX_COLUMNS) + 1)
       .map(columnNumber => row.findCell(columnNumber))
       .map(cell => toCell(cell?.formula ? cell.result : cell?.value, cell?.numFmt));
     rows.push({ rowNumber, cells });
@@ -66,6 +73,9 @@ async function loadWorksheets(file: Buffer): Promise<Worksheet[]> {
     // Imported here, so that a CSV file or a refused archive never loads it.
     const { default: ExcelJS } = await import('exceljs');
     const workbook = new ExcelJS.Workbook();
+    // exceljs has no option to skip named ranges, and it expands each of them cell by cell. A
+    // filter over whole columns is such a range, and would exhaust the memory.
+    Object.defineProperty(workbook.definedNames, 'model', { set: noop });
     await workbook.xlsx.load(Uint8Array.from(file).buffer, { ignoreNodes: IGNORED_NODES });
     return workbook.worksheets;
   } catch (error) {

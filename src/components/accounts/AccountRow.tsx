@@ -3,7 +3,6 @@ import type { User } from '@tapsheet/core/model/user';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { Avatar } from '../lists/Avatar';
 import { ListRow } from '../lists/ListRow';
 
@@ -15,7 +14,6 @@ interface AccountRowProps {
 
 export function AccountRow({ user, centres, onPress }: AccountRowProps): ReactElement {
   const { t } = useTranslation();
-  const isTablet = useIsTablet();
   const centreNames = centres
     .filter(centre => user.centreIds.includes(centre.id))
     .map(centre => centre.name);
@@ -28,10 +26,7 @@ export function AccountRow({ user, centres, onPress }: AccountRowProps): ReactEl
     <ListRow
       leading={<Avatar name={user.name} />}
       title={user.name}
-      subtitle={compact([user.name !== user.email && user.email, !isTablet && rightsText]).join(
-        '\n',
-      )}
-      value={isTablet ? rightsText : undefined}
+      subtitle={compact([user.name !== user.email && user.email, rightsText]).join('\n')}
       onPress={onPress}
     />
   );

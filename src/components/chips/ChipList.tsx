@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChipListener } from '../../hooks/useNfc';
 import { useSearch } from '../../hooks/useSearch';
+import { ResponsiveList } from '../admin/ResponsiveList';
 import { FloatingButton } from '../buttons/FloatingButton';
 import { EmptyState } from '../feedback/EmptyState';
 import { NoSearchResult } from '../feedback/NoSearchResult';
 import { ChoicePills } from '../inputs/ChoicePills';
 import { SearchField } from '../inputs/SearchField';
 import type { RefreshHandler } from '../layout/usePullToRefresh';
-import { CardList } from '../lists/CardList';
 import { CHIP_FILTERS, groupChipEntries, type ChipEntry, type ChipFilter } from './chip-entries';
 import { ChipEntryRow } from './ChipEntryRow';
 import { ChipSheet } from './ChipSheet';
@@ -72,7 +72,7 @@ export function ChipList({ employees, chips, onRefresh }: ChipListProps): ReactE
 
   return (
     <>
-      <CardList
+      <ResponsiveList
         items={matches}
         getKey={({ employee, chip }) => chip?.uid ?? employee.id}
         renderRow={entry => <ChipEntryRow {...entry} onPress={() => openEntry(entry)} />}

@@ -14,7 +14,7 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactEl
   const query = useListUsersQuery();
   const centres = useListCentresQuery().data?.items ?? [];
   return (
-    <Screen title={t('people.accounts.title')}>
+    <Screen title={t('people.accounts.title')} isWide>
       <QueryView query={query}>
         {({ items }) => (
           <SearchableList

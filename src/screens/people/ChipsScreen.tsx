@@ -11,7 +11,7 @@ export function ChipsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = combineQueries(useListChipsQuery(), useListEmployeesQuery());
   return (
-    <Screen title={t('people.chips.title')}>
+    <Screen title={t('people.chips.title')} isWide>
       <QueryView query={query}>
         {([chips, employees]) => (
           <ChipList chips={chips.items} employees={employees.items} onRefresh={query.refetch} />

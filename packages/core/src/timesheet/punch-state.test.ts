@@ -77,7 +77,7 @@ test('is interrupted inside a shift', () => {
   });
 });
 
-test('is in since the end of an interruption', () => {
+test('is in since the arrival after an interruption ends', () => {
   const records = [
     buildRecord('2026-06-01 08:00', 'arrival'),
     ...buildInterruption('2026-06-01', '10:00', '11:00', 'DOCTOR'),
@@ -85,7 +85,7 @@ test('is in since the end of an interruption', () => {
 
   const state = getStateAt('2026-06-01 12:00', records);
 
-  expect(state).toMatchObject({ presence: 'in', sinceMs: parseLocalMs('2026-06-01 11:00') });
+  expect(state).toMatchObject({ presence: 'in', sinceMs: parseLocalMs('2026-06-01 08:00') });
 });
 
 test('is interrupted outside a shift', () => {

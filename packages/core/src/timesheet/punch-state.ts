@@ -12,7 +12,7 @@ export type Presence = 'in' | 'out' | 'interrupted';
 
 export interface PunchState {
   presence: Presence;
-  /** When `presence` began; null when that is unknown. */
+  /** The shift's arrival while `in`, otherwise when `presence` began. Null when unknown. */
   sinceMs: number | null;
   interruptionTypeId: string | null;
   jobId: string | null;
@@ -47,7 +47,7 @@ function getOpenState(period: Period): PunchState {
   const interruptionTypeId = lastSegment?.interruptionTypeId ?? null;
   return {
     presence: interruptionTypeId === null ? 'in' : 'interrupted',
-    sinceMs: presenceSinceMs,
+    sinceMs: interruptionTypeId === null ? (records[0]?.atMs ?? null) : presenceSinceMs,
     interruptionTypeId,
     jobId: lastSegment?.jobId ?? null,
     isShiftOpen: period.kind === 'shift',

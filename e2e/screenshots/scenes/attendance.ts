@@ -4,6 +4,7 @@ import { buildRecord } from '@tapsheet/core/testing/entity-builders';
 import { TEST_LOGINS } from '../../../dev/dev-settings';
 import { SAMPLE_PHOTO } from '../../../dev/fakes/sample-photo';
 
+const NIGHT_WORKER_NAME = 'Radek Veselý';
 const OTHER_CENTRE_NAME = 'Marie Anna Schwarzová-Doležalová';
 
 /** Matches the card of a day of the month, in either language. */
@@ -141,4 +142,26 @@ export async function captureMyMonth({
   await getControl(toDayPattern(11)).scrollIntoViewIfNeeded();
   await updateDevice({ isConnected: false });
   await captureScreen('my-month-offline');
+}
+
+export async function captureLinkedDay({ t, signIn, pressControl, getText, captureScreen }) {
+  await signIn(TEST_LOGINS.supervisor);
+  await pressControl(t('supervision.attention.notice', { count: 2 }));
+  await pressControl(SAMPLE_NAMES.employee);
+  await pressControl(t('common.close'));
+  await captureScreen('employee-month-linked-day');
+  await pressControl(new RegExp(`^${t('common.recordTypes.arrival')} `));
+  await captureScreen('record-form-job');
+  await pressControl(t('common.close'));
+  await pressControl(t('common.back'));
+  await pressControl(t('common.back'));
+  await pressControl(SAMPLE_NAMES.missingDeparture);
+  await pressControl(t('attendance.day.fix'));
+  await getText(t('attendance.fix.openRequest')).waitFor();
+  await captureScreen('day-fix-requested');
+  await pressControl(t('common.close'));
+  await pressControl(t('common.back'));
+  await pressControl(NIGHT_WORKER_NAME);
+  await pressControl(toDayPattern(16));
+  await captureScreen('employee-month-nights');
 }

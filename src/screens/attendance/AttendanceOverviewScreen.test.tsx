@@ -55,6 +55,16 @@ test("hides records and editing controls when a supervisor opens another centre'
   expect(screen.queryAllByLabelText(/^(Add record|Add absence|Fix|Monday 1 June)/)).toEqual([]);
 });
 
+test('opens the fix of a day that needs attention', async () => {
+  await team.addPunch('06-01 07:00', 'arrival');
+  await app.launchAsUser(team.supervisor);
+  await pressControl(/need attention/);
+
+  await pressControl('Jana Nováková, Missing departure');
+
+  expect(await screen.findByDisplayValue('Forgotten departure')).toBeOnTheScreen();
+});
+
 test("opens an employee's month in the demo", async () => {
   await app.launchApp();
   await pressControl('Try demo');

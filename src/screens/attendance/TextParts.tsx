@@ -8,8 +8,9 @@ export interface TextPart {
   tone?: Tone;
 }
 
+/** Joins with no-break spaces, so that the part wraps as a whole. */
 export function toTextPart({ label, value, tone }: Stat): TextPart {
-  return { text: `${label}\u00A0${value}`, tone };
+  return { text: `${label} ${value}`.replaceAll(' ', '\u00A0'), tone };
 }
 
 /** A caption of several parts, each in its own colour. Renders nothing without parts. */

@@ -98,8 +98,8 @@ export function AbsenceFormSheet({
         </FormField>
       </RowGroup>
       <ReasonField form={form} name="reason" />
-      <ChangePreview steps={buildSteps()} />
       {absence && <DeleteButton subject="absence" item={absence} onDeleted={onClose} />}
+      <ChangePreview steps={buildSteps()} />
     </FormSheet>
   );
 }

@@ -45,7 +45,9 @@ export function DayChangeRow({ before, after }: DayChange): ReactElement {
           {balanceText}
         </Text>
         <Text variant="caption" align="right" tone="neutral">
-          {t('attendance.preview.previousBalance', { balance: formatBalance(before.balanceH) })}
+          {before.balanceH === after.balanceH
+            ? t('common.figures.balance')
+            : t('attendance.preview.previousBalance', { balance: formatBalance(before.balanceH) })}
         </Text>
       </View>
     </View>

@@ -79,13 +79,13 @@ export function RecordFormSheet({
       <FormField form={form} name="at">
         {field => <InstantField initialValue={initialValues.at} {...field} />}
       </FormField>
-      <ReasonField form={form} name="reason" />
-      <ChangePreview steps={[step]} />
       {type !== 'departure' && (
         <FormField form={form} name="jobId">
           {field => <JobField {...field} />}
         </FormField>
       )}
+      <ReasonField form={form} name="reason" />
+      <ChangePreview steps={[step]} />
       {record && <DeleteButton subject="record" item={record} onDeleted={onClose} />}
     </FormSheet>
   );

@@ -1,5 +1,5 @@
 import { createTestCompany } from '../../testing/test-company';
-import { loadMonthSummaries } from '../months/month-sheets';
+import { loadMonthSheets } from '../months/month-sheets';
 import { listCalendarEntries, listCalendarOverrides, setCalendarDay } from './calendar';
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
 
     await setCalendarDay(adminContext, date, { isHoliday });
 
-    const [summary] = await loadMonthSummaries(adminContext, [employee], '2026-07');
+    const [{ summary }] = await loadMonthSheets(adminContext, [employee], '2026-07');
     expect(summary.fundH).toBe(expectedFundH);
   },
 );

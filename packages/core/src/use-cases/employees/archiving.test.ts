@@ -1,5 +1,5 @@
 import { createTestCompany } from '../../testing/test-company';
-import { loadMonthSummaries } from '../months/month-sheets';
+import { loadMonthSheets } from '../months/month-sheets';
 import { getArchiveProposal } from './archiving';
 import { updateEmployee } from './employees';
 
@@ -21,7 +21,7 @@ function addArchivedEmployee() {
 }
 
 async function getJuneFundH(employee) {
-  const [summary] = await loadMonthSummaries(company.adminContext, [employee], '2026-06');
+  const [{ summary }] = await loadMonthSheets(company.adminContext, [employee], '2026-06');
   return summary.fundH;
 }
 

@@ -1,5 +1,5 @@
 import { createTestCompany } from '../../testing/test-company';
-import { loadMonthSummaries } from '../months/month-sheets';
+import { loadMonthSheets } from '../months/month-sheets';
 import { createEmployee, updateEmployee } from './employees';
 
 async function submitEmployee(company, overrides = {}) {
@@ -94,7 +94,7 @@ test('pays the days before a raise at the old rate', async () => {
     validFrom: '2026-06-15',
   });
 
-  const [summary] = await loadMonthSummaries(company.adminContext, [employee], '2026-06');
+  const [{ summary }] = await loadMonthSheets(company.adminContext, [employee], '2026-06');
   expect(summary.wage).toBe(3360);
 });
 

@@ -1,13 +1,9 @@
 import { groupBy } from 'es-toolkit';
 import type { Employee } from '../../model/employee';
 import type { MonthSheet, MonthSummary } from '../../model/month';
-import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
+import { isEmployedInMonth } from '../../timesheet/employment';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
-import {
-  calculateMonthSheet,
-  calculateMonthSummary,
-  type MonthInput,
-} from '../../timesheet/month-sheet';
+import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
 import type { CompanyContext } from '../context';
 
 // These loaders check no access and return wages. Their callers do both.
@@ -51,17 +47,16 @@ export async function loadMonthInputs(
   }));
 }
 
-function loadOpenInputs(
-  context: CompanyContext,
+/** Returns the employees who are in `month` and have none of its `closedSummaries`. */
+export function listOpenEmployees(
   employees: Employee[],
   month: string,
   closedSummaries: MonthSummary[],
-): Promise<MonthInput[]> {
+): Employee[] {
   const closedEmployeeIds = new Set(closedSummaries.map(summary => summary.employeeId));
-  const openEmployees = employees.filter(
+  return employees.filter(
     employee => !closedEmployeeIds.has(employee.id) && isEmployedInMonth(employee, month),
   );
-  return loadMonthInputs(context, openEmployees, month);
 }
 
 /** Returns a sheet, stored or calculated, for each of `employees` who is in the month. */
@@ -76,28 +71,7 @@ export async function loadMonthSheets(
     employeeIds,
   });
   const closedSummaries = closedSheets.map(sheet => sheet.summary);
-  const openInputs = await loadOpenInputs(context, employees, month, closedSummaries);
+  const openEmployees = listOpenEmployees(employees, month, closedSummaries);
+  const openInputs = await loadMonthInputs(context, openEmployees, month);
   return [...closedSheets, ...openInputs.map(input => calculateMonthSheet(input))];
-}
-
-/** Like `loadMonthSheets`, without the stored days and without calculating excluded centres. */
-export async function loadMonthSummaries(
-  context: CompanyContext,
-  employees: Employee[],
-  month: string,
-  isCentreIncluded: (centreId: string) => boolean = () => true,
-): Promise<MonthSummary[]> {
-  const employeeIds = employees.map(employee => employee.id);
-  const closedSummaries = await context.repositories.closedMonths.listSummaries({
-    months: [month],
-    employeeIds,
-  });
-  const includedEmployees = employees.filter(employee =>
-    isCentreIncluded(getMonthCentreId(employee, month)),
-  );
-  const openInputs = await loadOpenInputs(context, includedEmployees, month, closedSummaries);
-  return [
-    ...closedSummaries.filter(summary => isCentreIncluded(summary.centreId)),
-    ...openInputs.map(input => calculateMonthSummary(input)),
-  ];
 }

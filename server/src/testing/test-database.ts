@@ -16,20 +16,29 @@ export async function runAdminStatement(statement: string) {
   }
 }
 
-/** Creates a migrated database of its own on the PostgreSQL server at DATABASE_URL. */
-export async function createTestDatabase() {
-  const name = `tapsheet_test_${randomUUID().replaceAll('-', '')}`;
-  await runAdminStatement(`create database ${name} template template0 encoding 'UTF8'`);
+/** Creates a database without tables on the PostgreSQL server at DATABASE_URL. */
+export async function createEmptyDatabase() {
+  const databaseName = `tapsheet_test_${randomUUID().replaceAll('-', '')}`;
+  await runAdminStatement(`create database ${databaseName} template template0 encoding 'UTF8'`);
   const url = new URL(SERVER_URL);
-  url.pathname = name;
-  const { database, pool } = await connectDatabase(url.href);
+  url.pathname = databaseName;
   return {
-    database,
-    pool,
+    databaseName,
     databaseUrl: url.href,
+    dropDatabase: () => runAdminStatement(`drop database ${databaseName}`),
+  };
+}
+
+/** Creates a migrated database of its own. */
+export async function createTestDatabase() {
+  const emptyDatabase = await createEmptyDatabase();
+  const connection = await connectDatabase(emptyDatabase.databaseUrl);
+  return {
+    ...emptyDatabase,
+    ...connection,
     dropDatabase: async () => {
-      await pool.end();
-      await runAdminStatement(`drop database ${name}`);
+      await connection.pool.end();
+      await emptyDatabase.dropDatabase();
     },
   };
 }

@@ -38,8 +38,8 @@ export async function createTestServer({ registerPlugins = undefined, ...options
     company,
     createClient,
     createUserClient,
-    createTerminalClient: async device =>
-      createClient(await sessions.startTerminalSession(company.settings.id, device.id)),
+    createTerminalClient: async (device, companyId = company.settings.id) =>
+      createClient(await sessions.startTerminalSession(companyId, device.id)),
     anonymousClient: createClient(undefined),
     adminClient: await createUserClient(company.admin),
     adminCredentials: { email: company.admin.email, password: TEST_PASSWORD },

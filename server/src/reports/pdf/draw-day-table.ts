@@ -13,14 +13,14 @@ const WEEKDAY_BOX = { left: CONTENT.left + 18, width: 20 };
 const COLUMNS = [
   { field: 'workTime', label: 'workTime', box: { left: 86, width: 104 } },
   { field: 'notes', label: 'notes', box: { left: 196, width: 200 } },
-  { field: 'workedH', label: 'shortWorkedH', box: { left: 396, width: 36, align: 'right' } },
+  { field: 'workedH', label: 'shortWorkedH', box: { left: 396, width: 32, align: 'right' } },
   {
     field: 'paidAbsenceH',
     label: 'shortPaidAbsenceH',
-    box: { left: 432, width: 44, align: 'right' },
+    box: { left: 428, width: 43, align: 'right' },
   },
-  { field: 'fundH', label: 'fundH', box: { left: 476, width: 34, align: 'right' } },
-  { field: 'balanceH', label: 'balanceH', box: { left: 510, width: 39, align: 'right' } },
+  { field: 'fundH', label: 'fundH', box: { left: 471, width: 40, align: 'right' } },
+  { field: 'balanceH', label: 'balanceH', box: { left: 511, width: 38, align: 'right' } },
 ] as const;
 
 function drawHeaderRow(pdf: Pdf, labels: ReportLabels, top: number): void {

@@ -1,6 +1,11 @@
 import { join } from 'node:path';
 
 const FONT_DIRECTORY = join(__dirname, '../../../../assets/fonts');
+const FONT_PATH_BY_WEIGHT = {
+  Regular: join(FONT_DIRECTORY, 'NotoSans-Regular.ttf'),
+  Medium: join(FONT_DIRECTORY, 'NotoSans-Medium.ttf'),
+  Bold: join(FONT_DIRECTORY, 'NotoSans-Bold.ttf'),
+};
 /** The distance from the vertical centre of a digit to the baseline, as a share of the font size. */
 const BASELINE_OFFSET = 0.36;
 const LINE_SPACING = 1.1;
@@ -28,13 +33,13 @@ export interface TextBox {
   size: number;
   /** Text that is too wide shrinks to this size before it is cut. */
   minSize?: number;
-  weight?: 'Regular' | 'Medium' | 'Bold';
+  weight?: keyof typeof FONT_PATH_BY_WEIGHT;
   color?: string;
   align?: 'left' | 'center' | 'right';
 }
 
 function selectFont(pdf: Pdf, { weight = 'Regular', size }: TextBox): Pdf {
-  return pdf.font(join(FONT_DIRECTORY, `NotoSans-${weight}.ttf`), size);
+  return pdf.font(FONT_PATH_BY_WEIGHT[weight], size);
 }
 
 function cutToWidth(pdf: Pdf, text: string, width: number): string {

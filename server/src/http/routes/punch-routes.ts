@@ -12,9 +12,9 @@ import {
   dismissRejectedRecord,
   listRejectedRecords,
 } from '@tapsheet/core/use-cases/punches/rejected-records';
-import { storeRecords } from '@tapsheet/core/use-cases/punches/store-records';
 import { z } from 'zod';
 import type { HttpApp } from '../http-app';
+import { createRecordWriter } from '../record-writer';
 
 // The route only documents a record's fields. `storeRecords` validates each record separately, so
 // that a malformed one does not refuse the batch.
@@ -29,6 +29,7 @@ const recordBatchSchema = z.object({
 });
 
 export function registerPunchRoutes(app: HttpApp): void {
+  const storeRecords = createRecordWriter();
   app.post(
     '/records',
     { schema: { body: recordBatchSchema, response: { 200: recordResultsSchema } } },

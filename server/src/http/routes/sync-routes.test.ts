@@ -56,6 +56,12 @@ describe('POST /records', () => {
     expect(statuses).toEqual(['invalidInput', 'invalidInput', 'stored']);
   });
 
+  test('stores the extreme numbers that a position may have', async () => {
+    const position = { lat: Number.MIN_VALUE, lon: -180, accuracyM: Number.MAX_VALUE };
+
+    expect(await postRecords([team.buildPunch('06-15 08:00:00', position)])).toEqual(['stored']);
+  });
+
   test('answers an empty batch with no results', async () => {
     expect(await postRecords([])).toEqual([]);
   });

@@ -5,6 +5,7 @@ import { punchInputSchema, type PunchInput } from '../../api/records';
 import { DomainError } from '../../errors';
 import { idSchema } from '../../model/primitives';
 import type { AttendanceRecord } from '../../model/record';
+import type { Caller } from '../../model/session';
 import { buildManualRecord } from '../records/record-changes';
 
 type ItemContent =
@@ -14,10 +15,13 @@ type ItemContent =
 
 /** One element of a request's `records`. */
 export type BatchItem = ItemContent & {
+  caller: Caller;
   sentId: string | null;
   /** The normalized `sentId`; undefined when that is not a UUID. */
   id: string | undefined;
 };
+
+export type PunchItem = Extract<BatchItem, { kind: 'punch' }>;
 
 /** Returns a caught DomainError, and rethrows any other error. */
 export function requireDomainError(error: unknown): DomainError {
@@ -44,7 +48,7 @@ function parseContent(input: unknown, now: string): ItemContent {
   }
 }
 
-export function parseBatchItem(input: unknown, now: string): BatchItem {
+export function parseBatchItem(caller: Caller, input: unknown, now: string): BatchItem {
   const sentId = isPlainObject(input) && typeof input.id === 'string' ? input.id : null;
-  return { sentId, id: idSchema.safeParse(sentId).data, ...parseContent(input, now) };
+  return { caller, sentId, id: idSchema.safeParse(sentId).data, ...parseContent(input, now) };
 }

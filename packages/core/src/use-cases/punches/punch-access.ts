@@ -14,6 +14,7 @@ import type { UseCaseContext } from '../context';
  */
 const TRANSFER_GRACE_PERIOD_MS = 62 * DAY_MS;
 
+type CallerContext = Pick<UseCaseContext, 'caller' | 'company'>;
 type Punch = Pick<AttendanceRecord, 'source' | 'at'>;
 
 export function canUsePhone(user: User, device: Device): boolean {
@@ -38,7 +39,7 @@ export function resolvePunchDevice(
 }
 
 function canPunch(
-  { caller, company }: UseCaseContext,
+  { caller, company }: CallerContext,
   employee: Employee,
   punch: Punch,
   device: Device | undefined,
@@ -60,7 +61,7 @@ function canPunch(
 
 /** `device` is the result of `resolvePunchDevice`. */
 export function requirePunchRights(
-  context: UseCaseContext,
+  context: CallerContext,
   employee: Employee,
   punch: Punch,
   device: Device | undefined,

@@ -3,7 +3,8 @@ import { DomainError, requireFound } from '../../errors';
 import type { Employee } from '../../model/employee';
 import type { AttendanceRecord } from '../../model/record';
 import { MINUTE_MS } from '../../timesheet/local-time';
-import type { UseCaseContext } from '../context';
+import type { CompanyContext } from '../context';
+import type { PunchItem } from './batch-items';
 import { requirePunchRights, resolvePunchDevice } from './punch-access';
 import { loadPunchHistory } from './punch-history';
 
@@ -12,12 +13,12 @@ export const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
 
 export interface PunchValidator {
   /** Replaces a `deviceId` that the caller may not claim. */
-  attributePunch(punch: AttendanceRecord): AttendanceRecord;
+  attributePunch(item: PunchItem): AttendanceRecord;
   /**
    * Throws a DomainError for a refused punch. Call it in time order: each accepted punch counts
    * as stored for the following ones.
    */
-  validatePunch(punch: AttendanceRecord): 'stored' | 'duplicate';
+  validatePunch(item: PunchItem): 'stored' | 'duplicate';
 }
 
 async function loadByIds<Entity extends { id: string }>(
@@ -47,16 +48,20 @@ function requireTimeBeforeArchiving({ at }: AttendanceRecord, employee: Employee
   }
 }
 
-/** Loads what `punches` refer to, with a fixed number of queries. */
+function namesOwnTerminal({ caller, record }: PunchItem): boolean {
+  return caller.kind === 'terminal' && caller.device.id === record.deviceId;
+}
+
+/** Loads what `items` refer to, with a fixed number of queries. */
 export async function loadPunchValidator(
-  transaction: UseCaseContext,
+  transaction: CompanyContext,
   lockedEmployees: Employee[],
-  punches: AttendanceRecord[],
+  items: PunchItem[],
 ): Promise<PunchValidator> {
-  const { caller, clock, repositories } = transaction;
+  const { clock, company, repositories } = transaction;
   const employeesById = new Map(lockedEmployees.map(employee => [employee.id, employee]));
-  const ownDeviceId = caller.kind === 'terminal' ? caller.device.id : null;
-  const deviceIds = punches.map(punch => punch.deviceId).filter(id => id !== ownDeviceId);
+  const punches = items.map(item => item.record);
+  const deviceIds = items.filter(item => !namesOwnTerminal(item)).map(item => item.record.deviceId);
   const jobIds = punches.map(punch => punch.jobId);
   const typeIds = punches.map(punch => punch.interruptionTypeId);
   const devicesById = await loadByIds(repositories.devices, deviceIds);
@@ -64,11 +69,11 @@ export async function loadPunchValidator(
   const typesById = await loadByIds(repositories.interruptionTypes, typeIds);
   const history = await loadPunchHistory(transaction, punches);
 
-  function validatePunch(punch: AttendanceRecord): 'stored' | 'duplicate' {
+  function validatePunch({ caller, record: punch }: PunchItem): 'stored' | 'duplicate' {
     const { employeeId, jobId, interruptionTypeId } = punch;
     const employee = requireFound(employeesById.get(employeeId), 'employee', employeeId);
     const device = resolvePunchDevice(caller, devicesById.get(punch.deviceId));
-    requirePunchRights(transaction, employee, punch, device);
+    requirePunchRights({ caller, company }, employee, punch, device);
     // Inactive and deleted items pass, because an offline device still offers them.
     if (jobId !== null) {
       requireFound(jobsById.get(jobId), 'job', jobId);
@@ -87,9 +92,9 @@ export async function loadPunchValidator(
   }
 
   return {
-    attributePunch: punch => ({
-      ...punch,
-      deviceId: resolvePunchDevice(caller, devicesById.get(punch.deviceId))?.id ?? null,
+    attributePunch: ({ caller, record }) => ({
+      ...record,
+      deviceId: resolvePunchDevice(caller, devicesById.get(record.deviceId))?.id ?? null,
     }),
     validatePunch,
   };

@@ -3,11 +3,23 @@ import { isKeptRejectionCode, type RecordResult, type RecordResults } from '../.
 import type { DomainError } from '../../errors';
 import type { Employee } from '../../model/employee';
 import { type AttendanceRecord, type RejectedRecord } from '../../model/record';
+import type { Caller } from '../../model/session';
 import { compareRecords } from '../../timesheet/timesheet-record';
-import { getNowInstant, runInTransaction, type UseCaseContext } from '../context';
+import {
+  getNowInstant,
+  runInTransaction,
+  type CompanyContext,
+  type UseCaseContext,
+} from '../context';
 import { addManualRecord } from '../records/record-edits';
 import { parseBatchItem, requireDomainError, type BatchItem } from './batch-items';
 import { loadPunchValidator } from './punch-validator';
+
+/** The records of one request. */
+export interface Submission {
+  caller: Caller;
+  inputs: unknown[];
+}
 
 type Outcome = Omit<RecordResult, 'id'>;
 
@@ -26,7 +38,7 @@ function toRejectedOutcome({ code, message, details }: DomainError): Outcome {
 }
 
 // The lock comes first, so that the reads see what a concurrent batch or month close committed.
-async function openBatch({ repositories }: UseCaseContext, items: BatchItem[]): Promise<Batch> {
+async function openBatch({ repositories }: CompanyContext, items: BatchItem[]): Promise<Batch> {
   const wellFormedItems = items.filter(item => item.kind !== 'malformed');
   const lockedEmployees = await repositories.employees.lock(
     uniq(wellFormedItems.map(item => item.record.employeeId)),
@@ -45,24 +57,23 @@ async function openBatch({ repositories }: UseCaseContext, items: BatchItem[]): 
   };
 }
 
-async function storePunches(transaction: UseCaseContext, batch: Batch): Promise<void> {
+async function storePunches(transaction: CompanyContext, batch: Batch): Promise<void> {
   const { knownIds, outcomeByItem } = batch;
   const items = batch.items
     .filter(item => item.kind === 'punch')
     .filter(item => !knownIds.has(item.id))
     .sort((a, b) => compareRecords(a.record, b.record));
-  const punches = items.map(item => item.record);
-  const validator = await loadPunchValidator(transaction, batch.lockedEmployees, punches);
+  const validator = await loadPunchValidator(transaction, batch.lockedEmployees, items);
   // Taken after the wait for the lock, so that the commit follows within the cursor's overlap.
   const updatedAt = getNowInstant(transaction);
   const newRecords: AttendanceRecord[] = [];
   const rejectionsById = new Map<string, RejectedRecord>();
 
   for (const item of items) {
-    const record = { ...validator.attributePunch(item.record), updatedAt };
+    const record = { ...validator.attributePunch(item), updatedAt };
     const { id } = record;
     try {
-      const status = knownIds.has(id) ? 'duplicate' : validator.validatePunch(record);
+      const status = knownIds.has(id) ? 'duplicate' : validator.validatePunch(item);
       outcomeByItem.set(item, { status });
       knownIds.add(id);
       if (status === 'stored') {
@@ -85,11 +96,11 @@ async function storePunches(transaction: UseCaseContext, batch: Batch): Promise<
   await transaction.repositories.rejectedRecords.save([...rejectionsById.values()]);
 }
 
-async function storeManualRecords(transaction: UseCaseContext, batch: Batch): Promise<void> {
+async function storeManualRecords(transaction: CompanyContext, batch: Batch): Promise<void> {
   for (const item of batch.items) {
     if (item.kind === 'manual' && !batch.knownIds.has(item.id)) {
       try {
-        await addManualRecord(transaction, item.record);
+        await addManualRecord({ ...transaction, caller: item.caller }, item.record);
         batch.outcomeByItem.set(item, { status: 'stored' });
         batch.knownIds.add(item.id);
       } catch (error) {
@@ -106,14 +117,27 @@ function getOutcome({ knownIds, outcomeByItem }: Batch, item: BatchItem): Outcom
   return outcomeByItem.get(item) ?? { status: 'duplicate' };
 }
 
-/** Stores each acceptable record once, and answers for each element of `inputs` separately. */
-export function storeRecords(context: UseCaseContext, inputs: unknown[]): Promise<RecordResults> {
+/** Does `storeRecords` for several callers of one company in a single transaction. */
+export function storeSubmissions(
+  context: CompanyContext,
+  submissions: Submission[],
+): Promise<RecordResult[]> {
   const now = getNowInstant(context);
-  const items = inputs.map(input => parseBatchItem(input, now));
+  const items = submissions.flatMap(({ caller, inputs }) =>
+    inputs.map(input => parseBatchItem(caller, input, now)),
+  );
   return runInTransaction(context, async transaction => {
     const batch = await openBatch(transaction, items);
     await storePunches(transaction, batch);
     await storeManualRecords(transaction, batch);
-    return { results: items.map(item => ({ id: item.sentId, ...getOutcome(batch, item) })) };
+    return items.map(item => ({ id: item.sentId, ...getOutcome(batch, item) }));
   });
+}
+
+/** Stores each acceptable record once, and returns one result per element of `inputs`, in order. */
+export async function storeRecords(
+  context: UseCaseContext,
+  inputs: unknown[],
+): Promise<RecordResults> {
+  return { results: await storeSubmissions(context, [{ caller: context.caller, inputs }]) };
 }

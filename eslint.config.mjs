@@ -18,7 +18,17 @@ function restrictImports(files, group, message) {
 }
 
 export default defineConfig(
-  { ignores: ['android', 'build', 'coverage', 'screenshots', 'test-results', '.expo'] },
+  {
+    ignores: [
+      'android',
+      'build',
+      'coverage',
+      'screenshots',
+      'server/dist',
+      'test-results',
+      '.expo',
+    ],
+  },
   js.configs.recommended,
   typescript.configs.strict,
   {

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { DomainError } from '@tapsheet/core/errors';
 import { once } from 'es-toolkit';
 import { Piscina } from 'piscina';
@@ -32,7 +31,8 @@ type TaskOutcome<Name extends TaskName> =
 const getPool = once(
   () =>
     new Piscina({
-      filename: join(__dirname, 'worker-entry.mjs'),
+      // package.json maps this to worker-entry.mjs, so it also resolves from the bundle.
+      filename: require.resolve('#worker-entry'),
       name: 'handleTask',
       execArgv: [],
       minThreads: 0,

@@ -10,6 +10,8 @@ import { once } from 'es-toolkit';
 const LOGIN_WINDOW_MINUTES = 15;
 const MAX_ATTEMPTS_PER_ACCOUNT_AND_ADDRESS = 10;
 const MAX_ATTEMPTS_PER_ACCOUNT = 100;
+/** The length of an IPv6 address. A proxy may forward any text, and the key is indexed. */
+const MAX_ADDRESS_LENGTH = 45;
 
 export type CredentialVerifier = (input: LoginInput, clientAddress: string) => Promise<User>;
 
@@ -32,7 +34,7 @@ export function createCredentialVerifier(
   }
 
   return async ({ email, password }, clientAddress) => {
-    const accountAndAddressKey = `${email} ${clientAddress}`;
+    const accountAndAddressKey = `${email} ${clientAddress.slice(0, MAX_ADDRESS_LENGTH)}`;
     await countAttempt(accountAndAddressKey, MAX_ATTEMPTS_PER_ACCOUNT_AND_ADDRESS);
     await countAttempt(email, MAX_ATTEMPTS_PER_ACCOUNT);
 

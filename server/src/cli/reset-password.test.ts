@@ -1,20 +1,15 @@
-import { spawnSync } from 'node:child_process';
-import { join } from 'node:path';
 import { createTestCompany } from '@tapsheet/core/testing/test-company';
 import { systemServices } from '../system-services';
+import { runProgram } from '../testing/server-process';
 import { setUpSuiteDatabase } from '../testing/suite-database';
 
 const suite = setUpSuiteDatabase();
 
 function runResetCommand(email) {
-  return spawnSync(
-    process.execPath,
-    ['--import', 'tsx', join(__dirname, 'reset-password.ts'), '--email', email],
-    {
-      env: { ...process.env, DATABASE_URL: suite.databaseUrl, ADMIN_PASSWORD: 'new-password' },
-      encoding: 'utf8',
-    },
-  );
+  return runProgram('cli/reset-password.ts', ['--email', email], {
+    DATABASE_URL: suite.databaseUrl,
+    ADMIN_PASSWORD: 'new-password',
+  });
 }
 
 test("sets an administrator's password from ADMIN_PASSWORD", async () => {

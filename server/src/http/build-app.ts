@@ -1,21 +1,22 @@
 import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import { parseInput } from '@tapsheet/core/api/common';
 import { DomainError } from '@tapsheet/core/errors';
 import type { Database } from '@tapsheet/core/repositories/database';
 import type { HostServices } from '@tapsheet/core/use-cases/context';
 import Fastify from 'fastify';
-import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import { version } from '../../package.json';
 import { createCredentialVerifier } from '../auth/credential-verifier';
 import { createSessionService } from '../auth/session-service';
 import type { ServerConfig } from '../config';
 import { registerAuthentication } from './authentication';
+import { registerBodyParsers } from './body-parsers';
+import { drainConnections } from './drain-connections';
 import { handleError } from './error-handler';
 import type { HttpApp } from './http-app';
+import { registerOpenApi } from './openapi';
 import { registerAdministrationRoutes } from './routes/administration-routes';
 import { registerAttendanceRoutes } from './routes/attendance-routes';
 import { registerAuthRoutes } from './routes/auth-routes';
@@ -28,6 +29,8 @@ import { registerSyncRoutes } from './routes/sync-routes';
 import { registerSystemRoutes } from './routes/system-routes';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** The time in which a client must send its whole request. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface AppOptions {
   database: Database;
@@ -45,9 +48,18 @@ export async function buildApp({
   registerPlugins,
 }: AppOptions): Promise<HttpApp> {
   const app = Fastify({
-    logger: { level: config.LOG_LEVEL },
+    logger: {
+      level: config.LOG_LEVEL,
+      serializers: {
+        // The query is left out, because it can hold free text such as the reason of an edit.
+        req: ({ method, url, ip }) => ({ method, url: url.split('?')[0], remoteAddress: ip }),
+      },
+    },
     trustProxy: config.TRUST_PROXY,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives during shutdown is served, and its connection then closed.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -62,17 +74,13 @@ export async function buildApp({
     throw new DomainError('notFound', `route ${request.method} ${request.url} does not exist`);
   });
 
+  registerBodyParsers(app);
+  app.addHook('preClose', async () => drainConnections(app.server));
+
   await app.register(helmet);
   await app.register(jwt, { secret: config.JWT_SECRET });
   await app.register(multipart, { limits: { files: 1, fields: 10 } });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Tapsheet API', version },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-      security: [{ bearer: [] }],
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(app);
   await registerPlugins?.(app);
 
   const sessions = createSessionService(database, host, app.jwt);

@@ -28,5 +28,7 @@ declare module 'fastify' {
     isPublic?: boolean;
     /** Lets a user who must change the password call the route. */
     allowsTemporaryPassword?: boolean;
+    /** The multipart field in which the route takes a file. Other routes take only JSON. */
+    uploadField?: string;
   }
 }

@@ -6,8 +6,8 @@ import { connectDatabase } from '../database/connect';
 const SERVER_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
 
-export async function runAdminStatement(statement: string) {
-  const client = new Client({ connectionString: SERVER_URL, connectionTimeoutMillis: 10_000 });
+export async function runAdminStatement(statement: string, connectionString = SERVER_URL) {
+  const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
     await client.query(statement);

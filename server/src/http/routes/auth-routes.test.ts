@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { TEST_PASSWORD } from '@tapsheet/core/testing/test-company';
 import { DAY_MS, MINUTE_MS } from '@tapsheet/core/timesheet/local-time';
 import { setUpSuiteDatabase } from '../../testing/suite-database';
@@ -58,6 +59,17 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
     await failLogins(11);
 
     expect((await postLogin({ email: colleague.email })).statusCode).toBe(200);
+  });
+
+  test('signs in when a proxy forwards a long text as the address', async () => {
+    const response = await server.app.inject({
+      method: 'POST',
+      url: '/auth/login',
+      headers: { 'x-forwarded-for': randomBytes(4_000).toString('hex') },
+      payload: server.adminCredentials,
+    });
+
+    expect(response.statusCode).toBe(200);
   });
 
   test('lifts the throttle after 15 minutes', async () => {

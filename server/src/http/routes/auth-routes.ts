@@ -11,6 +11,7 @@ import type { User } from '@tapsheet/core/model/user';
 import type { Database } from '@tapsheet/core/repositories/database';
 import { getProfile } from '@tapsheet/core/use-cases/users/profile';
 import { changeOwnPassword } from '@tapsheet/core/use-cases/users/passwords';
+import { z } from 'zod';
 import type { CredentialVerifier } from '../../auth/credential-verifier';
 import type { SessionService } from '../../auth/session-service';
 import type { HttpApp } from '../http-app';
@@ -61,10 +62,10 @@ export function registerAuthRoutes(
 
   app.post(
     '/auth/logout',
-    { config: { allowsTemporaryPassword: true } },
+    { config: { allowsTemporaryPassword: true }, schema: { response: { 204: z.null() } } },
     async ({ context, sessionId }, reply) => {
       await context.repositories.sessions.remove(sessionId);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 }

@@ -58,7 +58,8 @@ export function registerEmployeeRoutes(app: HttpApp): void {
     ({ context, params }) => getArchiveProposal(context, params.id),
   );
 
-  app.post('/employees/:id/photo', { schema: writeSchema }, async request => {
+  const uploadOptions = { config: { uploadField: 'photo' }, schema: writeSchema };
+  app.post('/employees/:id/photo', uploadOptions, async request => {
     const content = await readUploadedFile(request, 'photo', MAX_PHOTO_BYTES);
     return setProfilePhoto(request.context, request.params.id, content);
   });

@@ -30,8 +30,9 @@ export function registerFileRoutes(app: HttpApp): void {
   app.post(
     '/employees/import',
     {
+      config: { uploadField: 'file' },
       schema: {
-        description: 'Takes multipart/form-data with a CSV or XLSX file in the field `file`.',
+        description: 'Takes a CSV or XLSX file.',
         querystring: importQuerySchema,
         response: { 200: importResultSchema },
       },
@@ -47,14 +48,26 @@ export function registerFileRoutes(app: HttpApp): void {
 
   app.get(
     '/months/:id/report',
-    { schema: { params: monthParamsSchema, querystring: reportQuerySchema } },
+    {
+      schema: {
+        params: monthParamsSchema,
+        querystring: reportQuerySchema,
+        produces: ['application/*', 'text/csv'],
+      },
+    },
     async ({ context, params, query }, reply) =>
       sendFile(reply, await createMonthReportFile(context, params.id, query)),
   );
 
   app.get(
     '/employees/:id/months/:month/sheet',
-    { schema: { params: employeeMonthParamsSchema, querystring: sheetQuerySchema } },
+    {
+      schema: {
+        params: employeeMonthParamsSchema,
+        querystring: sheetQuerySchema,
+        produces: ['application/pdf'],
+      },
+    },
     async ({ context, params: { id, month }, query }, reply) =>
       sendFile(reply, await createEmployeeSheetFile(context, { employeeId: id, month }, query)),
   );

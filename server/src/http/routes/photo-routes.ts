@@ -14,9 +14,9 @@ export function registerPhotoRoutes(app: HttpApp): void {
   app.post(
     '/records/:id/photo',
     {
+      config: { uploadField: 'photo' },
       schema: {
-        description: 'Takes a JPEG in the multipart field "photo". A record keeps its first photo.',
-        consumes: ['multipart/form-data'],
+        description: 'Takes a JPEG. A record keeps its first photo.',
         params: idParamsSchema,
         response: { 200: photoReferenceSchema },
       },

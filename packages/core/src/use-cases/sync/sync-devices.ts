@@ -18,7 +18,8 @@ async function findCallerDevice(
     return caller.device;
   }
   const [device] = deviceId ? await repositories.devices.list({ ids: [deviceId] }) : [];
-  return device && canUsePhone(caller.user, device) ? device : undefined;
+  // Only a terminal verifies the PIN. Anyone who holds the hash can try every PIN offline.
+  return device && canUsePhone(caller.user, device) ? { ...device, adminPinHash: null } : undefined;
 }
 
 /** Stores `report` and returns the caller's device, or null when the caller has none. */

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { buildRecord, buildTerm } from '@tapsheet/core/testing/entity-builders';
+import { createTestCompany } from '@tapsheet/core/testing/test-company';
+import { createTestTeam } from '@tapsheet/core/testing/test-team';
+import { createRequest } from '@tapsheet/core/use-cases/approvals/request-creation';
+import { closeMonth } from '@tapsheet/core/use-cases/payroll/month-closing';
+import { saveRecordPhoto } from '@tapsheet/core/use-cases/photos/photos';
+
+export const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0x00]);
+export const POSITION = { lat: 50.087654, lon: 14.421234, accuracyM: 12 };
+export const HOURLY_RATE = 187.53;
+/** The employee's wage in May and in June. */
+export const WAGE = 1500.24;
+export const PIN_HASH = 'pin-hash-of-another-device';
+
+async function addAttendance(team) {
+  const { employee, types } = team;
+  const terms = [buildTerm({ centreId: team.centre.id, hourlyRate: HOURLY_RATE })];
+  await team.repositories.employees.save([{ ...employee, terms }]);
+  await team.addShift(employee.id, '2026-05-11', '08:00', '16:00');
+  await team.addShift(employee.id, '2026-06-11', '08:00', '16:00');
+  const record = await team.addPunch('06-12 08:00', 'arrival', POSITION);
+  const rejectedRecord = buildRecord({ employeeId: employee.id, ...POSITION });
+  await team.repositories.rejectedRecords.save([
+    { id: rejectedRecord.id, record: rejectedRecord, errorCode: 'futureTime', state: 'open' },
+  ]);
+  await closeMonth(team.adminContext, { month: '2026-05', centreId: null, acceptWarnings: true });
+  return {
+    record,
+    rejectedRecord,
+    photo: await saveRecordPhoto(team.adminContext, record.id, JPEG),
+    absence: await team.addAbsence({ employeeId: employee.id, interruptionTypeId: types.SICK.id }),
+    approvalRequest: await createRequest(team.employeeContext, {
+      kind: 'correction',
+      recordId: record.id,
+      type: 'arrival',
+      at: '2026-06-12T05:00:00.000Z',
+      interruptionTypeId: null,
+      reason: 'Fronta u terminálu',
+    }),
+  };
+}
+
+/** Each user of the company has an employee, so that the self-service routes are open to them. */
+async function addClients(server, team) {
+  const addClient = async rights => {
+    const { id: employeeId } = await team.addColleague();
+    return server.createUserClient(await team.addUser({ employeeId, ...rights }));
+  };
+  const supervisorRights = { role: 'supervisor', centreIds: [team.centre.id], canEdit: true };
+  const otherCentre = await team.addCentre();
+  const otherCompany = await createTestCompany({ database: team.database, host: team.host });
+  return {
+    anonymous: server.anonymousClient,
+    terminal: await server.createTerminalClient(await team.addDevice(), team.settings.id),
+    colleague: await addClient({ role: 'employee' }),
+    employee: await server.createUserClient(team.employeeUser),
+    otherCentreSupervisor: await addClient({ ...supervisorRights, centreIds: [otherCentre.id] }),
+    readOnlySupervisor: await addClient({ ...supervisorRights, canEdit: false }),
+    otherCompanyAdmin: await server.createUserClient(otherCompany.admin),
+    supervisor: await addClient(supervisorRights),
+    admin: await addClient({ role: 'admin', canEdit: true }),
+  };
+}
+
+/**
+ * Creates a company with one entity of each kind, and a client for each kind of caller. All
+ * attendance belongs to `employee`. May 2026 is closed, and 12 June lacks a departure.
+ */
+export async function createRouteFixture(server) {
+  const { database, host } = server.company;
+  const team = await createTestTeam({ database, host });
+  return {
+    ...team,
+    clients: await addClients(server, team),
+    ...(await addAttendance(team)),
+    job: await team.addJob(),
+    chip: await team.addChip({ employeeId: team.employee.id }),
+    device: await team.addDevice({ adminPinHash: PIN_HASH }),
+    phone: await team.addDevice({ mode: 'mobile', adminPinHash: PIN_HASH }),
+  };
+}

@@ -1,5 +1,5 @@
 import { filterByQuery } from '@tapsheet/core/text';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 interface Search<Item> {
   query: string;
@@ -7,13 +7,9 @@ interface Search<Item> {
   matches: Item[];
 }
 
-/** Filters a long list without delaying the typed text. `items` and `getText` must be stable. */
+/** Filters a long list by typed text. `items` and `getText` must be stable. */
 export function useSearch<Item>(items: Item[], getText: (item: Item) => string): Search<Item> {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => filterByQuery(items, deferredQuery, getText),
-    [items, deferredQuery, getText],
-  );
+  const matches = useMemo(() => filterByQuery(items, query, getText), [items, query, getText]);
   return { query, setQuery, matches };
 }

@@ -21,3 +21,13 @@ test('matches the words of a query in any order and without diacritics', () => {
 
   expect(names).toEqual(['Šimon Žďárský']);
 });
+
+test('normalizes only the query when the same items are searched again', () => {
+  const names = ['Růžena Malá', 'Zdeněk Říha'];
+  filterByQuery(names, 'r', name => name);
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+
+  filterByQuery(names, 'ri', name => name);
+
+  expect(normalize.mock.contexts).toEqual(['ri']);
+});

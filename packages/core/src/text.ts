@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 const czechCollator = new Intl.Collator('cs', { numeric: true });
 
 export function compareText(a: string, b: string): number {
@@ -13,6 +15,9 @@ export function foldText(text: string): string {
     .trim();
 }
 
+// On Android, `normalize` is a call into Java, too slow to repeat for each item at each keystroke.
+const foldItemText = memoize(foldText);
+
 /** Keeps the items whose text contains every word of `query`, ignoring case and diacritics. */
 export function filterByQuery<Item>(
   items: Item[],
@@ -24,7 +29,7 @@ export function filterByQuery<Item>(
   }
   const words = foldText(query).split(/\s+/);
   return items.filter(item => {
-    const text = foldText(getText(item));
+    const text = foldItemText(getText(item));
     return words.every(word => text.includes(word));
   });
 }

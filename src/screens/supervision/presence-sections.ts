@@ -13,9 +13,10 @@ export function buildPresenceSections(
   allItems: PresenceItem[],
   centres: Centre[],
 ): PresenceSection[] {
+  const allItemsByCentreId = groupBy(allItems, item => item.centreId);
   const groups = Object.entries(groupBy(visibleItems, item => item.centreId));
   const sections = groups.map(([centreId, items]) => {
-    const centreItems = allItems.filter(item => item.centreId === centreId);
+    const centreItems = allItemsByCentreId[centreId] ?? [];
     return {
       key: centreId,
       title: centres.find(centre => centre.id === centreId)?.name ?? '',

@@ -1,6 +1,7 @@
 import type { MonthOverviewItem } from '@tapsheet/core/api/months';
 import { filterByQuery } from '@tapsheet/core/text';
 import { canManageCentre } from '@tapsheet/core/use-cases/access';
+import { useMemo } from 'react';
 import {
   getPresenceStatus,
   type PresenceStatus,
@@ -32,26 +33,29 @@ export function useOverviewRows(items: MonthOverviewItem[], searchText = ''): Ov
   });
   const { data: presenceList } = useListPresenceQuery();
   const { data: centreList } = useListCentresQuery();
-  const presenceById = new Map(
-    presenceList?.items.map(item => [item.employeeId, getPresenceStatus(item)]),
-  );
-  const centreNamesById = new Map(centreList?.items.map(centre => [centre.id, centre.name]));
-  const listedIds = new Set(items.map(item => item.employeeId));
-  const colleagues = (employeeList?.items ?? [])
-    .filter(
-      ({ id, archived, centreId }) =>
-        !archived && !listedIds.has(id) && !canManageCentre(user, centreId),
-    )
-    .map(employee => ({ ...employee, employeeId: employee.id }));
 
-  function buildRow(person: Person, summary: MonthOverviewItem | undefined): OverviewRowData {
-    const centreName = centreNamesById.get(person.centreId);
-    return { person, summary, centreName, presence: presenceById.get(person.employeeId) };
-  }
+  const rows = useMemo(() => {
+    const presenceById = new Map(
+      presenceList?.items.map(item => [item.employeeId, getPresenceStatus(item)]),
+    );
+    const centreNamesById = new Map(centreList?.items.map(centre => [centre.id, centre.name]));
+    const listedIds = new Set(items.map(item => item.employeeId));
+    const colleagues = (employeeList?.items ?? [])
+      .filter(
+        ({ id, archived, centreId }) =>
+          !archived && !listedIds.has(id) && !canManageCentre(user, centreId),
+      )
+      .map(employee => ({ ...employee, employeeId: employee.id }));
 
-  const rows = [
-    ...items.map(item => buildRow(item, item)),
-    ...colleagues.map(colleague => buildRow(colleague, undefined)),
-  ];
+    function buildRow(person: Person, summary: MonthOverviewItem | undefined): OverviewRowData {
+      const centreName = centreNamesById.get(person.centreId);
+      return { person, summary, centreName, presence: presenceById.get(person.employeeId) };
+    }
+
+    return [
+      ...items.map(item => buildRow(item, item)),
+      ...colleagues.map(colleague => buildRow(colleague, undefined)),
+    ];
+  }, [items, employeeList, presenceList, centreList, user]);
   return filterByQuery(rows, searchText, ({ person }) => `${person.name} ${person.personalNo}`);
 }

@@ -32,12 +32,15 @@ export function useSyncStatus(): SyncStatus {
   return useSyncExternalStore(engine.subscribe, engine.getStatus);
 }
 
-export function usePunchSettings(): PunchSettings {
-  return useSubscribedSyncEngine().getPunchSettings();
+export function useCachedCatalogs(): Catalogs {
+  const engine = useSyncEngine();
+  return useSyncExternalStore(engine.subscribe, engine.getCatalogs);
 }
 
-export function useCachedCatalogs(): Catalogs {
-  return useSubscribedSyncEngine().getCatalogs();
+export function usePunchSettings(): PunchSettings {
+  // The settings and the catalogs are one cache entry, so they change together.
+  useCachedCatalogs();
+  return useSyncEngine().getPunchSettings();
 }
 
 /** Recalculated each minute. Undefined for an employee who is not in the cache. */

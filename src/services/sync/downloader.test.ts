@@ -99,13 +99,33 @@ describe('a terminal', () => {
     expect(device.engine.listRecords(team.employee.id)).toEqual([]);
   });
 
+  test('stores no more after 60 days of punches with photos than after 7', async () => {
+    async function punchDaily(dayCount) {
+      for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+        jest.setSystemTime(Date.now() + DAY_MS);
+        await device.savePunch(ARRIVAL, { takePhoto: device.takePhoto });
+        await device.engine.syncNow();
+      }
+      return JSON.stringify([device.storedValues, [...device.files.bytesByUri.keys()]]).length;
+    }
+    await device.signInAsTerminal(await team.addDevice({ photoOn: true }));
+    const lengthAfterWeek = await punchDaily(7);
+
+    const finalLength = await punchDaily(53);
+
+    expect(finalLength).toBe(lengthAfterWeek);
+  });
+
   test('caches a snapshot that is written in several chunks', async () => {
-    const employees = await Promise.all(range(450).map(() => team.addColleague()));
+    const uids = range(450).map(index => `04${1000 + index}`);
+    for (const uid of uids) {
+      await team.addChip({ uid, employeeId: (await team.addColleague()).id });
+    }
 
     await device.restartApp();
-    await harness.advanceSeconds(2);
+    await harness.advanceSeconds(4);
 
-    expect(employees.filter(({ id }) => !device.engine.findEmployee(id))).toEqual([]);
+    expect(uids.filter(uid => !device.engine.findEmployeeByChip(uid))).toEqual([]);
   });
 
   test('does not notify listeners of a poll without changes', async () => {

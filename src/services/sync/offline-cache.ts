@@ -19,7 +19,7 @@ const getEmployeeKey = (employeeId: string): string => `employee/${employeeId}`;
 const getJobsKey = (employeeId: string): string => `jobs/${employeeId}`;
 const getChipKey = (uid: string): string => `chip/${uid}`;
 
-/** A large snapshot yields after this many employees, so that chip taps are still handled. */
+/** A large snapshot yields after this many writes, so that chip taps are still handled. */
 const WRITE_CHUNK_LENGTH = 200;
 
 const chipEntrySchema = z.string();
@@ -38,6 +38,19 @@ export interface OfflineCache {
   getCursor(): string | undefined;
   /** Resolves with whether anything changed. After a failure the cursor has not advanced. */
   applySyncData(data: SyncData, signal: AbortSignal): Promise<boolean>;
+}
+
+async function writeInChunks<Item>(
+  items: Item[],
+  writeItem: (item: Item) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  for (const chunkItems of chunk(items, WRITE_CHUNK_LENGTH)) {
+    chunkItems.forEach(writeItem);
+    if (chunkItems.length === WRITE_CHUNK_LENGTH) {
+      await delay(0, { signal });
+    }
+  }
 }
 
 export function openOfflineCache(store: KeyValueStore, callerId: string): OfflineCache {
@@ -101,12 +114,11 @@ export function openOfflineCache(store: KeyValueStore, callerId: string): Offlin
       }
     }
 
-    for (const ids of chunk(employeeIds, WRITE_CHUNK_LENGTH)) {
-      ids.forEach(writeEmployee);
-      if (ids.length === WRITE_CHUNK_LENGTH) {
-        await delay(0, { signal });
-      }
-    }
+    await writeInChunks(employeeIds, writeEmployee, signal);
+  }
+
+  function writeChip({ uid, active, employeeId }: SyncData['chips'][number]): void {
+    writeValue(getChipKey(uid), active ? employeeId : undefined);
   }
 
   function removeUnlistedKeys({ employeeIds, chipUids }: NonNullable<SyncData['roster']>): void {
@@ -135,9 +147,7 @@ export function openOfflineCache(store: KeyValueStore, callerId: string): Offlin
       store.removeAllKeys();
     }
     await writeEmployees(data, signal);
-    for (const { uid, active, employeeId } of data.chips) {
-      writeValue(getChipKey(uid), active ? employeeId : undefined);
-    }
+    await writeInChunks(data.chips, writeChip, signal);
     if (data.roster) {
       removeUnlistedKeys(data.roster);
     }

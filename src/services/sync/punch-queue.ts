@@ -21,6 +21,10 @@ export interface PunchQueue {
   flushToDisk(): Promise<void>;
 }
 
+function sortByTime(entries: Iterable<QueueEntry>): QueueEntry[] {
+  return [...entries].sort((a, b) => compareRecords(a.punch, b.punch));
+}
+
 /** Reads only the entries of `ownerId`, so another owner's punches are never uploaded or changed. */
 export function openPunchQueue(store: KeyValueStore, ownerId: string): PunchQueue {
   const keyPrefix = `${ownerId}/`;
@@ -92,21 +96,23 @@ export function openPunchQueue(store: KeyValueStore, ownerId: string): PunchQueu
     }
   }
 
+  const storedEntries: QueueEntry[] = [];
   for (const key of store.getAllKeys().filter(storedKey => storedKey.startsWith(keyPrefix))) {
     const entry = queueEntrySchema.safeParse(readJson(store, key)).data;
     if (entry) {
-      indexEntry(entry);
+      storedEntries.push(entry);
     } else {
       unreadableIds.add(key.slice(keyPrefix.length));
     }
   }
+  // The store lists keys in no order. An index in time order makes each later sort linear.
+  sortByTime(storedEntries).forEach(indexEntry);
 
   return {
     addEntries,
     updateEntry,
     removeEntries,
-    listEntries: state =>
-      [...entriesByState[state].values()].sort((a, b) => compareRecords(a.punch, b.punch)),
+    listEntries: state => sortByTime(entriesByState[state].values()),
     listEmployeeEntries: employeeId => [...(entriesByEmployeeId[employeeId]?.values() ?? [])],
     countEntries: state => entriesByState[state].size,
     listUnreadableIds: () => [...unreadableIds],

@@ -79,6 +79,7 @@ export interface SyncEngine {
   /** The trusted time of the last download; null before the first. */
   getLastSyncMs(): number | null;
   getPunchSettings(): PunchSettings;
+  /** The same object until a download replaces the cache's company entry. */
   getCatalogs(): Catalogs;
   /** Accepts a UID in any notation. Returns undefined for an unknown or deactivated chip. */
   findEmployeeByChip(uid: string): SyncEmployee | undefined;

@@ -6,8 +6,11 @@ import { z } from 'zod';
 import type { QueryState } from '../components/feedback/QueryView';
 import { useGetEmployeeMonthQuery } from '../redux/api/attendance-endpoints';
 import { readJson, writeJson } from '../services/storage/json-values';
+import type { KeyValueStore } from '../services/storage/storage';
 import { useServices } from './useRuntime';
 import { useSession } from './useSession';
+
+const MAX_STORED_MONTH_COUNT = 12;
 
 // Validated on reading, because an older version of the app may have written it.
 const storedMonthSchema = z.object({
@@ -17,6 +20,11 @@ const storedMonthSchema = z.object({
 
 interface OwnMonthQuery extends QueryState<MonthView> {
   refetch(): PromiseLike<unknown>;
+}
+
+function removeOldestMonths(store: KeyValueStore, employeeId: string): void {
+  const keys = store.getAllKeys().filter(key => key.startsWith(employeeId));
+  keys.sort().slice(0, -MAX_STORED_MONTH_COUNT).forEach(store.removeKey);
 }
 
 /** Loads the signed-in employee's month, and keeps a copy that serves offline after a restart. */
@@ -37,8 +45,9 @@ export function useOwnMonthQuery(month: string): OwnMonthQuery {
     if (currentData) {
       // On a full disk the older copy remains, with its own timestamp.
       attempt(() => writeJson(store, key, { currentData, fulfilledTimeStamp }));
+      removeOldestMonths(store, employeeId);
     }
-  }, [store, key, currentData, fulfilledTimeStamp]);
+  }, [store, employeeId, key, currentData, fulfilledTimeStamp]);
 
   return { ...query, currentData, ...storedMonth };
 }

@@ -1,3 +1,4 @@
+import { listMonths } from '@tapsheet/core/timesheet/local-time';
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../testing/user-actions';
 import { createAttendanceApp } from './testing/attendance-app';
@@ -67,6 +68,16 @@ describe('offline after a restart', () => {
       screen.getByLabelText('Monday 15 June, 08:00 – 12:00, −4:00, Not sent yet'),
     ).toBeOnTheScreen();
   });
+});
+
+test('keeps only the latest 12 stored months', async () => {
+  const store = app.device.services.storage.openStore('months');
+  const getKey = month => `${team.employee.id}/${month}`;
+  listMonths('2025-05', '2026-05').forEach(month => store.setString(getKey(month), '{}'));
+
+  await openMyMonth();
+
+  expect(store.getAllKeys()).toEqual(listMonths('2025-07', '2026-06').map(getKey));
 });
 
 test('removes the stored month at sign-out', async () => {

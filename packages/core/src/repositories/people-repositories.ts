@@ -3,9 +3,14 @@ import type { Employee } from '../model/employee';
 import type { Session } from '../model/session';
 import type { User } from '../model/user';
 
+export const EMPLOYEE_NAME_FIELDS = ['id', 'name', 'personalNo', 'photoRef'] as const;
+export type EmployeeName = Pick<Employee, (typeof EMPLOYEE_NAME_FIELDS)[number]>;
+
 export interface EmployeeRepository {
   /** Includes archived employees. */
   list(filter?: { ids?: string[]; updatedAfter?: string }): Promise<Employee[]>;
+  /** Like `list` for all employees, without the cost of reading their terms. */
+  listNames(): Promise<EmployeeName[]>;
   /**
    * Returns the employees and locks them until the transaction ends. Every write to an employee's
    * attendance and every month close takes this lock first, which serializes them per employee.

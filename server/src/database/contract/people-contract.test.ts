@@ -43,6 +43,16 @@ describeContract(createCompany => {
     expect(await repositories.employees.list()).toHaveLength(1);
   });
 
+  test('listNames returns the names of its own company only', async () => {
+    const { repositories, addEmployee } = await createCompany();
+    const { id } = await addEmployee({ name: 'Eva Malá', personalNo: '00042' });
+    await (await createCompany()).addEmployee();
+
+    expect(await repositories.employees.listNames()).toEqual([
+      { id, name: 'Eva Malá', personalNo: '00042', photoRef: null },
+    ]);
+  });
+
   test('serializes transactions that lock the same employee', async () => {
     const { repositories, addEmployee } = await createCompany();
     const { id } = await addEmployee({ term: { hourlyRate: 200 } });

@@ -1,8 +1,9 @@
 import { chipSchema } from '@tapsheet/core/model/chip';
 import { employeeSchema, employmentTermSchema, type Employee } from '@tapsheet/core/model/employee';
-import type {
-  ChipRepository,
-  EmployeeRepository,
+import {
+  EMPLOYEE_NAME_FIELDS,
+  type ChipRepository,
+  type EmployeeRepository,
 } from '@tapsheet/core/repositories/people-repositories';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import {
@@ -56,6 +57,12 @@ export function createEmployeeRepository(scope: CompanyScope): EmployeeRepositor
   return {
     list: ({ ids, updatedAfter } = {}) =>
       selectEmployees(scope, ids).where(matchUpdatedAfter(updatedAfter)).execute(),
+    listNames: () =>
+      scope.db
+        .selectFrom('employees')
+        .select(EMPLOYEE_NAME_FIELDS)
+        .where('companyId', '=', scope.companyId)
+        .execute(),
     lock: async ids => {
       // A fixed order prevents deadlocks between transactions that lock overlapping sets.
       await scope.db

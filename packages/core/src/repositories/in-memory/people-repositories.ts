@@ -1,12 +1,14 @@
+import { pick } from 'es-toolkit';
 import { requireFound } from '../../errors';
 import type { Session } from '../../model/session';
 import type { User } from '../../model/user';
 import type { Credentials } from '../database';
-import type {
-  ChipRepository,
-  EmployeeRepository,
-  SessionRepository,
-  UserRepository,
+import {
+  EMPLOYEE_NAME_FIELDS,
+  type ChipRepository,
+  type EmployeeRepository,
+  type SessionRepository,
+  type UserRepository,
 } from '../people-repositories';
 import { assertUnique } from './constraints';
 import { matchAnyOf, matchUpdatedAfter } from './filters';
@@ -17,6 +19,7 @@ export function createEmployeeRepository(getTable: TableProvider): EmployeeRepos
   return {
     list: async ({ ids, updatedAfter } = {}) =>
       table.listRows().filter(matchAnyOf('id', ids)).filter(matchUpdatedAfter(updatedAfter)),
+    listNames: async () => table.listRows().map(employee => pick(employee, EMPLOYEE_NAME_FIELDS)),
     lock: async ids => table.listRows().filter(matchAnyOf('id', ids)),
     save: async employees => {
       assertUnique(table.listRows(), employees, {

@@ -1,4 +1,4 @@
-import { chunk, groupBy, orderBy, partition } from 'es-toolkit';
+import { groupBy, orderBy, partition } from 'es-toolkit';
 import {
   attentionKindSchema,
   MAX_ATTENTION_ITEMS,
@@ -10,18 +10,14 @@ import {
 import type { ItemList } from '../../api/common';
 import type { Employee } from '../../model/employee';
 import { sortBySurname } from '../../text';
-import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
+import { getMonthCentreId } from '../../timesheet/employment';
 import { getMonthDateRange } from '../../timesheet/local-time';
 import { canEditCentre, canManageCentre, requireManager } from '../access';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
-import { loadMonthCalendar, loadMonthInputs } from '../months/month-sheets';
+import { listOpenEmployees, loadMonthCalendar, mapMonthInputs } from '../months/month-sheets';
 import { requireEditRights } from '../records/edit-guards';
 import { getFindingEmployeeId, getFindingKey } from './findings';
 import { listMonthFindings, type Finding } from './month-findings';
-
-// Batches load concurrently, so the database reads on several cores while earlier ones are counted.
-const MAX_BATCH_COUNT = 4;
-const MIN_BATCH_SIZE = 100;
 
 /** Returns the findings by employee id. A closed month has none, because it cannot be changed. */
 async function loadFindings(
@@ -31,26 +27,16 @@ async function loadFindings(
 ): Promise<Map<string, Finding[]>> {
   const { closedMonths, attentionReviews } = context.repositories;
   const closedSummaries = await closedMonths.listSummaries({ months: [month] });
-  const closedEmployeeIds = new Set(closedSummaries.map(summary => summary.employeeId));
-  const openEmployees = employees.filter(
-    employee => isEmployedInMonth(employee, month) && !closedEmployeeIds.has(employee.id),
-  );
+  const openEmployees = listOpenEmployees(employees, month, closedSummaries);
   const { recordRange } = await loadMonthCalendar(context, month);
   const records = await attentionReviews.listSuspiciousRecords(recordRange);
   const recordsByEmployeeId = groupBy(records, record => record.employeeId);
   const today = getToday(context);
-  const findingsByEmployeeId = new Map<string, Finding[]>();
-
-  async function addBatchFindings(batch: Employee[]): Promise<void> {
-    for (const input of await loadMonthInputs(context, batch, month)) {
-      const { id } = input.employee;
-      findingsByEmployeeId.set(id, listMonthFindings(input, recordsByEmployeeId[id] ?? [], today));
-    }
-  }
-
-  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(openEmployees.length / MAX_BATCH_COUNT));
-  await Promise.all(chunk(openEmployees, batchSize).map(addBatchFindings));
-  return findingsByEmployeeId;
+  const entries = await mapMonthInputs(context, openEmployees, month, input => {
+    const { id } = input.employee;
+    return [id, listMonthFindings(input, recordsByEmployeeId[id] ?? [], today)] as const;
+  });
+  return new Map(entries);
 }
 
 async function loadItems(

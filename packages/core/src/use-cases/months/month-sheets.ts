@@ -1,10 +1,16 @@
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy, limitAsync } from 'es-toolkit';
 import type { Employee } from '../../model/employee';
 import type { MonthSheet, MonthSummary } from '../../model/month';
 import { isEmployedInMonth } from '../../timesheet/employment';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
 import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
 import type { CompanyContext } from '../context';
+
+const BATCH_LENGTH = 125;
+/** Each running batch occupies a database connection. */
+const CONCURRENT_BATCH_COUNT = 3;
+
+type SharedInput = Pick<MonthInput, 'calendar' | 'interruptionTypes' | 'nowMs'>;
 
 // These loaders check no access and return wages. Their callers do both.
 
@@ -17,26 +23,18 @@ export async function loadMonthCalendar(
   return buildMonthCalendar({ month, timezone, trackingStartDate, overrides });
 }
 
-/** Loads what `calculateMonthSheet` needs, in the order of `employees`. */
-export async function loadMonthInputs(
-  context: CompanyContext,
+async function loadBatchInputs(
+  { repositories }: CompanyContext,
   employees: Employee[],
-  month: string,
+  { calendar, interruptionTypes, nowMs }: SharedInput,
 ): Promise<MonthInput[]> {
-  if (employees.length === 0) {
-    return [];
-  }
-  const { repositories, clock } = context;
   const employeeIds = employees.map(employee => employee.id);
-  const calendar = await loadMonthCalendar(context, month);
-  const interruptionTypes = await repositories.interruptionTypes.list();
+  const absences = await repositories.absences.list({ employeeIds, range: calendar });
+  const absencesByEmployeeId = groupBy(absences, absence => absence.employeeId);
   const recordsByEmployeeId = await repositories.records.listForTimesheets(
     employeeIds,
     calendar.recordRange,
   );
-  const absences = await repositories.absences.list({ employeeIds, range: calendar });
-  const absencesByEmployeeId = groupBy(absences, absence => absence.employeeId);
-  const nowMs = clock.getNowMs();
   return employees.map(employee => ({
     calendar,
     employee,
@@ -45,6 +43,43 @@ export async function loadMonthInputs(
     absences: absencesByEmployeeId[employee.id] ?? [],
     nowMs,
   }));
+}
+
+/**
+ * Applies `mapInput` to the month of each of `employees`, and keeps their order. One batch is
+ * counted while the database reads the next ones, and other requests are served in between.
+ */
+export async function mapMonthInputs<Result>(
+  context: CompanyContext,
+  employees: Employee[],
+  month: string,
+  mapInput: (input: MonthInput) => Result,
+): Promise<Result[]> {
+  if (employees.length === 0) {
+    return [];
+  }
+  const sharedInput = {
+    calendar: await loadMonthCalendar(context, month),
+    interruptionTypes: await context.repositories.interruptionTypes.list(),
+    nowMs: context.clock.getNowMs(),
+  };
+  const mapBatch = limitAsync(async (batch: Employee[]) => {
+    const inputs = await loadBatchInputs(context, batch, sharedInput);
+    return inputs.map(input => mapInput(input));
+  }, CONCURRENT_BATCH_COUNT);
+  const batchResults = chunk(employees, BATCH_LENGTH).map(batch => mapBatch(batch));
+  // A failed batch must not end the caller's transaction while other batches still use it.
+  await Promise.allSettled(batchResults);
+  return (await Promise.all(batchResults)).flat();
+}
+
+/** Loads what `calculateMonthSheet` needs, in the order of `employees`. */
+export function loadMonthInputs(
+  context: CompanyContext,
+  employees: Employee[],
+  month: string,
+): Promise<MonthInput[]> {
+  return mapMonthInputs(context, employees, month, input => input);
 }
 
 /** Returns the employees who are in `month` and have none of its `closedSummaries`. */
@@ -72,6 +107,6 @@ export async function loadMonthSheets(
   });
   const closedSummaries = closedSheets.map(sheet => sheet.summary);
   const openEmployees = listOpenEmployees(employees, month, closedSummaries);
-  const openInputs = await loadMonthInputs(context, openEmployees, month);
-  return [...closedSheets, ...openInputs.map(input => calculateMonthSheet(input))];
+  const openSheets = await mapMonthInputs(context, openEmployees, month, calculateMonthSheet);
+  return [...closedSheets, ...openSheets];
 }

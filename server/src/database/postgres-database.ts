@@ -38,8 +38,11 @@ import { createSessionRepository, createUserRepository } from './repositories/us
 import type { Tables } from './tables';
 
 function createRepositories(scope: CompanyScope): Repositories {
+  const { centres, jobs, interruptionTypes } = createCatalogRepositories(scope);
   return {
-    ...createCatalogRepositories(scope),
+    centres,
+    jobs,
+    interruptionTypes,
     company: createCompanyRepository(scope),
     calendar: createCalendarRepository(scope),
     devices: createDeviceRepository(scope),
@@ -68,7 +71,7 @@ export async function openPostgresDatabase(pool: Pool): Promise<Database> {
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   await migrateToLatest(db);
   return {
-    auth: createAuthRepository(db),
+    auth: createAuthRepository(db, pool),
     getRepositories: companyId => createRepositories({ db, companyId }),
     listCompanies: () => db.selectFrom('companies').selectAll().execute(),
     checkConnection: async () => {

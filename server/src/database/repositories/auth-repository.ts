@@ -1,8 +1,29 @@
 import type { AuthRepository, ResolvedSession } from '@tapsheet/core/repositories/database';
 import { sql, type Kysely } from 'kysely';
+import type { Pool } from 'pg';
 import type { Tables } from '../tables';
 
-export function createAuthRepository(db: Kysely<Tables>): AuthRepository {
+// Every request runs this, and planning it takes longer than executing it. A named query is prepared
+// once per connection, which `pg` supports and Kysely does not.
+const FIND_SESSION = {
+  name: 'findSession',
+  text: `
+    select
+      to_jsonb(sessions) - 'companyId' as session,
+      to_json(companies) as company,
+      case when users.active
+        then json_build_object('kind', 'user', 'user', to_jsonb(users) - 'passwordHash')
+        else json_build_object('kind', 'terminal', 'device', to_jsonb(devices) - 'companyId')
+      end as caller
+    from sessions
+    join companies on companies.id = sessions."companyId"
+    left join users on (users."companyId", users.id) = (companies.id, sessions."userId")
+    left join devices on (devices."companyId", devices.id) = (companies.id, sessions."deviceId")
+    where sessions.id = $1 and (users.active or not devices.revoked)
+  `,
+};
+
+export function createAuthRepository(db: Kysely<Tables>, pool: Pool): AuthRepository {
   return {
     findCredentials: async email => {
       const row = await db
@@ -19,20 +40,7 @@ export function createAuthRepository(db: Kysely<Tables>): AuthRepository {
     },
 
     findSession: async sessionId => {
-      const { rows } = await sql<ResolvedSession>`
-        select
-          to_jsonb(sessions) - 'companyId' as session,
-          to_json(companies) as company,
-          case when users.active
-            then json_build_object('kind', 'user', 'user', to_jsonb(users) - 'passwordHash')
-            else json_build_object('kind', 'terminal', 'device', to_jsonb(devices) - 'companyId')
-          end as caller
-        from sessions
-        join companies on companies.id = sessions."companyId"
-        left join users on (users."companyId", users.id) = (companies.id, sessions."userId")
-        left join devices on (devices."companyId", devices.id) = (companies.id, sessions."deviceId")
-        where sessions.id = ${sessionId} and (users.active or not devices.revoked)
-      `.execute(db);
+      const { rows } = await pool.query<ResolvedSession>({ ...FIND_SESSION, values: [sessionId] });
       return rows[0];
     },
 

@@ -25,6 +25,14 @@ export function matchTimeRange(range: TimeRange | undefined): Expression<SqlBool
     : sql`true`;
 }
 
+/**
+ * Matches the company with an operator that no index serves. A table without statistics would
+ * otherwise be read through an index on "companyId", which spans the company's whole history.
+ */
+function matchCompanyWithoutIndex(companyId: string): Expression<SqlBool> {
+  return sql`"companyId" is not distinct from ${companyId}`;
+}
+
 /** One employee's records as parallel arrays, which PostgreSQL builds twice as fast as objects. */
 interface TimesheetColumns {
   employeeId: string;
@@ -52,7 +60,11 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
       db
         .selectFrom('records')
         .select(RECORD_SELECTION)
-        .where('companyId', '=', companyId)
+        .where(eb =>
+          employeeIds && range
+            ? matchCompanyWithoutIndex(companyId)
+            : eb('companyId', '=', companyId),
+        )
         .where(matchAnyOf('id', ids))
         .where(matchAnyOf('employeeId', employeeIds))
         .where(matchTimeRange(range))
@@ -69,7 +81,7 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
           to_json(array_agg("jobId")) as "jobIds",
           to_json(array_agg("isConfirmed")) as confirmations
         from records
-        where "companyId" = ${companyId} and not deleted
+        where ${matchCompanyWithoutIndex(companyId)} and not deleted
           and ${matchAnyOf('employeeId', employeeIds)} and ${matchTimeRange(range)}
         group by "employeeId"
       `.execute(db);

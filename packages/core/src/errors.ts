@@ -15,7 +15,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   employeeArchived: 409,
   employeeHasUser: 409,
   exportInProgress: 409,
-  exportNotConfigured: 409,
   lastAdministrator: 409,
   monthClosed: 409,
   monthNotClosed: 409,

@@ -30,6 +30,11 @@ export function ClockHeader({ attendance }: { attendance?: EmployeeAttendance })
     label: t('clock.myMonth'),
     onPress: () => navigation.navigate('MyMonth'),
   };
+  const monthButton = isHomeScreen ? (
+    <Button variant="secondary" isCompact {...monthButtonProps} />
+  ) : (
+    <IconButton {...monthButtonProps} />
+  );
   return (
     <View style={[styles.header, isHomeScreen && styles.homeHeader]}>
       {!isHomeScreen && (
@@ -54,11 +59,7 @@ export function ClockHeader({ attendance }: { attendance?: EmployeeAttendance })
           </Text>
         </View>
       </Touchable>
-      {isHomeScreen ? (
-        <Button variant="secondary" isCompact {...monthButtonProps} />
-      ) : (
-        <IconButton {...monthButtonProps} />
-      )}
+      {user.employeeId !== null && monthButton}
     </View>
   );
 }

@@ -39,9 +39,18 @@ export const monthSchema = z
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, { ...describeMismatch('YYYY-MM'), abort: true })
   .regex(SUPPORTED_YEAR_PATTERN, yearRangeError);
 
+/** ISO 8601 lets a client omit the seconds, as Java does, and the colon of the offset. */
+function toRfc3339(instant: string): string {
+  return instant.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** Accepts any offset and yields the `toISOString` form, so instants compare as strings. */
-export const instantSchema = z.iso
-  .datetime({ offset: true, ...describeMismatch('ISO 8601 with an offset'), abort: true })
+export const instantSchema = z
+  .string()
+  .overwrite(toRfc3339)
+  .check(
+    z.iso.datetime({ offset: true, ...describeMismatch('ISO 8601 with an offset'), abort: true }),
+  )
   .regex(SUPPORTED_YEAR_PATTERN, yearRangeError)
   .overwrite(value => new Date(value).toISOString());
 

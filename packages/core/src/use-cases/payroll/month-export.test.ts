@@ -36,10 +36,15 @@ describe('starting an export', () => {
     await expect(company.exportMonth()).rejects.toMatchObject({ code: 'monthNotClosed' });
   });
 
-  test('refuses for a company without erpCompanyCode', async () => {
+  test('ends as exportFailed for a company without erpCompanyCode', async () => {
     const company = await createClosedCompany({ settings: { erpCompanyCode: null } });
+    await company.exportMonth();
 
-    await expect(company.exportMonth()).rejects.toMatchObject({ code: 'exportNotConfigured' });
+    await runPendingExports(company.repositories, { openMonth: jest.fn() });
+
+    expect(await company.listRows()).toMatchObject([
+      { state: 'exportFailed', exportError: expect.stringMatching(/^notConfigured: /) },
+    ]);
   });
 
   test('adds nobody when it is repeated during the export', async () => {

@@ -62,9 +62,6 @@ export async function exportMonth(
   requireAdmin(context.caller);
   const employeeCount = await runInTransaction(context, async transaction => {
     const candidateIds = await lockEmployeeIdsToExport(transaction, scope);
-    if (!hasBusinessSystem(context)) {
-      throw new DomainError('exportNotConfigured', 'FLEXI_URL and erpCompanyCode must be set');
-    }
     const pendingIds = await loadPendingEmployeeIds(transaction, scope.month);
     const employeeIds = candidateIds.filter(id => !pendingIds.has(id));
     if (employeeIds.length > 0) {

@@ -39,8 +39,8 @@ test('names a user who has no name after the current e-mail', async () => {
   expect(user.name).toBe('petr@example.com');
 });
 
-test('refuses the role employee without an employeeId', async () => {
-  await expect(submitUser({ role: 'employee' })).rejects.toMatchObject({ code: 'invalidInput' });
+test('accepts the role employee without an employeeId', async () => {
+  expect(await submitUser({ role: 'employee' })).toMatchObject({ employeeId: null });
 });
 
 test('refuses a user for an archived employee', async () => {

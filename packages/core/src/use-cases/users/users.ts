@@ -1,7 +1,6 @@
 import { difference, uniq } from 'es-toolkit';
 import type { ItemList } from '../../api/common';
 import type { UserChanges, UserInput } from '../../api/users';
-import { DomainError } from '../../errors';
 import type { User } from '../../model/user';
 import { sortBySurname } from '../../text';
 import { requireAdmin } from '../access';
@@ -33,9 +32,6 @@ async function applyUserChanges(
   if (user.employeeId !== null) {
     const employee = await requireUnarchivedEmployee(context, user.employeeId);
     return { ...user, name: employee.name };
-  }
-  if (user.role === 'employee') {
-    throw new DomainError('invalidInput', 'employeeId is required when role is "employee"');
   }
   return { ...user, name: name ?? user.email };
 }

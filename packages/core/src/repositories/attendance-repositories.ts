@@ -23,9 +23,24 @@ export interface RecordFilter {
   updatedAfter?: string;
 }
 
-export interface UsedIds {
+export type PunchTime = Pick<AttendanceRecord, 'employeeId' | 'at'>;
+
+export interface ConflictQuery {
+  ids: string[];
+  punches: PunchTime[];
+  marginMs: number;
+  months: string[];
+}
+
+export interface Conflicts {
+  /** The `ids` that name a record, deleted or not. */
   storedIds: string[];
+  /** The `ids` that name a rejected record. */
   rejectedIds: string[];
+  /** Whether `listNear(punches, marginMs)` has a result. */
+  hasNearbyRecords: boolean;
+  /** Whether any of `months` is closed for the employee of any of `punches`. */
+  hasClosedMonths: boolean;
 }
 
 export interface RecordRepository {
@@ -40,12 +55,9 @@ export interface RecordRepository {
    * The records of each punch's employee at most `marginMs` before or after it, each once, in any
    * order and without deleted records.
    */
-  listNear(
-    punches: Pick<AttendanceRecord, 'employeeId' | 'at'>[],
-    marginMs: number,
-  ): Promise<AttendanceRecord[]>;
-  /** The subsets of `ids` that name a record, deleted or not, and that name a rejected record. */
-  findUsedIds(ids: string[]): Promise<UsedIds>;
+  listNear(punches: PunchTime[], marginMs: number): Promise<AttendanceRecord[]>;
+  /** Finds, in one round trip, the stored data that may prevent storing a batch. */
+  findConflicts(query: ConflictQuery): Promise<Conflicts>;
   /** Fails when an id already exists. */
   insert(records: AttendanceRecord[]): Promise<void>;
   update(record: AttendanceRecord): Promise<void>;

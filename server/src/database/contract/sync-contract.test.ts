@@ -3,6 +3,18 @@ import { buildRecord } from '@tapsheet/core/testing/entity-builders';
 import { addTestTeam } from '@tapsheet/core/testing/test-team';
 import { describeContract } from '../../testing/describe-contract';
 
+const NO_CONFLICTS = {
+  storedIds: [],
+  rejectedIds: [],
+  hasNearbyRecords: false,
+  hasClosedMonths: false,
+};
+
+function findConflicts({ repositories }, query) {
+  const defaults = { ids: [], punches: [], marginMs: 60_000, months: [] };
+  return repositories.records.findConflicts({ ...defaults, ...query });
+}
+
 describeContract(createCompany => {
   let team;
 
@@ -38,22 +50,55 @@ describeContract(createCompany => {
     expect(await repositories.records.listNear([punch], 60_000)).toEqual([]);
   });
 
-  test('findUsedIds separates stored ids from rejected ones', async () => {
-    const { records, rejectedRecords } = team.repositories;
+  test('findConflicts separates stored ids from rejected ones', async () => {
+    const { rejectedRecords } = team.repositories;
     const { id } = await team.addPunch('06-15 08:00', 'arrival', { deleted: true });
     const record = buildRecord({ employeeId: team.employee.id });
     await rejectedRecords.save([{ id: record.id, record, errorCode: 'futureTime', state: 'open' }]);
 
-    const usedIds = await records.findUsedIds([id, record.id, randomUUID()]);
+    const conflicts = await findConflicts(team, { ids: [id, record.id, randomUUID()] });
 
-    expect(usedIds).toEqual({ storedIds: [id], rejectedIds: [record.id] });
+    expect(conflicts).toEqual({ ...NO_CONFLICTS, storedIds: [id], rejectedIds: [record.id] });
   });
 
-  test('findUsedIds omits the ids of another company', async () => {
-    const { id } = await team.addPunch('06-15 08:00', 'arrival');
-    const { repositories } = await createCompany();
+  test.each([
+    ['2026-06-15T06:01:00.000Z', true],
+    ['2026-06-15T06:01:00.001Z', false],
+  ])('findConflicts for a punch at %s has hasNearbyRecords %s', async (at, hasNearbyRecords) => {
+    const { employeeId } = await team.addPunch('06-15 08:00', 'arrival');
 
-    expect((await repositories.records.findUsedIds([id])).storedIds).toEqual([]);
+    const conflicts = await findConflicts(team, { punches: [{ employeeId, at }] });
+
+    expect(conflicts).toEqual({ ...NO_CONFLICTS, hasNearbyRecords });
+  });
+
+  test.each([
+    ['2026-05', true],
+    ['2026-06', false],
+  ])('findConflicts for month %s has hasClosedMonths %s', async (month, hasClosedMonths) => {
+    await team.closeMonth('2026-05');
+    const punches = [buildRecord({ employeeId: team.employee.id })];
+
+    const conflicts = await findConflicts(team, { punches, months: [month] });
+
+    expect(conflicts).toEqual({ ...NO_CONFLICTS, hasClosedMonths });
+  });
+
+  test('findConflicts omits the data of another company', async () => {
+    const punch = await team.addPunch('05-15 08:00', 'arrival');
+    await team.closeMonth('2026-05');
+    const query = { ids: [punch.id], punches: [punch], months: ['2026-05'] };
+
+    expect(await findConflicts(await createCompany(), query)).toEqual(NO_CONFLICTS);
+  });
+
+  test('reads by employee and time omit the records of another company', async () => {
+    const { employeeId } = await team.addPunch('06-15 08:00', 'arrival');
+    const { records } = (await createCompany()).repositories;
+    const range = { fromMs: Date.parse('2026-06-01'), toMs: Date.parse('2026-07-01') };
+
+    expect(await records.list({ employeeIds: [employeeId], range })).toEqual([]);
+    expect(await records.listForTimesheets([employeeId], range)).toEqual(new Map());
   });
 
   test('absences.list filters by updatedAfter', async () => {

@@ -1,12 +1,11 @@
 import { toInstant } from '@tapsheet/core/model/primitives';
-import { attendanceRecordSchema, type AttendanceRecord } from '@tapsheet/core/model/record';
+import { attendanceRecordSchema } from '@tapsheet/core/model/record';
 import type {
   RecordRepository,
   RejectedRecordRepository,
   TimeRange,
 } from '@tapsheet/core/repositories/attendance-repositories';
 import type { TimesheetRecord } from '@tapsheet/core/timesheet/timesheet-record';
-import { omit } from 'es-toolkit';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import {
   insertRows,
@@ -15,6 +14,7 @@ import {
   upsertRows,
   type CompanyScope,
 } from '../queries';
+import { findConflicts, listNearbyRecords } from './punch-queries';
 
 const RECORD_COLUMNS = attendanceRecordSchema.omit({ syncState: true }).keyof().options;
 export const RECORD_SELECTION = [...RECORD_COLUMNS, sql.lit('synced' as const).as('syncState')];
@@ -88,41 +88,8 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
       return new Map(rows.map(row => [row.employeeId, zipTimesheetColumns(row)]));
     },
 
-    // `offset 0` keeps this one index probe per punch. The planner would otherwise choose a hash
-    // join for a large batch, and read the company's whole history.
-    listNear: async (punches, marginMs) => {
-      const margin = `${marginMs} milliseconds`;
-      const { rows } = await sql<AttendanceRecord & { companyId: string }>`
-        select distinct on (id) nearby.*, 'synced' as "syncState"
-        from unnest(
-          ${punches.map(punch => punch.employeeId)}::uuid[],
-          ${punches.map(punch => punch.at)}::timestamptz[]
-        ) as punch ("employeeId", at),
-        lateral (
-          select * from records
-          where "employeeId" = punch."employeeId"
-            and at between punch.at - ${margin}::interval and punch.at + ${margin}::interval
-          offset 0
-        ) as nearby
-        where "companyId" = ${companyId} and not deleted
-      `.execute(db);
-      return rows.map(row => omit(row, ['companyId']));
-    },
-
-    findUsedIds: async ids => {
-      const { rows } = await sql<{ id: string; isStored: true | null; isRejected: true | null }>`
-        select id,
-          (select true from records
-            where "companyId" = ${companyId} and id = sent.id) as "isStored",
-          (select true from rejected_records
-            where "companyId" = ${companyId} and id = sent.id) as "isRejected"
-        from unnest(${ids}::uuid[]) as sent (id)
-      `.execute(db);
-      return {
-        storedIds: rows.filter(row => row.isStored).map(row => row.id),
-        rejectedIds: rows.filter(row => row.isRejected).map(row => row.id),
-      };
-    },
+    listNear: (punches, marginMs) => listNearbyRecords(scope, punches, marginMs),
+    findConflicts: query => findConflicts(scope, query),
 
     insert: records =>
       insertRows(

@@ -6,12 +6,14 @@ import type {
   AbsenceRepository,
   EditLogRepository,
   PhotoRepository,
+  PunchTime,
   RecordFilter,
   RecordRepository,
   RejectedRecordRepository,
   TimeRange,
 } from '../attendance-repositories';
 import { matchAnyOf, matchUpdatedAfter } from './filters';
+import { createClosedMonthRepository } from './payroll-repositories';
 import { putRowsById, type TableProvider } from './tables';
 
 function matchTimeRange(range: TimeRange | undefined): (record: AttendanceRecord) => boolean {
@@ -40,6 +42,17 @@ export function createRecordRepository(getTable: TableProvider): RecordRepositor
       .filter(matchUpdatedAfter(updatedAfter));
   }
 
+  function filterNearbyRecords(punches: PunchTime[], marginMs: number): AttendanceRecord[] {
+    const punchesByEmployeeId = groupBy(punches, punch => punch.employeeId);
+    return filterRecords({ employeeIds: Object.keys(punchesByEmployeeId) }).filter(
+      ({ employeeId, at, deleted }) =>
+        !deleted &&
+        punchesByEmployeeId[employeeId]?.some(
+          punch => Math.abs(Date.parse(punch.at) - Date.parse(at)) <= marginMs,
+        ),
+    );
+  }
+
   return {
     list: async filter => sortBy(filterRecords(filter), ['at']),
     listForTimesheets: async (employeeIds, range) => {
@@ -49,20 +62,18 @@ export function createRecordRepository(getTable: TableProvider): RecordRepositor
       );
       return new Map(Object.entries(mapValues(recordsByEmployeeId, toTimesheetRecords)));
     },
-    listNear: async (punches, marginMs) => {
-      const punchesByEmployeeId = groupBy(punches, punch => punch.employeeId);
-      return filterRecords({ employeeIds: Object.keys(punchesByEmployeeId) }).filter(
-        ({ employeeId, at, deleted }) =>
-          !deleted &&
-          punchesByEmployeeId[employeeId]?.some(
-            punch => Math.abs(Date.parse(punch.at) - Date.parse(at)) <= marginMs,
-          ),
-      );
+    listNear: async (punches, marginMs) => filterNearbyRecords(punches, marginMs),
+    findConflicts: async ({ ids, punches, marginMs, months }) => {
+      const employeeIds = punches.map(punch => punch.employeeId);
+      const closedMonths = createClosedMonthRepository(getTable);
+      const closedSummaries = await closedMonths.listSummaries({ employeeIds, months });
+      return {
+        storedIds: ids.filter(id => table.getRow(id)),
+        rejectedIds: ids.filter(id => getTable('rejectedRecords').getRow(id)),
+        hasNearbyRecords: filterNearbyRecords(punches, marginMs).length > 0,
+        hasClosedMonths: closedSummaries.length > 0,
+      };
     },
-    findUsedIds: async ids => ({
-      storedIds: ids.filter(id => table.getRow(id)),
-      rejectedIds: ids.filter(id => getTable('rejectedRecords').getRow(id)),
-    }),
     insert: async records => {
       const storedRecord = records.find(record => table.getRow(record.id));
       if (storedRecord) {

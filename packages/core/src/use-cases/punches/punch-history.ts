@@ -1,12 +1,13 @@
 import { groupBy, uniq } from 'es-toolkit';
 import type { Employee } from '../../model/employee';
 import type { AttendanceRecord } from '../../model/record';
+import type { Conflicts, PunchTime } from '../../repositories/attendance-repositories';
 import { PAIRING_MARGIN_MS } from '../../timesheet/closed-month-guard';
 import { DUPLICATE_WINDOW_MS, findDuplicateRecord } from '../../timesheet/duplicates';
 import { isSameAction } from '../../timesheet/next-actions';
 import { toTimesheetRecords } from '../../timesheet/timesheet-record';
 import type { CompanyContext } from '../context';
-import { loadClosedMonths, requireOpenMonths } from '../records/closed-months';
+import { listReachableMonths, loadClosedMonths, requireOpenMonths } from '../records/closed-months';
 
 /** The stored records and closed months around a batch of punches. */
 export interface PunchHistory {
@@ -17,21 +18,40 @@ export interface PunchHistory {
   addPunch(punch: AttendanceRecord): void;
 }
 
+function listInstantsMs(punches: PunchTime[]): number[] {
+  return punches.map(punch => Date.parse(punch.at));
+}
+
 /** Lock the employees of `punches` first. */
+export function findPunchConflicts(
+  { company, repositories }: CompanyContext,
+  punches: PunchTime[],
+  ids: string[] = [],
+): Promise<Conflicts> {
+  const months = listReachableMonths(listInstantsMs(punches), company.timezone);
+  return repositories.records.findConflicts({
+    ids,
+    punches,
+    marginMs: DUPLICATE_WINDOW_MS,
+    months,
+  });
+}
+
+/** Loads what `findPunchConflicts` found, which for most punches is nothing. */
 export async function loadPunchHistory(
   context: CompanyContext,
   punches: AttendanceRecord[],
+  { hasClosedMonths, hasNearbyRecords }: Conflicts,
 ): Promise<PunchHistory> {
-  const closedMonthsByEmployeeId = await loadClosedMonths(
-    context,
-    uniq(punches.map(punch => punch.employeeId)),
-    punches.map(punch => Date.parse(punch.at)),
-  );
-  const hasClosedMonths = Object.keys(closedMonthsByEmployeeId).length > 0;
-  const storedRecords = await context.repositories.records.listNear(
-    punches,
-    hasClosedMonths ? PAIRING_MARGIN_MS : DUPLICATE_WINDOW_MS,
-  );
+  const employeeIds = uniq(punches.map(punch => punch.employeeId));
+  const closedMonthsByEmployeeId = hasClosedMonths
+    ? await loadClosedMonths(context, employeeIds, listInstantsMs(punches))
+    : {};
+  const marginMs = hasClosedMonths ? PAIRING_MARGIN_MS : DUPLICATE_WINDOW_MS;
+  const storedRecords =
+    hasClosedMonths || hasNearbyRecords
+      ? await context.repositories.records.listNear(punches, marginMs)
+      : [];
   const recordsByEmployeeId = groupBy(storedRecords, record => record.employeeId);
   const punchesByEmployeeId = groupBy(punches, punch => punch.employeeId);
 

@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import { DomainError, requireFound } from '../../errors';
 import type { Employee } from '../../model/employee';
 import type { AttendanceRecord } from '../../model/record';
+import type { Conflicts } from '../../repositories/attendance-repositories';
 import { MINUTE_MS } from '../../timesheet/local-time';
 import type { CompanyContext } from '../context';
 import type { PunchItem } from './batch-items';
@@ -55,7 +56,7 @@ function namesOwnTerminal({ caller, record }: PunchItem): boolean {
 /** Loads what `items` refer to, with a fixed number of queries. */
 export async function loadPunchValidator(
   transaction: CompanyContext,
-  lockedEmployees: Employee[],
+  { lockedEmployees, conflicts }: { lockedEmployees: Employee[]; conflicts: Conflicts },
   items: PunchItem[],
 ): Promise<PunchValidator> {
   const { clock, company, repositories } = transaction;
@@ -67,7 +68,7 @@ export async function loadPunchValidator(
   const devicesById = await loadByIds(repositories.devices, deviceIds);
   const jobsById = await loadByIds(repositories.jobs, jobIds);
   const typesById = await loadByIds(repositories.interruptionTypes, typeIds);
-  const history = await loadPunchHistory(transaction, punches);
+  const history = await loadPunchHistory(transaction, punches, conflicts);
 
   function validatePunch({ caller, record: punch }: PunchItem): 'stored' | 'duplicate' {
     const { employeeId, jobId, interruptionTypeId } = punch;

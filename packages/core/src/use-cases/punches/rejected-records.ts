@@ -8,7 +8,7 @@ import { compareRecords } from '../../timesheet/timesheet-record';
 import { requireAdmin } from '../access';
 import { getNowInstant, runInTransaction, type UseCaseContext } from '../context';
 import { lockEmployee } from '../records/edit-guards';
-import { loadPunchHistory } from './punch-history';
+import { findPunchConflicts, loadPunchHistory } from './punch-history';
 import { requirePastTime } from './punch-validator';
 
 /** The rejected punches that await a decision, in time order. */
@@ -38,7 +38,8 @@ async function storeRejectedPunch(
   employee: Employee,
   punch: AttendanceRecord,
 ): Promise<void> {
-  const history = await loadPunchHistory(transaction, [punch]);
+  const conflicts = await findPunchConflicts(transaction, [punch]);
+  const history = await loadPunchHistory(transaction, [punch], conflicts);
   const [storedRecord] = await transaction.repositories.records.list({ ids: [punch.id] });
   if (storedRecord || history.isDuplicate(punch)) {
     return;

@@ -4,6 +4,7 @@ import type { DomainError } from '../../errors';
 import type { Employee } from '../../model/employee';
 import { type AttendanceRecord, type RejectedRecord } from '../../model/record';
 import type { Caller } from '../../model/session';
+import type { Conflicts } from '../../repositories/attendance-repositories';
 import { compareRecords } from '../../timesheet/timesheet-record';
 import {
   getNowInstant,
@@ -13,6 +14,7 @@ import {
 } from '../context';
 import { addManualRecord } from '../records/record-edits';
 import { parseBatchItem, requireDomainError, type BatchItem } from './batch-items';
+import { findPunchConflicts } from './punch-history';
 import { loadPunchValidator } from './punch-validator';
 
 /** The records of one request. */
@@ -26,6 +28,7 @@ type Outcome = Omit<RecordResult, 'id'>;
 interface Batch {
   items: BatchItem[];
   lockedEmployees: Employee[];
+  conflicts: Conflicts;
   /** The ids that are stored or dismissed. It grows as the batch is processed. */
   knownIds: Set<string | undefined>;
   openRejections: RejectedRecord[];
@@ -38,19 +41,22 @@ function toRejectedOutcome({ code, message, details }: DomainError): Outcome {
 }
 
 // The lock comes first, so that the reads see what a concurrent batch or month close committed.
-async function openBatch({ repositories }: CompanyContext, items: BatchItem[]): Promise<Batch> {
-  const wellFormedItems = items.filter(item => item.kind !== 'malformed');
+async function openBatch(transaction: CompanyContext, items: BatchItem[]): Promise<Batch> {
+  const { repositories } = transaction;
+  const records = items.filter(item => item.kind !== 'malformed').map(item => item.record);
   const lockedEmployees = await repositories.employees.lock(
-    uniq(wellFormedItems.map(item => item.record.employeeId)),
+    uniq(records.map(record => record.employeeId)),
   );
   const ids = compact(items.map(item => item.id));
-  const { storedIds, rejectedIds } = await repositories.records.findUsedIds(ids);
+  const conflicts = await findPunchConflicts(transaction, records, ids);
+  const { storedIds, rejectedIds } = conflicts;
   const rejections =
     rejectedIds.length === 0 ? [] : await repositories.rejectedRecords.list({ ids: rejectedIds });
   const decidedIds = rejections.filter(({ state }) => state !== 'open').map(({ id }) => id);
   return {
     items,
     lockedEmployees,
+    conflicts,
     knownIds: new Set([...storedIds, ...decidedIds]),
     openRejections: rejections.filter(({ state }) => state === 'open'),
     outcomeByItem: new Map(),
@@ -63,7 +69,7 @@ async function storePunches(transaction: CompanyContext, batch: Batch): Promise<
     .filter(item => item.kind === 'punch')
     .filter(item => !knownIds.has(item.id))
     .sort((a, b) => compareRecords(a.record, b.record));
-  const validator = await loadPunchValidator(transaction, batch.lockedEmployees, items);
+  const validator = await loadPunchValidator(transaction, batch, items);
   // Taken after the wait for the lock, so that the commit follows within the cursor's overlap.
   const updatedAt = getNowInstant(transaction);
   const newRecords: AttendanceRecord[] = [];

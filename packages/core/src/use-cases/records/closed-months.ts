@@ -8,6 +8,14 @@ import {
 import { getLocalMonth } from '../../timesheet/local-time';
 import type { CompanyContext } from '../context';
 
+/** Returns the months that a record written at any of `instantsMs` could change. */
+export function listReachableMonths(instantsMs: readonly number[], timezone: string): string[] {
+  const months = instantsMs
+    .flatMap(epochMs => [epochMs - PAIRING_MARGIN_MS, epochMs + PAIRING_MARGIN_MS])
+    .map(epochMs => getLocalMonth(epochMs, timezone));
+  return uniq(months);
+}
+
 /**
  * Returns, by employee id, the closed months that a record written at any of `instantsMs` could
  * change. Lock the employees first, so that no month closes before the write commits.
@@ -17,12 +25,9 @@ export async function loadClosedMonths(
   employeeIds: string[],
   instantsMs: readonly number[],
 ): Promise<Record<string, string[]>> {
-  const months = instantsMs
-    .flatMap(epochMs => [epochMs - PAIRING_MARGIN_MS, epochMs + PAIRING_MARGIN_MS])
-    .map(epochMs => getLocalMonth(epochMs, company.timezone));
   const summaries = await repositories.closedMonths.listSummaries({
     employeeIds,
-    months: uniq(months),
+    months: listReachableMonths(instantsMs, company.timezone),
   });
   return mapValues(
     groupBy(summaries, summary => summary.employeeId),

@@ -1,5 +1,4 @@
 import type { Server } from 'node:http';
-import { clearTimeout, setTimeout } from 'node:timers';
 
 const DRAIN_TIMEOUT_MS = 25_000;
 
@@ -8,7 +7,10 @@ const DRAIN_TIMEOUT_MS = 25_000;
  * would wait for the others without a limit.
  */
 export function drainConnections(server: Server): void {
+  if (!server.listening) {
+    return;
+  }
   server.keepAliveTimeout = 1;
-  const timer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+  const timer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
   server.once('close', () => clearTimeout(timer));
 }

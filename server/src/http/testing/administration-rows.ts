@@ -46,7 +46,7 @@ export const ADMINISTRATION_ROWS = [
     PUBLIC,
     ({ admin }) => ({ body: { email: admin.email, password: TEST_PASSWORD } }),
   ],
-  ['POST /auth/refresh', 200, PUBLIC, ({ clients }) => ({ body: clients.admin.tokens })],
+  ['POST /auth/refresh', 200, PUBLIC, ({ tokens }) => ({ body: tokens })],
   ['GET /auth/profile', 200, ANY_USER],
   [
     'POST /auth/password',

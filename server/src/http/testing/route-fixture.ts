@@ -42,37 +42,40 @@ async function addAttendance(team) {
 }
 
 /** Each user of the company has an employee, so that the self-service routes are open to them. */
-async function addClients(server, team) {
-  const addClient = async rights => {
-    const { id: employeeId } = await team.addColleague();
+function createClient(server, team, caller) {
+  const { database, host, centre, settings } = team;
+  const createUserClient = async rights => {
+    const { id: employeeId } = await team.addColleague({ employedFrom: '2026-06-01' });
     return server.createUserClient(await team.addUser({ employeeId, ...rights }));
   };
-  const supervisorRights = { role: 'supervisor', centreIds: [team.centre.id], canEdit: true };
-  const otherCentre = await team.addCentre();
-  const otherCompany = await createTestCompany({ database: team.database, host: team.host });
-  return {
-    anonymous: server.anonymousClient,
-    terminal: await server.createTerminalClient(await team.addDevice(), team.settings.id),
-    colleague: await addClient({ role: 'employee' }),
-    employee: await server.createUserClient(team.employeeUser),
-    otherCentreSupervisor: await addClient({ ...supervisorRights, centreIds: [otherCentre.id] }),
-    readOnlySupervisor: await addClient({ ...supervisorRights, canEdit: false }),
-    otherCompanyAdmin: await server.createUserClient(otherCompany.admin),
-    supervisor: await addClient(supervisorRights),
-    admin: await addClient({ role: 'admin', canEdit: true }),
+  const createSupervisorClient = ({ id }, canEdit) =>
+    createUserClient({ role: 'supervisor', centreIds: [id], canEdit });
+  const factoryByCaller = {
+    anonymous: () => server.anonymousClient,
+    terminal: async () => server.createTerminalClient(await team.addDevice(), settings.id),
+    colleague: () => createUserClient({ role: 'employee' }),
+    employee: () => server.createUserClient(team.employeeUser),
+    otherCentreSupervisor: async () => createSupervisorClient(await team.addCentre(), true),
+    readOnlySupervisor: () => createSupervisorClient(centre, false),
+    otherCompanyAdmin: async () =>
+      server.createUserClient((await createTestCompany({ database, host })).admin),
+    supervisor: () => createSupervisorClient(centre, true),
+    admin: () => createUserClient({ role: 'admin', canEdit: true }),
   };
+  return factoryByCaller[caller]();
 }
 
 /**
- * Creates a company with one entity of each kind, and a client for each kind of caller. All
- * attendance belongs to `employee`. May 2026 is closed, and 12 June lacks a departure.
+ * Creates a company with one entity of each kind. All attendance belongs to `employee`.
+ * May 2026 is closed, and 12 June lacks a departure.
  */
 export async function createRouteFixture(server) {
   const { database, host } = server.company;
   const team = await createTestTeam({ database, host });
   return {
     ...team,
-    clients: await addClients(server, team),
+    createClient: caller => createClient(server, team, caller),
+    tokens: server.adminClient.tokens,
     ...(await addAttendance(team)),
     job: await team.addJob(),
     chip: await team.addChip({ employeeId: team.employee.id }),

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { SyncRecord } from '@tapsheet/core/api/sync';
 import type { Job } from '@tapsheet/core/model/catalog';
 import { getTermOnDate } from '@tapsheet/core/model/employee';
@@ -121,6 +122,9 @@ export function getAttendance(
   };
 }
 
+// On Android each comparison is a call into Java, so the same jobs are not sorted at each press.
+const sortJobs = lruMemoize(sortByName<Job>);
+
 export function listJobChoices(context: SyncContext, employeeId: string): Job[] {
   const { cache } = context;
   const entry = cache.findEmployeeEntry(employeeId);
@@ -128,10 +132,10 @@ export function listJobChoices(context: SyncContext, employeeId: string): Job[] 
     cache.listRecentJobIds(employeeId),
     mergeQueuedRecords(context, employeeId, entry),
   );
-  const jobs = (cache.getCompanyEntry()?.jobs ?? []).filter(
+  const jobs = sortJobs(cache.getCompanyEntry()?.jobs ?? []).filter(
     ({ active, centreId }) =>
       active && (centreId === null || centreId === entry?.employee.centreId),
   );
   const [recentJobs, otherJobs] = partition(jobs, job => recentIds.includes(job.id));
-  return [...sortBy(recentJobs, [job => recentIds.indexOf(job.id)]), ...sortByName(otherJobs)];
+  return [...sortBy(recentJobs, [job => recentIds.indexOf(job.id)]), ...otherJobs];
 }

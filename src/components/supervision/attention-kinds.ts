@@ -9,6 +9,6 @@ export function getAttentionLabel(t: TFunction, kind: AttentionKind): string {
 }
 
 /** A flag has a proposed fix. The other kinds only ask for a check. */
-export function isDayFlag(kind: AttentionKind): boolean {
+export function isDayFlag(kind: string): boolean {
   return dayFlagSchema.options.some(flag => flag === kind);
 }

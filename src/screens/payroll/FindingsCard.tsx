@@ -35,6 +35,8 @@ export function FindingsCard({
         });
       case 'unsyncedDevice':
         return finding.device.name;
+      case 'rejectedRecord':
+        return finding.employeeName;
       default:
         return rowsByEmployeeId[finding.employeeId]?.name;
     }

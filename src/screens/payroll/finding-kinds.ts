@@ -12,6 +12,7 @@ export const FINDING_KINDS: { kind: MonthFinding['kind']; tone: Tone; hasCount: 
   { kind: 'rejectedRecord', tone: 'danger', hasCount: true },
   { kind: 'unsyncedDevice', tone: 'warning', hasCount: true },
   { kind: 'openRequest', tone: 'warning', hasCount: true },
+  { kind: 'outsideEmployment', tone: 'warning', hasCount: true },
   { kind: 'emptyWorkday', tone: 'warning', hasCount: true },
   { kind: 'shiftTooLong', tone: 'warning', hasCount: true },
 ];

@@ -1,5 +1,4 @@
-import type { MonthScope, PayrollOverview } from '@tapsheet/core/api/payroll';
-import type { DayFindingKind } from '@tapsheet/core/use-cases/attention/findings';
+import type { MonthDayFinding, MonthScope, PayrollOverview } from '@tapsheet/core/api/payroll';
 import { createContext, useContext } from 'react';
 
 export type PayrollSheet =
@@ -14,7 +13,7 @@ export type PayrollSheet =
         | 'totals'
         | 'log';
     }
-  | { name: 'days'; kind: DayFindingKind }
+  | { name: 'days'; kind: MonthDayFinding['kind'] }
   | { name: 'employee'; employeeId: string };
 
 export interface PayrollContextValue {

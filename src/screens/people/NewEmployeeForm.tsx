@@ -1,6 +1,7 @@
-import type { Company } from '@tapsheet/core/model/company';
-import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
-import { getDefaultTermValues } from '@tapsheet/core/use-cases/employees/employee-changes';
+import {
+  getDefaultEmployedFrom,
+  getDefaultTermValues,
+} from '@tapsheet/core/use-cases/employees/employee-changes';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,13 +17,6 @@ import { useZodForm } from '../../components/forms/useZodForm';
 import { useToday } from '../../hooks/useNow';
 import { useIsDemo, useSession } from '../../hooks/useSession';
 import { useCreateEmployeeMutation } from '../../redux/api/employee-endpoints';
-
-/** In its first month a company enters existing staff. Later on, it enters new hires. */
-function getDefaultEmployedFrom({ trackingStartDate }: Company, today: string): string | null {
-  const isPastFirstMonth =
-    trackingStartDate !== null && getMonthOfDate(trackingStartDate) < getMonthOfDate(today);
-  return isPastFirstMonth ? today : null;
-}
 
 export function NewEmployeeForm({ centreId = '' }: { centreId?: string }): ReactElement {
   const { t } = useTranslation();

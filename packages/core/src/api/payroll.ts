@@ -29,11 +29,19 @@ export type MonthActionResult = z.infer<typeof monthActionResultSchema>;
 
 const employeeFindingSchema = z.object({ employeeId: idSchema, date: dateSchema });
 
+const monthDayFindingSchema = employeeFindingSchema.extend({
+  kind: z.enum([...dayFlagSchema.options, 'emptyWorkday', 'shiftTooLong', 'outsideEmployment']),
+});
+export type MonthDayFinding = z.infer<typeof monthDayFindingSchema>;
+
 export const monthFindingSchema = z.discriminatedUnion('kind', [
+  monthDayFindingSchema,
   employeeFindingSchema.extend({
-    kind: z.enum([...dayFlagSchema.options, 'emptyWorkday', 'shiftTooLong']),
+    kind: z.literal('rejectedRecord'),
+    recordId: idSchema,
+    /** The employee has no row when they are not in the month. */
+    employeeName: z.string(),
   }),
-  employeeFindingSchema.extend({ kind: z.literal('rejectedRecord'), recordId: idSchema }),
   employeeFindingSchema.extend({ kind: z.literal('openRequest'), requestId: idSchema }),
   z.object({
     kind: z.literal('unsyncedDevice'),

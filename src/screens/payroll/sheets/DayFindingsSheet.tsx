@@ -1,4 +1,4 @@
-import type { DayFinding, DayFindingKind } from '@tapsheet/core/use-cases/attention/findings';
+import type { MonthDayFinding } from '@tapsheet/core/api/payroll';
 import { keyBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { usePayrollContext } from '../payroll-context';
 
 interface DayFindingsSheetProps {
-  kind: DayFindingKind;
+  kind: MonthDayFinding['kind'];
   onClose: () => void;
 }
 
@@ -24,7 +24,7 @@ export function DayFindingsSheet({ kind, onClose }: DayFindingsSheetProps): Reac
   const { scope, payroll } = usePayrollContext();
   const rowsByEmployeeId = keyBy(payroll.rows, row => row.employeeId);
   const days = payroll.findings
-    .filter((finding): finding is DayFinding => finding.kind === kind)
+    .filter((finding): finding is MonthDayFinding => finding.kind === kind)
     .flatMap(({ employeeId, date }) => {
       const row = rowsByEmployeeId[employeeId];
       return row ? [{ row, date }] : [];

@@ -14,7 +14,8 @@ import { getMonthCentreId } from '../../timesheet/employment';
 import { getMonthDateRange } from '../../timesheet/local-time';
 import { canEditCentre, canManageCentre, requireManager } from '../access';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
-import { listOpenEmployees, loadMonthCalendar, mapMonthInputs } from '../months/month-sheets';
+import { loadOpenEmployees } from '../months/month-members';
+import { loadMonthCalendar, mapMonthInputs } from '../months/month-sheets';
 import { requireEditRights } from '../records/edit-guards';
 import { getFindingEmployeeId, getFindingKey } from './findings';
 import { listMonthFindings, type Finding } from './month-findings';
@@ -27,7 +28,7 @@ async function loadFindings(
 ): Promise<Map<string, Finding[]>> {
   const { closedMonths, attentionReviews } = context.repositories;
   const closedSummaries = await closedMonths.listSummaries({ months: [month] });
-  const openEmployees = listOpenEmployees(employees, month, closedSummaries);
+  const openEmployees = await loadOpenEmployees(context, employees, month, closedSummaries);
   const { recordRange } = await loadMonthCalendar(context, month);
   const records = await attentionReviews.listSuspiciousRecords(recordRange);
   const recordsByEmployeeId = groupBy(records, record => record.employeeId);

@@ -1,10 +1,10 @@
 import { setupStepSchema, type CompanyOverview, type SetupStep } from '../../api/company';
 import type { Employee } from '../../model/employee';
 import type { MonthState } from '../../model/month';
-import { isEmployedInMonth } from '../../timesheet/employment';
 import { requireAdmin } from '../access';
 import { getToday, type CompanyContext, type UseCaseContext } from '../context';
 import { isActiveTerminal, isOfflineTerminal } from '../devices/devices';
+import { loadOpenEmployees } from '../months/month-members';
 import { listPresence } from '../presence/presence-board';
 import { getPayrollMonth } from './payroll-month';
 
@@ -20,10 +20,8 @@ async function loadPayrollStatus(
 ): Promise<CompanyOverview['payroll']> {
   const month = getPayrollMonth(getToday(context), context.company.trackingStartDate);
   const summaries = await context.repositories.closedMonths.listSummaries({ months: [month] });
-  const stateByEmployeeId = new Map(summaries.map(summary => [summary.employeeId, summary.state]));
-  const states = employees
-    .filter(employee => isEmployedInMonth(employee, month))
-    .map(employee => stateByEmployeeId.get(employee.id) ?? 'open');
+  const openEmployees = await loadOpenEmployees(context, employees, month, summaries);
+  const states = [...summaries.map(summary => summary.state), ...openEmployees.map(() => 'open')];
   return { month, state: STATES_BY_PRIORITY.find(state => states.includes(state)) ?? 'open' };
 }
 

@@ -22,6 +22,16 @@ export function getDefaultValidFrom(today: string): string {
   return `${getMonthOfDate(today)}-01`;
 }
 
+/** In its first month a company enters existing staff. Later on, it enters new hires. */
+export function getDefaultEmployedFrom(
+  { trackingStartDate }: Company,
+  today: string,
+): string | null {
+  const isPastFirstMonth =
+    trackingStartDate !== null && getMonthOfDate(trackingStartDate) < getMonthOfDate(today);
+  return isPastFirstMonth ? today : null;
+}
+
 function assertEmploymentDates(employedFrom: string | null, employedUntil: string | null): void {
   if (employedFrom !== null && employedUntil !== null && employedUntil < employedFrom) {
     throw new DomainError(

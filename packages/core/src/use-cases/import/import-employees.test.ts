@@ -43,6 +43,20 @@ test('creates the employee with default terms, the centre and the chip', async (
   expect(chips).toMatchObject([{ uid: '04A1B2', employeeId: employees[0].id, active: true }]);
 });
 
+test.each([
+  ['2026-06-01', null],
+  ['2026-05-01', '2026-06-15'],
+])(
+  'gives a new employee of a company that started on %s the first day %s',
+  async (trackingStartDate, employedFrom) => {
+    const settings = { ...company.settings, trackingStartDate };
+
+    await importRows([EVA], { context: { ...company.adminContext, company: settings } });
+
+    expect((await listStoredRows()).employees).toMatchObject([{ employedFrom }]);
+  },
+);
+
 test('saves nothing in a dry run', async () => {
   await importRows([EVA], { dryRun: true });
 

@@ -24,7 +24,8 @@ interface ImportPlan {
 
 function toRowResult(file: ParsedEmployeeFile, row: ParsedRow, plan: RowPlan): RowResult {
   if (plan.status !== 'refused') {
-    const values = { ...row.values, name: plan.employee.name };
+    const { name, employedFrom } = plan.employee;
+    const values = { ...row.values, name, employedFrom: employedFrom ?? undefined };
     return { ...row, values, status: plan.status, changedFields: plan.changedFields };
   }
   const planErrors = plan.faults.map(fault => ({

@@ -6,6 +6,7 @@ import type { CompanyContext } from '../context';
 import {
   applyEmployeeChanges,
   buildNewEmployee,
+  getDefaultEmployedFrom,
   getDefaultValidFrom,
 } from '../employees/employee-changes';
 import { listChangedTermFields, pickTermValues } from '../employees/term-changes';
@@ -60,6 +61,15 @@ function getValidFrom(employee: Employee, values: ImportValues, today: string): 
   const termStart = getTermOnDate(employee.terms, today).validFrom;
   const monthStart = getDefaultValidFrom(today);
   return values.validFrom ?? (termStart > monthStart ? termStart : monthStart);
+}
+
+/** Someone who has already left gets no default, which would follow their last day. */
+function getNewEmployedFrom(
+  { context, today }: PlanningInput,
+  { employedFrom, employedUntil }: ImportValues,
+): string | null {
+  const hasLeft = (employedUntil ?? today) < today;
+  return employedFrom ?? (hasLeft ? null : getDefaultEmployedFrom(context.company, today));
 }
 
 function getCentreField({ centre }: ImportValues): ImportField {
@@ -128,7 +138,8 @@ export function planRow(input: PlanningInput, parsedRow: ParsedRow): RowPlan {
   }
   const { personalNo, name, centreId, hourlyRate } = row.fields;
   if (isValid && personalNo && name && centreId && hourlyRate !== undefined) {
-    const employeeInput = { ...row.fields, personalNo, name, centreId, hourlyRate };
+    const employedFrom = getNewEmployedFrom(input, row.values);
+    const employeeInput = { ...row.fields, personalNo, name, centreId, hourlyRate, employedFrom };
     const employee = buildNewEmployee(input.context, employeeInput);
     return { status: 'created', employee, changedFields: [], newChipUid: row.newChipUid };
   }

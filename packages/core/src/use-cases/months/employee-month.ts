@@ -4,8 +4,8 @@ import { requireFound } from '../../errors';
 import type { Employee } from '../../model/employee';
 import type { MonthSheet } from '../../model/month';
 import type { User } from '../../model/user';
-import { getMonthCentreId } from '../../timesheet/employment';
-import { getMonthOfDate } from '../../timesheet/local-time';
+import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
+import { addMonths, getMonthOfDate } from '../../timesheet/local-time';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
 import { calculateMonthSheet } from '../../timesheet/month-sheet';
 import { toTimesheetRecords } from '../../timesheet/timesheet-record';
@@ -19,6 +19,7 @@ import {
 import type { CompanyContext, UseCaseContext } from '../context';
 import { requireEmployee } from '../employees/employee-views';
 import { canReadMonth } from './month-access';
+import { loadOpenEmployees } from './month-members';
 import { distributeRecords, mapTerms, toSummaryView } from './month-view';
 
 interface MonthRequest {
@@ -56,10 +57,24 @@ function toCalculationEmployee(user: User, employee: Employee): CalculationInput
   return { id, employedFrom, employedUntil, terms };
 }
 
+/** A month that was closed without the employee counts as one before their employment. */
+async function resolveEmployment(
+  context: CompanyContext,
+  { employee, month, closedSheet }: MonthRequest,
+): Promise<Employee> {
+  if (closedSheet !== undefined || !isEmployedInMonth(employee, month)) {
+    return employee;
+  }
+  const [openEmployee] = await loadOpenEmployees(context, [employee], month, []);
+  return openEmployee ?? { ...employee, employedFrom: `${addMonths(month, 1)}-01` };
+}
+
 async function loadMonthView(
   context: CompanyContext,
-  { user, employee, month, closedSheet }: MonthRequest,
+  request: MonthRequest,
 ): Promise<Omit<MonthView, 'employee' | 'canEdit'>> {
+  const { user, month, closedSheet } = request;
+  const employee = await resolveEmployment(context, request);
   const { repositories } = context;
   const { timezone, trackingStartDate } = context.company;
   const nowMs = context.clock.getNowMs();

@@ -2,11 +2,12 @@ import { difference } from 'es-toolkit';
 import type { ItemList } from '../../api/common';
 import type { MonthOverviewItem, MonthQuery } from '../../api/months';
 import { sortBySurname } from '../../text';
-import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
+import { getMonthCentreId } from '../../timesheet/employment';
 import { calculateMonthSummary } from '../../timesheet/month-sheet';
 import { canManageCentre, requireManager } from '../access';
 import { requireCentre } from '../catalogs/centres';
 import type { UseCaseContext } from '../context';
+import { loadOpenEmployees } from './month-members';
 import { mapMonthInputs } from './month-sheets';
 import { toSummaryView } from './month-view';
 
@@ -31,10 +32,10 @@ export async function listMonthOverview(
     closedSummaries.map(summary => summary.employeeId),
   );
   const unclosedEmployees = await context.repositories.employees.list({ ids: unclosedIds });
-  const openEmployees = unclosedEmployees.filter(
-    employee =>
-      isEmployedInMonth(employee, month) && isCentreIncluded(getMonthCentreId(employee, month)),
+  const includedEmployees = unclosedEmployees.filter(employee =>
+    isCentreIncluded(getMonthCentreId(employee, month)),
   );
+  const openEmployees = await loadOpenEmployees(context, includedEmployees, month, closedSummaries);
   const summaries = [
     ...closedSummaries.filter(summary => isCentreIncluded(summary.centreId)),
     ...(await mapMonthInputs(context, openEmployees, month, calculateMonthSummary)),

@@ -1,10 +1,10 @@
 import { chunk, groupBy, limitAsync } from 'es-toolkit';
 import type { Employee } from '../../model/employee';
-import type { MonthSheet, MonthSummary } from '../../model/month';
-import { isEmployedInMonth } from '../../timesheet/employment';
+import type { MonthSheet } from '../../model/month';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
 import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
 import type { CompanyContext } from '../context';
+import { loadOpenEmployees } from './month-members';
 
 const BATCH_LENGTH = 125;
 /** Each running batch occupies a database connection. */
@@ -82,18 +82,6 @@ export function loadMonthInputs(
   return mapMonthInputs(context, employees, month, input => input);
 }
 
-/** Returns the employees who are in `month` and have none of its `closedSummaries`. */
-export function listOpenEmployees(
-  employees: Employee[],
-  month: string,
-  closedSummaries: MonthSummary[],
-): Employee[] {
-  const closedEmployeeIds = new Set(closedSummaries.map(summary => summary.employeeId));
-  return employees.filter(
-    employee => !closedEmployeeIds.has(employee.id) && isEmployedInMonth(employee, month),
-  );
-}
-
 /** Returns a sheet, stored or calculated, for each of `employees` who is in the month. */
 export async function loadMonthSheets(
   context: CompanyContext,
@@ -106,7 +94,7 @@ export async function loadMonthSheets(
     employeeIds,
   });
   const closedSummaries = closedSheets.map(sheet => sheet.summary);
-  const openEmployees = listOpenEmployees(employees, month, closedSummaries);
+  const openEmployees = await loadOpenEmployees(context, employees, month, closedSummaries);
   const openSheets = await mapMonthInputs(context, openEmployees, month, calculateMonthSheet);
   return [...closedSheets, ...openSheets];
 }

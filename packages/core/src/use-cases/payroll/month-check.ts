@@ -1,7 +1,7 @@
-import { pick, uniq } from 'es-toolkit';
+import { groupBy, pick, uniq } from 'es-toolkit';
 import type { MonthFinding } from '../../api/payroll';
 import type { Device } from '../../model/device';
-import { getTermOnDate, type Employee } from '../../model/employee';
+import { getTermOnDate, isEmployedOnDate, type Employee } from '../../model/employee';
 import type { MonthSheet } from '../../model/month';
 import type { RejectedRecord } from '../../model/record';
 import { getMonthCentreId } from '../../timesheet/employment';
@@ -39,6 +39,16 @@ async function checkDays(
     );
 }
 
+/** Such time is paid and has no fund, so it points to a wrong first or last day. */
+function checkEmploymentDates(employees: Employee[], sheets: MonthSheet[]): MonthFinding[] {
+  const sheetsByEmployeeId = new Map(sheets.map(sheet => [sheet.summary.employeeId, sheet]));
+  return employees.flatMap(employee =>
+    (sheetsByEmployeeId.get(employee.id)?.days ?? [])
+      .filter(({ date, workedH }) => workedH > 0 && !isEmployedOnDate(employee, date))
+      .map(({ date }) => ({ kind: 'outsideEmployment', employeeId: employee.id, date })),
+  );
+}
+
 async function checkOpenRequests(
   { company, repositories }: CompanyContext,
   month: string,
@@ -72,21 +82,22 @@ function listCandidateInstants({ record, errorCode }: RejectedRecord): number[] 
 export async function checkRejectedRecords(
   { company: { timezone }, repositories }: CompanyContext,
   month: string,
-  employeeIds: string[],
+  employees: Employee[],
 ): Promise<MonthFinding[]> {
-  const employeeIdSet = new Set(employeeIds);
-  const rejectedRecords = await repositories.rejectedRecords.list({ states: ['open'] });
-  return rejectedRecords
-    .filter(({ record }) => employeeIdSet.has(record.employeeId))
-    .filter(rejected =>
-      listCandidateInstants(rejected).some(epochMs => getLocalMonth(epochMs, timezone) === month),
-    )
-    .map(({ record }) => ({
+  const rejections = (await repositories.rejectedRecords.list({ states: ['open'] })).filter(
+    rejection =>
+      listCandidateInstants(rejection).some(epochMs => getLocalMonth(epochMs, timezone) === month),
+  );
+  const rejectionsByEmployeeId = groupBy(rejections, ({ record }) => record.employeeId);
+  return employees.flatMap(({ id, name }) =>
+    (rejectionsByEmployeeId[id] ?? []).map(({ record }) => ({
       kind: 'rejectedRecord',
-      employeeId: record.employeeId,
+      employeeId: id,
+      employeeName: name,
       date: getLocalDate(Date.parse(record.at), timezone),
       recordId: record.id,
-    }));
+    })),
+  );
 }
 
 /** The month's closing midnight, or later while an overnight shift of its last day can run. */
@@ -151,10 +162,10 @@ export async function checkOpenMonth(
   if (employees.length === 0) {
     return [];
   }
-  const employeeIds = employees.map(employee => employee.id);
   return [
     ...(await checkDays(context, month, sheets)),
-    ...(await checkRejectedRecords(context, month, employeeIds)),
+    ...checkEmploymentDates(employees, sheets),
+    ...(await checkRejectedRecords(context, month, employees)),
     ...(await checkOpenRequests(context, month, employees)),
     ...(await checkDevices(context, month, employees)),
     ...checkMonthBounds(context, month, employees),

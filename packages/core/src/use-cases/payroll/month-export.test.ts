@@ -31,7 +31,7 @@ describe('starting an export', () => {
 
   test('refuses while an employee of the scope is open', async () => {
     const company = await createClosedCompany();
-    await company.addEmployee();
+    await company.addShift((await company.addEmployee()).id, '2026-05-04', '08:00', '16:00');
 
     await expect(company.exportMonth()).rejects.toMatchObject({ code: 'monthNotClosed' });
   });

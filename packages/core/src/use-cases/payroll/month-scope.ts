@@ -1,16 +1,19 @@
-import { keyBy } from 'es-toolkit';
+import { difference, keyBy } from 'es-toolkit';
 import type { MonthScope } from '../../api/payroll';
 import type { Employee } from '../../model/employee';
 import type { MonthSummary } from '../../model/month';
-import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
+import { getMonthCentreId } from '../../timesheet/employment';
 import { requireCentre } from '../catalogs/centres';
 import type { CompanyContext } from '../context';
+import { loadOpenEmployees } from '../months/month-members';
 
 export interface ScopeMembers {
   /** Everyone in the scope, whether their month is open or closed. */
   employees: Employee[];
   openEmployees: Employee[];
   closedSummaries: MonthSummary[];
+  /** The employees of the scope's centres whose month is closed, or who are not in the month. */
+  otherEmployees: Employee[];
 }
 
 export async function loadScopeMembers(
@@ -24,16 +27,16 @@ export async function loadScopeMembers(
   const isInCentre = (id: string): boolean => centreId === null || id === centreId;
   const summaries = await repositories.closedMonths.listSummaries({ months: [month] });
   const summaryByEmployeeId = keyBy(summaries, summary => summary.employeeId);
-  const employees = (await repositories.employees.list()).filter(employee => {
-    // A closed month stays in the centre in which it was closed.
-    const summary = summaryByEmployeeId[employee.id];
-    return summary
-      ? isInCentre(summary.centreId)
-      : isEmployedInMonth(employee, month) && isInCentre(getMonthCentreId(employee, month));
-  });
+  // A closed month stays in the centre in which it was closed.
+  const centreEmployees = (await repositories.employees.list()).filter(employee =>
+    isInCentre(summaryByEmployeeId[employee.id]?.centreId ?? getMonthCentreId(employee, month)),
+  );
+  const closedEmployees = centreEmployees.filter(employee => employee.id in summaryByEmployeeId);
+  const openEmployees = await loadOpenEmployees(context, centreEmployees, month, summaries);
   return {
-    employees,
-    openEmployees: employees.filter(employee => !summaryByEmployeeId[employee.id]),
+    employees: [...closedEmployees, ...openEmployees],
+    openEmployees,
     closedSummaries: summaries.filter(summary => isInCentre(summary.centreId)),
+    otherEmployees: difference(centreEmployees, openEmployees),
   };
 }

@@ -23,8 +23,10 @@ export async function getPayrollOverview(
   requireAdmin(context.caller);
   const { month } = scope;
   const pendingIds = await loadPendingEmployeeIds(context, month);
-  const { employees, openEmployees, closedSummaries } = await loadScopeMembers(context, scope);
-  const closedIds = closedSummaries.map(summary => summary.employeeId);
+  const { employees, openEmployees, closedSummaries, otherEmployees } = await loadScopeMembers(
+    context,
+    scope,
+  );
   const openSheets = await loadMonthSheets(context, sortBySurname(openEmployees), month);
   const summaries = [...closedSummaries, ...openSheets.map(sheet => sheet.summary)];
   const summaryByEmployeeId = keyBy(summaries, summary => summary.employeeId);
@@ -43,7 +45,7 @@ export async function getPayrollOverview(
     }),
     findings: [
       ...(await checkOpenMonth(context, month, openEmployees, openSheets)),
-      ...(await checkRejectedRecords(context, month, closedIds)),
+      ...(await checkRejectedRecords(context, month, otherEmployees)),
     ],
     jobs: await context.repositories.jobs.list({ ids: jobIds }),
     progress: countExportProgress(closedSummaries, pendingIds),

@@ -1,47 +1,60 @@
+import { once } from 'es-toolkit';
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
-import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
+import {
+  CommonResolutions,
+  NativePreviewView,
+  useOrientation,
+  usePreviewOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
 import type { CameraPreviewProps } from './camera';
 import { createCameraReadiness } from './native-camera-readiness';
+import { openCameraSession } from './native-camera-session';
 
-export function NativeCameraPreview({ ref, style }: CameraPreviewProps): ReactElement {
-  const [readiness] = useState(createCameraReadiness);
-  const photoOutput = usePhotoOutput({
+// One per process, because each photo output allocates a sound pool that it never releases.
+const getPhotoOutput = once(() =>
+  VisionCamera.createPhotoOutput({
     targetResolution: CommonResolutions.VGA_4_3,
     containerFormat: 'jpeg',
     quality: 0.7,
-  });
+    qualityPrioritization: 'balanced',
+  }),
+);
+
+export function NativeCameraPreview({ ref, style }: CameraPreviewProps): ReactElement {
+  const [readiness] = useState(createCameraReadiness);
+  const previewOutput = usePreviewOutput();
+  const orientation = useOrientation('interface') ?? 'up';
 
   useEffect(() => {
-    readiness.markStarting();
-    return () => readiness.markFailed(new Error('The camera preview was unmounted'));
-  }, [readiness]);
+    previewOutput.outputOrientation = orientation;
+    getPhotoOutput().outputOrientation = orientation;
+  }, [previewOutput, orientation]);
+
+  useEffect(
+    () => openCameraSession([previewOutput, getPhotoOutput()], readiness),
+    [previewOutput, readiness],
+  );
 
   useImperativeHandle(
     ref,
     () => ({
       takePhoto: async () => {
         await readiness.waitUntilRunning();
-        const photo = await photoOutput.capturePhotoToFile({ enableShutterSound: false }, {});
+        const photo = await getPhotoOutput().capturePhotoToFile({ enableShutterSound: false }, {});
         return `file://${photo.filePath}`;
       },
     }),
-    [photoOutput, readiness],
+    [readiness],
   );
 
   return (
-    <Camera
-      isActive
-      device="front"
-      outputs={[photoOutput]}
-      orientationSource="interface"
+    <NativePreviewView
+      previewOutput={previewOutput}
       // The default SurfaceView ignores the rounded clipping of its parent.
       implementationMode="compatible"
       resizeMode="cover"
       style={style}
-      onStarted={readiness.markRunning}
-      onInterruptionStarted={readiness.markStarting}
-      onInterruptionEnded={readiness.markRunning}
-      onError={readiness.markFailed}
     />
   );
 }

@@ -1,6 +1,6 @@
 type CameraState = 'starting' | 'running' | Error;
 
-interface CameraReadiness {
+export interface CameraReadiness {
   markStarting(): void;
   markRunning(): void;
   markFailed(error: Error): void;

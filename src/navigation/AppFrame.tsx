@@ -40,9 +40,9 @@ export function AppFrame(): ReactElement {
           >
             <SessionRoot />
           </ErrorBoundary>
+          <ToastHost />
         </SafeAreaProvider>
       </KioskLockProvider>
-      <ToastHost />
     </KeyboardAvoidingView>
   );
 }

@@ -43,7 +43,6 @@ export function TextBox({
         aria-label={label}
         placeholderTextColor={colors.toneText.neutral}
         cursorColor={colors.toneText.success}
-        disableFullscreenUI
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

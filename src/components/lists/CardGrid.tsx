@@ -52,6 +52,8 @@ export function CardGrid<Item>({
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
       windowSize={7}
+      // Android detaches a clipped cell, which closes its sheet and blurs its search field.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
     />

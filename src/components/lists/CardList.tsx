@@ -54,6 +54,8 @@ export function CardList<Item>({
       refreshControl={refreshControl}
       initialNumToRender={14}
       windowSize={7}
+      // Android detaches a clipped cell, which closes its sheet and blurs its search field.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
     />

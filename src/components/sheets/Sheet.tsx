@@ -3,7 +3,7 @@ import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkSheetColors, lightColors } from '../../themes/colors';
 import { ThemeContext, useColors } from '../../themes/theme-context';
 import { radius, sizes, spacing } from '../../themes/tokens';
@@ -23,16 +23,9 @@ export interface SheetProps extends PropsWithChildren {
   hasOwnScroll?: boolean;
 }
 
-/** A bottom sheet that is open while it is mounted. */
-export function Sheet({
-  title,
-  onClose,
-  footer,
-  hasOwnScroll,
-  children,
-}: SheetProps): ReactElement {
+function SheetPanel({ title, onClose, footer, hasOwnScroll, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors().isDark ? darkSheetColors : lightColors;
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
@@ -42,34 +35,47 @@ export function Sheet({
   }, [offset]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <Pressable
+        accessible={false}
+        aria-hidden
+        onPress={onClose}
+        style={[styles.fill, { minHeight: insets.top + spacing.lg }]}
+      />
+      <Animated.View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom },
+          slideStyle,
+        ]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} tone="neutral" onPress={onClose} />
+        </View>
+        {hasOwnScroll ? children : <ScrollContent>{children}</ScrollContent>}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  const colors = useColors().isDark ? darkSheetColors : lightColors;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
       <ThemeContext value={colors}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+          style={[styles.fill, { backgroundColor: colors.scrim }]}
         >
-          <Pressable
-            accessible={false}
-            aria-hidden
-            onPress={onClose}
-            style={[styles.scrim, { minHeight: insets.top + spacing.lg }]}
-          />
-          <Animated.View
-            style={[
-              styles.panel,
-              { backgroundColor: colors.background, paddingBottom: insets.bottom },
-              slideStyle,
-            ]}
-          >
-            <View style={styles.header}>
-              <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('common.close')} tone="neutral" onPress={onClose} />
-            </View>
-            {hasOwnScroll ? children : <ScrollContent>{children}</ScrollContent>}
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
+          {/* A modal is a separate window. The screen's insets omit the status bar under a banner. */}
+          <SafeAreaProvider>
+            <SheetPanel {...props} />
+          </SafeAreaProvider>
         </KeyboardAvoidingView>
       </ThemeContext>
     </Modal>
@@ -77,7 +83,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1 },
+  fill: { flex: 1 },
   panel: {
     flexShrink: 1,
     width: '100%',

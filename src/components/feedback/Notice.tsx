@@ -35,7 +35,7 @@ export function Notice({
   );
   if (!onPress) {
     return (
-      <View aria-live="polite" style={style}>
+      <View accessible aria-live="polite" style={style}>
         {content}
       </View>
     );

@@ -17,7 +17,7 @@ export function SyncBadges({ isLarge }: { isLarge?: boolean }): ReactElement {
     pendingCount > 0 && t('terminal.status.waiting', { count: pendingCount }),
   ]).join(' · ');
   return (
-    <View aria-live="polite" style={styles.badges}>
+    <View accessible aria-live="polite" style={styles.badges}>
       {connectionLabel !== '' && (
         <Badge label={connectionLabel} tone="warning" hasDot isLarge={isLarge} />
       )}

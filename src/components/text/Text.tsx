@@ -18,11 +18,14 @@ export function Text({
   tone,
   align,
   style,
+  'aria-live': ariaLive,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
+      // React Native translates `aria-live` for a View, but ignores it on a Text.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       style={[
         styles.text,
         typography[variant],

@@ -33,7 +33,7 @@ function UnavailablePrompt({
 }: UnavailablePromptProps): ReactElement {
   const { scaleSize } = useTerminalLayout();
   return (
-    <View aria-live="polite" style={styles.prompt}>
+    <View aria-live="polite" collapsable={false} style={styles.prompt}>
       <IconBadge icon={icon} tone={tone} size={scaleSize(136)} />
       <View style={styles.texts}>
         <TerminalText role="heading" variant="heading" align="center">

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl } from '../../testing/user-actions';
+import { fillField, pressControl, pressHardwareBack } from '../../testing/user-actions';
 import { createAttendanceApp } from './testing/attendance-app';
 
 let app;
@@ -73,4 +73,12 @@ test("opens an employee's month in the demo", async () => {
   await pressControl('Martin Beneš');
 
   expect(await screen.findByText('Missing departure')).toBeOnTheScreen();
+});
+
+test('closes the search on hardware Back', async () => {
+  await searchAsSupervisor('nobody');
+
+  await pressHardwareBack();
+
+  expect(screen.queryByDisplayValue('nobody')).toBeNull();
 });

@@ -2,7 +2,7 @@ import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import Search from 'lucide-react-native/icons/search';
 import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthFilterBar, type MonthFilter } from '../../components/attendance/MonthFilterBar';
@@ -14,6 +14,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { InboxButton } from '../../components/supervision/InboxButton';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useToday } from '../../hooks/useNow';
 import { useUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/route-params';
@@ -37,6 +38,9 @@ export function AttendanceOverviewScreen({
   const isSearching = searchText !== undefined;
   const isHome = role === 'supervisor';
   const hasClockButton = isHome && employeeId !== null && !isSearching;
+  const closeSearch = useCallback(() => setSearchText(undefined), []);
+
+  useHardwareBack(closeSearch, isSearching);
 
   const actions = (
     <>

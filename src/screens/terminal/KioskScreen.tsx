@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactElement } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useKioskLock } from '../../hooks/useKioskLock';
 import { useServices } from '../../hooks/useRuntime';
 import { useIsDemo } from '../../hooks/useSession';
@@ -19,13 +19,7 @@ export function KioskScreen(): ReactElement {
   const { view, viewKey, showView, showIdle, handleChip, savePunch } = useKioskFlow();
   const canBackExitApp = isDemo && view.kind === 'idle';
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      showIdle();
-      return !canBackExitApp;
-    });
-    return () => subscription.remove();
-  }, [showIdle, canBackExitApp]);
+  useHardwareBack(showIdle, !canBackExitApp);
 
   // Android opens no settings while the device is locked.
   async function unlockForNfcSettings(): Promise<void> {

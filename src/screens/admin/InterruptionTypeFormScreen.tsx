@@ -44,7 +44,7 @@ export function InterruptionTypeFormScreen({
   });
   const isToil = initialValues.code === TOIL_CODE;
   const moneyS3Options = [
-    { value: null, label: t('admin.interruptionTypes.notExported') },
+    { value: null, label: t('admin.interruptionTypes.unmapped') },
     ...MONEY_S3_TYPES.map(value => ({ value, label: t(`admin.moneyS3Types.${value}`) })),
   ];
 
@@ -82,7 +82,7 @@ export function InterruptionTypeFormScreen({
         name="flexiCode"
         label={t('admin.interruptionTypes.flexiCode')}
         hint={t('admin.interruptionTypes.flexiCodeHint')}
-        placeholder={t('admin.interruptionTypes.notExported')}
+        placeholder={t('admin.interruptionTypes.unmapped')}
         icon={Send}
         autoCapitalize="characters"
         autoCorrect={false}

@@ -25,6 +25,8 @@ export const timesheetDaySchema = z.object({
   isHoliday: z.boolean(),
   workedH: z.number(),
   fundH: z.number(),
+  /** The fund that a holiday on a work weekday would have had. */
+  holidayFundH: z.number(),
   balanceH: z.number(),
   paidAbsenceH: z.number(),
   /** By interruption type code. */
@@ -52,7 +54,7 @@ export const monthSummarySchema = z.object({
   /** The balance of the days before today. */
   balanceToDateH: z.number(),
   paidAbsenceH: z.number(),
-  /** Unpaid absence of `isExcused` types. */
+  /** Unpaid absence of `isExcused` types, up to each day's negative balance. */
   excusedAbsenceH: z.number(),
   toilTakenH: z.number(),
   /** By interruption type code. */

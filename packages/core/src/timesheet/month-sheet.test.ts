@@ -153,6 +153,15 @@ test('counts only excused types in excusedAbsenceH', () => {
   expect(sheet.summary).toMatchObject({ excusedAbsenceH: 8, toilTakenH: 8, balanceH: -176 });
 });
 
+test("limits excusedAbsenceH to the day's negative balance", () => {
+  const records = buildShift('2026-06-01', '07:00', '13:00');
+  const absences = [buildAbsence('SICK', '2026-06-01', { isHalfDay: true })];
+
+  const sheet = calculateMonthSheet(buildMonthInput({ records, absences }));
+
+  expect(sheet.summary).toMatchObject({ absenceH: { SICK: 4 }, excusedAbsenceH: 2 });
+});
+
 test('omits a paid type from excusedAbsenceH', () => {
   const interruptionTypes = INTERRUPTION_TYPES.map(type => ({ ...type, isExcused: true }));
   const absences = [buildAbsence('HOLIDAY', '2026-06-01')];

@@ -145,6 +145,14 @@ function calculateWage(days: readonly CountedDay[]): number {
   return Math.round(rateMinutes / HOUR_MINUTES) / HUNDREDTHS_PER_CZK;
 }
 
+/** Excused time cancels a day's shortfall and never turns it into a surplus. */
+function getExcusedMinutes({ totals, balanceMinutes }: CountedDay): number {
+  const minutes = sumBy(totals.absenceTimes, time =>
+    time.type.isExcused && !time.type.paid ? time.minutes : 0,
+  );
+  return Math.min(minutes, Math.max(0, -balanceMinutes));
+}
+
 function summarizeDays(days: readonly CountedDay[], input: MonthInput): MonthSummary {
   const { calendar, employee } = input;
   const nowMinute = toEpochMinute(input.nowMs);
@@ -156,7 +164,6 @@ function summarizeDays(days: readonly CountedDay[], input: MonthInput): MonthSum
     absenceTimes.push(...totals.absenceTimes);
     workSegments.push(...totals.workSegments);
   }
-  const excusedTimes = absenceTimes.filter(({ type }) => type.isExcused && !type.paid);
   const absenceH = sumAbsenceHours(absenceTimes);
   const premiums = calculatePremiumMinutes(workSegments, calendar.paddedDays);
 
@@ -171,7 +178,7 @@ function summarizeDays(days: readonly CountedDay[], input: MonthInput): MonthSum
       day.calendarDay.endMinute <= nowMinute ? day.balanceMinutes : 0,
     ),
     paidAbsenceH: sumHours(day => day.totals.paidAbsenceMinutes),
-    excusedAbsenceH: toHours(sumBy(excusedTimes, time => time.minutes)),
+    excusedAbsenceH: sumHours(getExcusedMinutes),
     toilTakenH: absenceH[TOIL_CODE] ?? 0,
     absenceH,
     jobH: sumHoursByKey(workSegments, segment => segment.jobId, getDurationMinutes),
@@ -194,6 +201,7 @@ function toTimesheetDay(day: CountedDay): TimesheetDay {
     isHoliday: calendarDay.isHoliday,
     workedH: toHours(totals.workedMinutes),
     fundH: toHours(day.fundMinutes),
+    holidayFundH: toHours(day.scheduledMinutes - day.fundMinutes),
     balanceH: toHours(day.balanceMinutes),
     paidAbsenceH: toHours(totals.paidAbsenceMinutes),
     absenceH: sumAbsenceHours(totals.absenceTimes),

@@ -1,12 +1,14 @@
-import { getTermOnDate, isEmployedOnDate } from '@tapsheet/core/model/employee';
+import type { InterruptionType } from '@tapsheet/core/model/catalog';
+import { isEmployedOnDate } from '@tapsheet/core/model/employee';
 import type { TimesheetDay } from '@tapsheet/core/model/month';
-import { getScheduledMinutes } from '@tapsheet/core/timesheet/employment';
-import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
 import { coversDay, type AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
 import type { ReportEntry, ReportScope } from '@tapsheet/core/use-cases/reports/month-report';
-import { round, sortBy, sumBy } from 'es-toolkit';
+import { partition, pick, round, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 // Keys are the element names of Money S3's attendance schema. An undefined element is not written.
+
+const OTHER_PAID_LEAVE_TYPE = 1;
 
 interface DateElement {
   Datum: string;
@@ -24,8 +26,6 @@ interface AbsenceElement {
 }
 
 interface PayrollDay extends TimesheetDay {
-  /** The fund that the day would have if it were not a holiday. */
-  holidayFundH: number;
   isEmployed: boolean;
 }
 
@@ -41,20 +41,17 @@ function getAbsenceH({ absenceH }: TimesheetDay, code: string): number {
   return (Object.hasOwn(absenceH, code) && absenceH[code]) || 0;
 }
 
-function toPayrollDays({ employee, days }: ReportEntry, { calendar }: ReportScope): PayrollDay[] {
-  return days.map((day, index) => {
-    const holiday = day.isHoliday ? calendar.days[index] : undefined;
-    const term = getTermOnDate(employee.terms, day.date);
-    return {
-      ...day,
-      holidayFundH: holiday ? getScheduledMinutes(employee, term, holiday) / HOUR_MINUTES : 0,
-      isEmployed: isEmployedOnDate(employee, day.date),
-    };
-  });
+function toPayrollDays({ employee, days }: ReportEntry): PayrollDay[] {
+  return days.map(day => ({
+    ...day,
+    // The stored funds of a closed month outlast a later change of the employment's dates.
+    isEmployed: day.fundH + day.holidayFundH > 0 || isEmployedOnDate(employee, day.date),
+  }));
 }
 
-function buildSpanElement(span: AbsenceSpan, code: string, days: PayrollDay[]): AbsenceElement {
-  const spanDays = days.filter(day => day.isEmployed && coversDay(span, day));
+function buildSpanElement(span: DateRange, code: string, days: PayrollDay[]): AbsenceElement {
+  const coveredDays = days.filter(day => coversDay(span, day));
+  const spanDays = coveredDays.filter(day => day.isEmployed);
   const firstDay = days.find(day => day.date === span.startDate);
   const lastDay = days.find(day => day.date === span.endDate);
   const getFundShare = (day: PayrollDay): number =>
@@ -68,29 +65,56 @@ function buildSpanElement(span: AbsenceSpan, code: string, days: PayrollDay[]): 
     },
     KalDnu: spanDays.length,
     PracDnu: roundAmount(sumBy(spanDays, getFundShare)),
-    PracHodin: roundAmount(sumBy(spanDays, day => getAbsenceH(day, code))),
+    PracHodin: roundAmount(sumBy(coveredDays, day => getAbsenceH(day, code))),
     SvatkyDnu: omitZero(spanDays.filter(day => day.holidayFundH > 0).length),
     SvatkyHodin: omitZero(sumBy(spanDays, day => day.holidayFundH)),
   };
 }
 
-/** Lists a type's entered absences, and each other day on which the type was punched. */
+/** The days decide, because `countsAsWork` may have changed since the month was closed. */
+function isCountedAsAbsence(
+  span: AbsenceSpan,
+  { code, countsAsWork }: InterruptionType,
+  days: PayrollDay[],
+): boolean {
+  const spanDays = days.filter(day => coversDay(span, day));
+  return (
+    spanDays.some(day => getAbsenceH(day, code) > 0) ||
+    (!countsAsWork && spanDays.every(day => day.workedH === 0))
+  );
+}
+
+/** Lists a type's whole-day absences, and once each other day that has its hours. */
 function listAbsenceElements(
-  code: string,
+  type: InterruptionType,
   spans: AbsenceSpan[],
   days: PayrollDay[],
 ): AbsenceElement[] {
-  const punchedDays = days.filter(
-    day => getAbsenceH(day, code) > 0 && !spans.some(span => coversDay(span, day)),
+  const { code } = type;
+  const [halfDaySpans, wholeDaySpans] = partition(
+    spans.filter(span => isCountedAsAbsence(span, type, days)),
+    span => span.isHalfDay,
   );
+  const partialDays = days.filter(
+    day => getAbsenceH(day, code) > 0 && !wholeDaySpans.some(span => coversDay(span, day)),
+  );
+
+  function buildDayElement(day: PayrollDay): AbsenceElement {
+    const element = buildSpanElement({ startDate: day.date, endDate: day.date }, code, days);
+    return halfDaySpans.some(span => coversDay(span, day))
+      ? element
+      : pick(element, ['Zacatek', 'Konec', 'PracHodin']);
+  }
+
   return [
-    ...spans.map(span => buildSpanElement(span, code, days)),
-    ...punchedDays.map(day => ({
-      Zacatek: { Datum: day.date, OdpracHodin: omitZero(day.workedH) },
-      Konec: { Datum: day.date },
-      PracHodin: roundAmount(getAbsenceH(day, code)),
-    })),
+    ...wholeDaySpans.map(span => buildSpanElement(span, code, days)),
+    ...partialDays.map(buildDayElement),
   ];
+}
+
+/** Money S3 pays only what the file lists, so an unmapped paid type is not left out. */
+function getMoneyS3Type({ moneyS3Type, paid }: InterruptionType): number | null {
+  return moneyS3Type ?? (paid ? OTHER_PAID_LEAVE_TYPE : null);
 }
 
 function buildAbsenceList(
@@ -98,12 +122,14 @@ function buildAbsenceList(
   spans: AbsenceSpan[],
   days: PayrollDay[],
 ): object | undefined {
-  const elements = interruptionTypes
-    .filter(type => type.moneyS3Type !== null && !type.countsAsWork && !type.deleted)
-    .flatMap(({ id, code, moneyS3Type }) => {
-      const typeSpans = spans.filter(span => span.interruptionTypeId === id);
-      return listAbsenceElements(code, typeSpans, days).map(element => ({
-        Typ: moneyS3Type,
+  // An offline device can punch a deleted type, which may share its code with a current one.
+  const types = uniqBy(sortBy(interruptionTypes, ['deleted']), type => type.code);
+  const elements = types
+    .filter(type => getMoneyS3Type(type) !== null)
+    .flatMap(type => {
+      const typeSpans = spans.filter(span => span.interruptionTypeId === type.id);
+      return listAbsenceElements(type, typeSpans, days).map(element => ({
+        Typ: getMoneyS3Type(type),
         ...element,
       }));
     });
@@ -121,7 +147,7 @@ function buildWorkElement(workedDays: PayrollDay[]): object {
 /** Builds the children of one `Zamestnanec`, apart from the personal number. */
 export function buildAttendanceElements(entry: ReportEntry, scope: ReportScope): object {
   const { fundH, publicHolidayH, weekendH, nightH } = entry.summary;
-  const days = toPayrollDays(entry, scope);
+  const days = toPayrollDays(entry);
   const workedDays = days.filter(day => day.workedH > 0);
   const workedHolidays = workedDays.filter(day => day.holidayFundH > 0);
   const premiums = {

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { updateEmployee } from '@tapsheet/core/use-cases/employees/employees';
+import { closeMonth } from '@tapsheet/core/use-cases/payroll/month-closing';
 import { createReportCompany } from '../testing/report-company';
 
 let company;
@@ -18,6 +20,7 @@ async function addSickEmployee(...absences) {
   for (const absence of absences) {
     await company.addAbsence({ employeeId, interruptionTypeId: company.types.SICK.id, ...absence });
   }
+  return employeeId;
 }
 
 test('writes the expected file', async () => {
@@ -43,6 +46,50 @@ test('omits the end of an absence that the next month continues', async () => {
   );
 
   expect(await createCompactXml()).toContain('<Datum>2026-07-27</Datum></Zacatek><KalDnu>5');
+});
+
+test('lists two half days of one type and date once', async () => {
+  const halfDay = { startDate: '2026-07-27', endDate: '2026-07-27', isHalfDay: true };
+  await addSickEmployee(halfDay, halfDay);
+
+  expect((await createCompactXml()).match(/<PracHodin>8</g)).toHaveLength(1);
+});
+
+test.each([
+  ['2026-07-13', '2026-07-14', '<KalDnu>3</KalDnu><PracDnu>2.5</PracDnu><PracHodin>20'],
+  ['2026-06-29', '2026-06-30', '<KalDnu>15</KalDnu><PracDnu>10</PracDnu><PracHodin>80'],
+])('starts an absence on %s, when the employee left on it', async (date, startDate, counts) => {
+  const employeeId = await addSickEmployee({ startDate, endDate: '2026-07-15' });
+  await company.addShift(employeeId, date, '08:00', '16:00');
+  await company.addRecord({
+    employeeId,
+    type: 'interruptionStart',
+    interruptionTypeId: company.types.SICK.id,
+    at: `${date}T12:00:00+02:00`,
+  });
+
+  expect(await createCompactXml()).toMatch(new RegExp(`<Zacatek><Datum>${date}<.*?${counts}<`));
+});
+
+test('lists an unmapped paid type as other paid leave', async () => {
+  const { DOCTOR } = company.types;
+  await company.repositories.interruptionTypes.save([{ ...DOCTOR, moneyS3Type: null }]);
+
+  expect(await createCompactXml()).toContain('<Typ>1</Typ><Zacatek><Datum>2026-07-07<');
+});
+
+test('writes the same file for a closed month after its types and terms change', async () => {
+  const { adminContext, employee, repositories, types } = company;
+  await closeMonth(adminContext, { month: '2026-07', centreId: null, acceptWarnings: true });
+  const expectedXml = await createCompactXml();
+
+  await updateEmployee(adminContext, employee.id, { workWeekdays: [2], validFrom: '2026-07-01' });
+  await repositories.interruptionTypes.save([
+    { ...types.DOCTOR, countsAsWork: true },
+    { ...types.TRIP, countsAsWork: false },
+  ]);
+
+  expect(await createCompactXml()).toBe(expectedXml);
 });
 
 test('omits a deleted absence', async () => {

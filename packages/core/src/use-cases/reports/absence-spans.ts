@@ -1,18 +1,17 @@
-import { groupBy, mapValues, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { Absence } from '../../model/absence';
+import { toInstant } from '../../model/primitives';
 import type { DateRange } from '../../repositories/attendance-repositories';
-import { addDays } from '../../timesheet/local-time';
+import { addDays, DAY_MS, getLocalDate, toEpochMs } from '../../timesheet/local-time';
+import { compareRecords } from '../../timesheet/timesheet-record';
 import type { CompanyContext } from '../context';
 
 export type AbsenceSpan = Pick<
   Absence,
-  'interruptionTypeId' | 'startDate' | 'endDate' | 'isHalfDay'
+  'employeeId' | 'interruptionTypeId' | 'startDate' | 'endDate' | 'isHalfDay'
 >;
 
-export function coversDay(
-  { startDate, endDate }: AbsenceSpan,
-  { date }: { date: string },
-): boolean {
+export function coversDay({ startDate, endDate }: DateRange, { date }: { date: string }): boolean {
   return startDate <= date && date <= endDate;
 }
 
@@ -38,15 +37,40 @@ function joinAbsences(absences: Absence[]): AbsenceSpan[] {
   return spans;
 }
 
+/** Starts a whole-day span a day earlier when the employee left on that interruption then. */
+async function includePunchedStarts(
+  { company: { timezone }, repositories }: CompanyContext,
+  spans: AbsenceSpan[],
+): Promise<AbsenceSpan[]> {
+  const starts = spans.map(({ employeeId, startDate }) => ({
+    employeeId,
+    at: toInstant(toEpochMs(startDate, '00:00', timezone)),
+  }));
+  const records = (await repositories.records.listNear(starts, DAY_MS)).sort(compareRecords);
+  const recordsByEmployeeId = groupBy(records, record => record.employeeId);
+  return spans.map(span => {
+    const previousDate = addDays(span.startDate, -1);
+    const lastRecord = (recordsByEmployeeId[span.employeeId] ?? [])
+      .filter(({ type }) => type !== 'departure')
+      .filter(({ at }) => getLocalDate(Date.parse(at), timezone) === previousDate)
+      .at(-1);
+    const isPunched =
+      lastRecord?.type === 'interruptionStart' &&
+      lastRecord.interruptionTypeId === span.interruptionTypeId;
+    return isPunched && !span.isHalfDay ? { ...span, startDate: previousDate } : span;
+  });
+}
+
 /**
  * Returns, by employee id, the absences that overlap `range`. Consecutive whole-day absences of one
  * type are joined, so an illness that was entered month by month keeps its real first day.
  */
 export async function loadAbsenceSpans(
-  { repositories }: CompanyContext,
+  context: CompanyContext,
   employeeIds: string[],
   { startDate, endDate }: DateRange,
 ): Promise<Record<string, AbsenceSpan[]>> {
+  const { repositories } = context;
   const range = { startDate, endDate: addDays(endDate, 1) };
   const nearbyAbsences = await repositories.absences.list({ employeeIds, range });
   const openingAbsences = nearbyAbsences.filter(absence => absence.startDate <= startDate);
@@ -56,9 +80,12 @@ export async function loadAbsenceSpans(
   const absences = uniqBy([...nearbyAbsences, ...history], absence => absence.id).filter(
     absence => !absence.deleted,
   );
-  return mapValues(
-    groupBy(absences, absence => absence.employeeId),
-    group =>
-      joinAbsences(group).filter(span => span.startDate <= endDate && startDate <= span.endDate),
+  const joinedSpans = Object.values(groupBy(absences, absence => absence.employeeId))
+    .flatMap(joinAbsences)
+    .filter(span => span.startDate <= range.endDate && startDate <= span.endDate);
+  const spans = await includePunchedStarts(context, joinedSpans);
+  return groupBy(
+    spans.filter(span => span.startDate <= endDate),
+    span => span.employeeId,
   );
 }

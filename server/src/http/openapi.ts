@@ -6,6 +6,11 @@ import { z } from 'zod';
 import { version } from '../../package.json';
 import type { HttpApp } from './http-app';
 
+const ERROR_RESPONSE = {
+  description: 'A refusal or a failure.',
+  content: { 'application/json': { schema: errorResponseSchema } },
+};
+
 /** Adds what a route does not validate through its schema: errors, authentication and files. */
 function completeSchema(
   schema: FastifySchema = {},
@@ -14,7 +19,7 @@ function completeSchema(
   const response = schema.produces ? { 200: z.file() } : (schema.response ?? {});
   return {
     ...schema,
-    response: { ...response, default: errorResponseSchema },
+    response: { ...response, default: ERROR_RESPONSE },
     ...(isPublic && { security: [] }),
     ...(uploadField && {
       consumes: ['multipart/form-data'],

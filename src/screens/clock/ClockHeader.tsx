@@ -30,11 +30,6 @@ export function ClockHeader({ attendance }: { attendance?: EmployeeAttendance })
     label: t('clock.myMonth'),
     onPress: () => navigation.navigate('MyMonth'),
   };
-  const monthButton = isHomeScreen ? (
-    <Button variant="secondary" isCompact {...monthButtonProps} />
-  ) : (
-    <IconButton {...monthButtonProps} />
-  );
   return (
     <View style={[styles.header, isHomeScreen && styles.homeHeader]}>
       {!isHomeScreen && (
@@ -59,7 +54,11 @@ export function ClockHeader({ attendance }: { attendance?: EmployeeAttendance })
           </Text>
         </View>
       </Touchable>
-      {user.employeeId !== null && monthButton}
+      {isHomeScreen ? (
+        <Button variant="secondary" isCompact {...monthButtonProps} />
+      ) : (
+        <IconButton {...monthButtonProps} />
+      )}
     </View>
   );
 }

@@ -18,24 +18,19 @@ import { ClockHeader } from './ClockHeader';
 
 const SKELETON_CARD_HEIGHTS = [110, 190, 80];
 
-function MissingEmployee(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon={UserX}
-      title={t('clock.noEmployeeTitle')}
-      message={t('clock.noEmployeeMessage')}
-    />
-  );
-}
-
 function UnavailableClock(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { hasData, downloadFailureCode } = useSyncStatus();
   const download = useAsyncAction(useSyncEngine().syncNow);
   if (hasData) {
-    return <MissingEmployee />;
+    return (
+      <EmptyState
+        icon={UserX}
+        title={t('clock.noEmployeeTitle')}
+        message={t('clock.noEmployeeMessage')}
+      />
+    );
   }
   if (isOnline && downloadFailureCode === null) {
     return <Skeleton cardHeights={SKELETON_CARD_HEIGHTS} rowCount={2} />;
@@ -57,8 +52,8 @@ function UnavailableClock(): ReactElement {
   );
 }
 
-function EmployeeClock({ employeeId }: { employeeId: string }): ReactElement {
-  const attendance = useEmployeeAttendance(employeeId);
+export function MobileClockScreen(): ReactElement {
+  const attendance = useEmployeeAttendance(useUser().employeeId ?? '');
   // Stores the month on the device, so that My month also opens offline.
   useOwnMonthQuery(getMonthOfDate(useToday()));
   return (
@@ -66,17 +61,5 @@ function EmployeeClock({ employeeId }: { employeeId: string }): ReactElement {
       <ClockHeader attendance={attendance} />
       {attendance ? <ClockContent attendance={attendance} /> : <UnavailableClock />}
     </Screen>
-  );
-}
-
-export function MobileClockScreen(): ReactElement {
-  const { employeeId } = useUser();
-  return employeeId === null ? (
-    <Screen isWide>
-      <ClockHeader />
-      <MissingEmployee />
-    </Screen>
-  ) : (
-    <EmployeeClock employeeId={employeeId} />
   );
 }

@@ -15,8 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "mustChangePassword" boolean not null,
       active boolean not null,
       primary key ("companyId", id),
-      foreign key ("companyId", "employeeId") references employees,
-      check (role <> 'employee' or "employeeId" is not null)
+      foreign key ("companyId", "employeeId") references employees
     );
     create unique index users_email_unique on users (email) where active;
     create unique index users_employee_unique on users ("companyId", "employeeId") where active;

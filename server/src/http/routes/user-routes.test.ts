@@ -34,6 +34,10 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
     expect(response.body).not.toContain('temporary-password');
   });
 
+  test('creates a user from only an e-mail, a password and a role', async () => {
+    expect((await postUser({ employeeId: undefined })).statusCode).toBe(201);
+  });
+
   test('refuses calls until a temporary password is changed', async () => {
     await postUser();
     const client = await signIn();

@@ -1,7 +1,8 @@
-import { isUtf8 } from 'node:buffer';
+import { MAX_IMPORT_BYTES } from '@tapsheet/core/api/employee-import';
 import { DomainError } from '@tapsheet/core/errors';
 import { CsvError, parse } from 'csv-parse/sync';
 import { decode } from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { findHeaderRow } from './header';
 import {
   createRowLimitError,
@@ -14,20 +15,16 @@ import {
   type TableRow,
 } from './table';
 
-const UTF_16_BYTE_ORDER_MARK = 'fffe';
+/** The encodings in which Czech Excel saves text. A diacritic may first occur in the last row. */
+const DETECTION_OPTIONS = {
+  includeEncodings: ['utf-8', 'utf-16', 'windows-1250'],
+  maxBytes: MAX_IMPORT_BYTES,
+};
 const DELIMITERS = [';', ',', '\t', '|'];
 /** Some programs export `="00042"` to stop Excel from dropping the zeros. */
 const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 /** `relax_quotes` joins the lines from a quote that is left open up to the next quote. */
 const JOINED_LINES_PATTERN = /^"[^"\r\n]*[\r\n]/;
-
-/** The three encodings in which Czech Excel saves text. */
-function getEncoding(file: Buffer): string {
-  if (file.toString('hex', 0, 2) === UTF_16_BYTE_ORDER_MARK) {
-    return 'utf-16le';
-  }
-  return isUtf8(file) ? 'utf-8' : 'windows-1250';
-}
 
 function createQuoteError(rowNumber: number): DomainError {
   return new DomainError('unclosedQuote', `row ${rowNumber} has an unclosed quote`, { rowNumber });
@@ -87,9 +84,13 @@ function parseRows(text: string, delimiter: string): TableRow[] {
   return rows;
 }
 
-/** Returns undefined when the text has no header row. */
+/** Returns undefined when the file is not text or has no header row. */
 export function readCsvTable(file: Buffer): Table | undefined {
-  const text = decode(file, getEncoding(file));
+  const { encoding } = chardet.detect(file, DETECTION_OPTIONS);
+  if (encoding === null) {
+    return undefined;
+  }
+  const text = decode(file, encoding);
   const delimiter = findDelimiter(text);
   return delimiter === undefined ? undefined : { delimiter, rows: parseRows(text, delimiter) };
 }

@@ -48,7 +48,7 @@ test('does not share the web page of a captive portal', async () => {
 
   await pressControl('CSV');
 
-  expect(await screen.findByText(/Tapsheet server/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^You are offline/)).toBeOnTheScreen();
   expect(app.device.sharedFiles).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveTerminalId } from '../../services/sync/terminal-identity';
 import { createTestApp } from '../../testing/test-app';
 import { fillField, pressControl } from '../../testing/user-actions';
 
@@ -23,6 +24,17 @@ test('asks for device-administrator rights and starts a pinned terminal', async 
 
   expect(await screen.findByText('Tap your chip')).toBeOnTheScreen();
   expect(app.device.state.lockLevel).toBe('pinned');
+});
+
+test("revokes the tablet's earlier registration", async () => {
+  const { company, device } = await openDeviceSetup({ adminLevelAfterRequest: 'admin' });
+  const { id } = await company.addDevice();
+  saveTerminalId(device.services.storage, company.settings.id, id);
+
+  await startTerminal();
+
+  await screen.findByText('Tap your chip');
+  expect(await company.repositories.devices.list({ ids: [id] })).toMatchObject([{ revoked: true }]);
 });
 
 test('registers no terminal when device-administrator rights are refused', async () => {

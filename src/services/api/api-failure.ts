@@ -7,6 +7,9 @@ import {
 import { AxiosError, isAxiosError } from 'axios';
 import { isPlainObject } from 'es-toolkit';
 
+/** The statuses with which a proxy refuses a body. Its others mean that the API is out of reach. */
+const PROXY_REFUSAL_STATUSES = [400, 413, 422];
+
 /** `unexpectedResponse` is an answer from something other than the API, such as a proxy. */
 export type FailureCode = ErrorCode | 'offline' | 'timeout' | 'unexpectedResponse' | 'appError';
 
@@ -55,6 +58,9 @@ export function toApiFailure(error: unknown): ApiFailure {
   return isApiFailure(error) ? error : { code: 'appError', status: null };
 }
 
-export function isUnreachable({ code }: ApiFailure): boolean {
+export function isUnreachable({ code, status }: ApiFailure): boolean {
+  if (code === 'unexpectedResponse') {
+    return status === null || !PROXY_REFUSAL_STATUSES.includes(status);
+  }
   return code === 'offline' || code === 'timeout' || code === 'serviceUnavailable';
 }

@@ -1,6 +1,5 @@
 import type { AxiosResponseHeaders } from 'axios';
 import type { FileContent } from '../files/file-system';
-import type { ApiFailure } from './api-failure';
 import type { HttpClient } from './http-client';
 
 // Expo's runtime installs TextDecoder, but React Native's types do not declare it.
@@ -19,24 +18,15 @@ function decodeResponse(body: ArrayBuffer, headers: AxiosResponseHeaders): unkno
     return JSON.parse(new TextDecoder().decode(bytes));
   }
   const name = FILE_NAME_PATTERN.exec(String(headers['content-disposition']))?.[1];
-  return name ? { file: { name, mimeType, bytes } } : {};
+  return name ? { name, mimeType, bytes } : undefined;
 }
 
-export async function downloadFile(
-  http: HttpClient,
-  url: string,
-  params: object,
-): Promise<FileContent> {
-  const { file } = await http.request<{ file?: FileContent }>({
+export function downloadFile(http: HttpClient, url: string, params: object): Promise<FileContent> {
+  return http.request({
     url,
     params,
     responseType: 'arraybuffer',
     timeout: FILE_TIMEOUT_MS,
     transformResponse: decodeResponse,
   });
-  if (!file) {
-    // A captive portal answers 200 with a web page.
-    throw { code: 'unexpectedResponse', status: 200 } satisfies ApiFailure;
-  }
-  return file;
 }

@@ -6,6 +6,7 @@ import { createHttpClient } from './http-client';
 
 const SUCCESS = { status: 200, data: { items: [] } };
 const UNAUTHORIZED = { status: 401, data: { error: { code: 'unauthorized' } } };
+const PORTAL_PAGE = { status: 200, data: '<html>Sign in to the Wi-Fi</html>' };
 const REFRESHED = { status: 200, data: { accessToken: 'new', refreshToken: 'refresh' } };
 
 /** Answers requests with `replies` in order. A string is the code of a transport error. */
@@ -82,6 +83,12 @@ test("sends nothing once the caller's tokens are removed", async () => {
   expect(adapter).not.toHaveBeenCalled();
 });
 
+test("refuses a captive portal's page as a response body", async () => {
+  const { sendRequest } = await createClient([PORTAL_PAGE]);
+
+  expect(await sendRequest()).toEqual({ code: 'unexpectedResponse', status: 200 });
+});
+
 test('gives each request a timeout of 15 s', async () => {
   const { adapter, sendRequest } = await createClient([SUCCESS]);
 
@@ -90,13 +97,16 @@ test('gives each request a timeout of 15 s', async () => {
   expect(adapter.mock.calls[0][0].timeout).toBe(15_000);
 });
 
-test.each([AxiosError.ERR_NETWORK, AxiosError.ECONNABORTED, { status: 502, data: 'Bad Gateway' }])(
-  'reports the server as unreachable after %j',
-  async reply => {
-    const { onReachabilityChange, sendRequest } = await createClient([reply]);
+test.each([
+  AxiosError.ERR_NETWORK,
+  AxiosError.ECONNABORTED,
+  { status: 502, data: 'Bad Gateway' },
+  PORTAL_PAGE,
+  { ...PORTAL_PAGE, status: 403 },
+])('reports the server as unreachable after %j', async reply => {
+  const { onReachabilityChange, sendRequest } = await createClient([reply]);
 
-    await sendRequest();
+  await sendRequest();
 
-    expect(onReachabilityChange).toHaveBeenLastCalledWith(false);
-  },
-);
+  expect(onReachabilityChange).toHaveBeenLastCalledWith(false);
+});

@@ -1,9 +1,16 @@
 import { tokensSchema, type Tokens } from '@tapsheet/core/api/auth';
 import { DomainError } from '@tapsheet/core/errors';
-import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, {
+  HttpStatusCode,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { isPlainObject } from 'es-toolkit';
 import type { FileSystem, LocalFile } from '../files/file-system';
 import type { TokenStore } from '../session/token-store';
-import { isUnreachable, toApiFailure } from './api-failure';
+import { isUnreachable, toApiFailure, type ApiFailure } from './api-failure';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -40,8 +47,19 @@ export interface HttpClientOptions {
   onSessionExpired(): void;
 }
 
+/** A captive portal answers any request with 200 and a web page. */
+function requireApiResponse(response: AxiosResponse): AxiosResponse {
+  const { status, data } = response;
+  if (status !== HttpStatusCode.NoContent && !isPlainObject(data)) {
+    throw { code: 'unexpectedResponse', status } satisfies ApiFailure;
+  }
+  return response;
+}
+
 export function createAxiosInstance(serverUrl: string, adapter: AxiosAdapter): AxiosInstance {
-  return axios.create({ baseURL: serverUrl, adapter, timeout: REQUEST_TIMEOUT_MS });
+  const instance = axios.create({ baseURL: serverUrl, adapter, timeout: REQUEST_TIMEOUT_MS });
+  instance.interceptors.response.use(requireApiResponse);
+  return instance;
 }
 
 function getAuthHeaders({ accessToken }: Tokens): Record<string, string> {

@@ -1,21 +1,20 @@
 import { MAX_BATCH_LENGTH, type RecordResult } from '@tapsheet/core/api/records';
 import { chunk, takeWhile } from 'es-toolkit';
-import { isErrorCode, toApiFailure, type FailureCode } from '../api/api-failure';
+import { isErrorCode, isUnreachable, toApiFailure, type FailureCode } from '../api/api-failure';
 import type { QueuedPunch, QueueEntry } from './queue-entry';
 import type { SyncContext } from './sync-context';
 
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
-/** The statuses with which a proxy refuses a body. Its others say nothing about the punch. */
-const PROXY_REFUSAL_STATUSES = [400, 413, 422];
 
 /** Returns the code of a refusal of the request's content, and rethrows any other failure. */
 function requireRefusalCode(error: unknown): FailureCode {
-  const { code, status } = toApiFailure(error);
+  const failure = toApiFailure(error);
+  const { code, status } = failure;
   const isRefusal =
+    !isUnreachable(failure) &&
     status !== null &&
-    (code === 'unexpectedResponse'
-      ? PROXY_REFUSAL_STATUSES.includes(status)
-      : status < 500 && !RETRIED_CLIENT_STATUSES.includes(status));
+    status < 500 &&
+    !RETRIED_CLIENT_STATUSES.includes(status);
   if (!isRefusal || code === 'passwordChangeRequired') {
     throw error;
   }

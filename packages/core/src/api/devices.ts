@@ -15,7 +15,10 @@ const optionalFieldsSchema = deviceSettingsSchema
   .extend({ adminPinHash: deviceSchema.shape.adminPinHash })
   .partial();
 
-export const deviceInputSchema = optionalFieldsSchema.required({ name: true, mode: true });
+export const deviceInputSchema = optionalFieldsSchema.required({ name: true, mode: true }).extend({
+  /** The earlier terminal registration of the same tablet. An unknown id is ignored. */
+  replacedDeviceId: deviceSchema.shape.id.optional(),
+});
 export type DeviceInput = z.infer<typeof deviceInputSchema>;
 
 export const deviceChangesSchema = optionalFieldsSchema.omit({ mode: true });

@@ -9,6 +9,7 @@ import {
 } from '@tapsheet/core/api/auth';
 import type { User } from '@tapsheet/core/model/user';
 import type { Database } from '@tapsheet/core/repositories/database';
+import { revokeCallerTerminal } from '@tapsheet/core/use-cases/devices/devices';
 import { getProfile } from '@tapsheet/core/use-cases/users/profile';
 import { changeOwnPassword } from '@tapsheet/core/use-cases/users/passwords';
 import { z } from 'zod';
@@ -64,6 +65,7 @@ export function registerAuthRoutes(
     '/auth/logout',
     { config: { allowsTemporaryPassword: true }, schema: { response: { 204: z.null() } } },
     async ({ context, sessionId }, reply) => {
+      await revokeCallerTerminal(context);
       await context.repositories.sessions.remove(sessionId);
       return reply.code(204).send(null);
     },

@@ -25,6 +25,24 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
     expect(response.json().error.code).toBe('forbidden');
   });
 
+  test('revokes a terminal that signs out', async () => {
+    const terminalClient = server.createClient((await postDevice()).json());
+
+    await terminalClient.post('/auth/logout');
+
+    expect(await server.company.repositories.devices.list()).toMatchObject([{ revoked: true }]);
+  });
+
+  test('revokes the terminal replacedDeviceId and clears its pendingCount', async () => {
+    const { id } = await server.company.addDevice({ pendingCount: 3 });
+
+    await postDevice({ replacedDeviceId: id });
+
+    expect(await server.company.repositories.devices.list({ ids: [id] })).toMatchObject([
+      { revoked: true, pendingCount: 0 },
+    ]);
+  });
+
   test('gives a phone no tokens', async () => {
     const response = await postDevice({ mode: 'mobile', adminPinHash: undefined });
 

@@ -9,6 +9,7 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { startTerminalSession } from '../../../redux/session-thunks';
 import type { AdminLevel } from '../../../services/kiosk/kiosk-controller';
 import { saveManagedPhone } from '../../../services/sync/phone-identity';
+import { findTerminalId, saveTerminalId } from '../../../services/sync/terminal-identity';
 
 export type SetupResult = 'phoneRegistered' | 'terminalStarted' | 'rightsRefused';
 
@@ -57,8 +58,14 @@ export function useDeviceSetup(): DeviceSetup {
 
   async function startTerminal({ adminPin, ...settings }: DeviceFormValues): Promise<SetupResult> {
     const adminPinHash = await pinHasher.hashPin(adminPin);
-    const registration = await createDevice({ ...settings, adminPinHash }).unwrap();
+    const replacedDeviceId = findTerminalId(storage, session.company.id);
+    const registration = await createDevice({
+      ...settings,
+      adminPinHash,
+      replacedDeviceId,
+    }).unwrap();
     const { device, accessToken, refreshToken } = registration;
+    saveTerminalId(storage, session.company.id, device.id);
     const tokens = accessToken && refreshToken ? { accessToken, refreshToken } : undefined;
     await dispatch(startTerminalSession(session, device, tokens));
     return 'terminalStarted';

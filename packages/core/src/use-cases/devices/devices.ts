@@ -1,4 +1,4 @@
-import { omit, uniq } from 'es-toolkit';
+import { compact, omit, uniq } from 'es-toolkit';
 import type { ItemList } from '../../api/common';
 import type { DeviceChanges, DeviceInput, DeviceRegistration, DeviceView } from '../../api/devices';
 import { DomainError, requireFound } from '../../errors';
@@ -83,12 +83,34 @@ export async function listDevices(context: UseCaseContext): Promise<ItemList<Dev
   return { items: sortByName(devices).map(device => toDeviceView(context, device, users)) };
 }
 
+/** A phone has no session of its own, so revoking one ends every session of its user. */
+async function saveRevocation({ repositories }: CompanyContext, device: Device): Promise<Device> {
+  const { devices, sessions } = repositories;
+  const revokedDevice = { ...device, revoked: true };
+  await devices.save([revokedDevice]);
+  if (!device.revoked) {
+    await (device.userId
+      ? sessions.removeByUser(device.userId)
+      : sessions.removeByDevice(device.id));
+  }
+  return revokedDevice;
+}
+
 export async function createDevice(
   context: UseCaseContext,
-  input: DeviceInput,
+  { replacedDeviceId, ...input }: DeviceInput,
 ): Promise<DeviceRegistration> {
   requireAdmin(context.caller);
-  return { device: await saveDevice(context, buildDevice(context, input)) };
+  return runWithCompanyLock(context, async transaction => {
+    const [replacedDevice] = await transaction.repositories.devices.list({
+      ids: compact([replacedDeviceId]),
+    });
+    if (replacedDevice?.mode === 'terminal') {
+      // The new registration reports and uploads the waiting punches.
+      await saveRevocation(transaction, { ...replacedDevice, pendingCount: 0 });
+    }
+    return { device: await saveDevice(transaction, buildDevice(context, input)) };
+  });
 }
 
 export async function updateDevice(
@@ -104,17 +126,20 @@ export async function updateDevice(
   return toDeviceView(context, device, await context.repositories.users.list());
 }
 
-/** A phone has no session of its own, so revoking one ends every session of its user. */
 export async function revokeDevice(context: UseCaseContext, id: string): Promise<DeviceView> {
   requireAdmin(context.caller);
-  return runWithCompanyLock(context, async transaction => {
-    const { devices, sessions, users } = transaction.repositories;
-    const device = await requireDevice(transaction, id);
-    const revokedDevice = { ...device, revoked: true };
-    if (!device.revoked) {
-      await devices.save([revokedDevice]);
-      await (device.userId ? sessions.removeByUser(device.userId) : sessions.removeByDevice(id));
-    }
-    return toDeviceView(transaction, revokedDevice, await users.list());
-  });
+  const device = await runWithCompanyLock(context, async transaction =>
+    saveRevocation(transaction, await requireDevice(transaction, id)),
+  );
+  return toDeviceView(context, device, await context.repositories.users.list());
+}
+
+/** A terminal that signs out cannot sign in again, so its registration ends with its session. */
+export async function revokeCallerTerminal(context: UseCaseContext): Promise<void> {
+  const { caller } = context;
+  if (caller.kind === 'terminal') {
+    await runWithCompanyLock(context, async transaction =>
+      saveRevocation(transaction, await requireDevice(transaction, caller.device.id)),
+    );
+  }
 }

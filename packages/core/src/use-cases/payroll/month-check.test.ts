@@ -145,9 +145,24 @@ describe('devices', () => {
     ]);
   });
 
+  test('reports a terminal that was revoked with unsent punches of the month', async () => {
+    const { company } = await createCompanyWithEmployee();
+
+    await company.addDevice({
+      revoked: true,
+      pendingCount: 3,
+      lastSeen: '2026-05-20T10:00:00.000Z',
+    });
+
+    expect(await company.listFindings()).toMatchObject([{ kind: 'unsyncedDevice' }]);
+  });
+
   test.each([
     ['a terminal seen after the month ended', { lastSeen: '2026-05-31T22:00:00.000Z' }],
-    ['a revoked terminal', { revoked: true, pendingCount: 3 }],
+    [
+      'a terminal revoked before the month',
+      { revoked: true, pendingCount: 3, lastSeen: '2026-04-30T10:00:00.000Z' },
+    ],
     ['a terminal of another centre', { centreIds: [randomUUID()] }],
     ['an idle phone', { mode: 'mobile' }],
     [

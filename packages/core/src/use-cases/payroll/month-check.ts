@@ -115,6 +115,11 @@ function mayHoldPunches(device: Device, lastPunchMs: number, nowMs: number): boo
   return device.pendingCount > 0 || (isOfflineTerminal(device, nowMs) && !isSeenAfterMonth);
 }
 
+/** A revoked device never reports again, so its last count concerns no later month. */
+function isRevokedBefore({ revoked, lastSeen }: Device, month: string, timezone: string): boolean {
+  return revoked && (lastSeen === null || getLocalMonth(Date.parse(lastSeen), timezone) < month);
+}
+
 async function checkDevices(
   { clock, company, repositories }: CompanyContext,
   month: string,
@@ -125,7 +130,8 @@ async function checkDevices(
   const users = await repositories.users.list({ employeeIds: employees.map(({ id }) => id) });
   const userIds = new Set(users.map(user => user.id));
   return (await repositories.devices.list())
-    .filter(device => !device.revoked && mayHoldPunches(device, lastPunchMs, clock.getNowMs()))
+    .filter(device => !isRevokedBefore(device, month, company.timezone))
+    .filter(device => mayHoldPunches(device, lastPunchMs, clock.getNowMs()))
     .filter(device =>
       device.userId === null
         ? centreIds.some(centreId => isCentreOfDevice(device, centreId))

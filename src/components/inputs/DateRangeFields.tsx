@@ -1,7 +1,7 @@
 import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EqualWidthRow } from '../supervision/EqualWidthRow';
+import { EqualWidthRow } from '../layout/EqualWidthRow';
 import { DateField } from './DateField';
 
 interface DateRangeFieldsProps extends DateRange {

@@ -14,7 +14,7 @@ import { useZodForm } from '../forms/useZodForm';
 import { ChoicePills } from '../inputs/ChoicePills';
 import { FieldFrame } from '../inputs/FieldFrame';
 import { Card } from '../layout/Card';
-import { EqualWidthRow } from './EqualWidthRow';
+import { EqualWidthRow } from '../layout/EqualWidthRow';
 
 const MAX_HOURS = 9_999;
 

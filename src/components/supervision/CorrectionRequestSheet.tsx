@@ -16,7 +16,7 @@ import { useZodForm } from '../forms/useZodForm';
 import { DateField } from '../inputs/DateField';
 import { SelectField } from '../inputs/SelectField';
 import { TimeField } from '../inputs/TimeField';
-import { EqualWidthRow } from './EqualWidthRow';
+import { EqualWidthRow } from '../layout/EqualWidthRow';
 import { RequestPreview } from './RequestPreview';
 import { RequestTypeField } from './RequestTypeField';
 import { useSendRequest } from './useSendRequest';

@@ -6,7 +6,7 @@ import { translateError } from '../../i18n/translate-error';
 import { useApproveRequestMutation } from '../../redux/api/supervision-endpoints';
 import { Button } from '../buttons/Button';
 import { showErrorToast, showSuccessToast } from '../feedback/toasts';
-import { EqualWidthRow } from './EqualWidthRow';
+import { EqualWidthRow } from '../layout/EqualWidthRow';
 
 interface DecisionButtonsProps {
   requestId: string;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/inputs/DateField';
 import { TimeField } from '../../../components/inputs/TimeField';
-import { EqualWidthRow } from '../../../components/supervision/EqualWidthRow';
+import { EqualWidthRow } from '../../../components/layout/EqualWidthRow';
 import { useToday } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
 

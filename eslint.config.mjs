@@ -58,7 +58,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.config.js', '.prettierrc.js', 'jest.setup.js'],
+    files: ['*.config.js', '.prettierrc.js', 'jest.setup.js', '**/*.cjs'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: false, jest: false } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -1,5 +1,5 @@
-// Bundles the server and core into dist/main.js. Under tsx the same code needs 60 MiB more memory
-// and counts a month more slowly.
+// Bundles the server and core into dist/. Under tsx the same code needs 60 MiB more memory, and
+// each worker thread starts more slowly.
 import { renameSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { pid } from 'node:process';
@@ -7,17 +7,22 @@ import { fileURLToPath } from 'node:url';
 import { buildSync } from 'esbuild';
 
 const serverDirectory = dirname(fileURLToPath(import.meta.url));
-const temporaryPath = join(serverDirectory, `dist/main.${pid}.js`);
 
-buildSync({
-  absWorkingDir: serverDirectory,
-  entryPoints: ['src/main.ts'],
-  outfile: temporaryPath,
-  bundle: true,
-  platform: 'node',
-  packages: 'external',
-  external: ['#worker-entry'],
-  alias: { '@tapsheet/core': '../packages/core/src' },
-});
-// A rename is atomic, so a server that starts at the same moment never reads a partial file.
-renameSync(temporaryPath, join(serverDirectory, 'dist/main.js'));
+function buildBundle(entryPath, outputName) {
+  const outputPath = join(serverDirectory, 'dist', outputName);
+  const temporaryPath = `${outputPath}.${pid}`;
+  buildSync({
+    absWorkingDir: serverDirectory,
+    entryPoints: [entryPath],
+    outfile: temporaryPath,
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+    alias: { '@tapsheet/core': '../packages/core/src' },
+  });
+  // A rename is atomic, so a server that starts at the same moment never reads a partial file.
+  renameSync(temporaryPath, outputPath);
+}
+
+buildBundle('src/main.ts', 'main.js');
+buildBundle('src/file-worker/worker-entry.cjs', 'worker-entry.cjs');

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { DomainError } from '@tapsheet/core/errors';
 import { once } from 'es-toolkit';
 import { Piscina } from 'piscina';
@@ -12,7 +13,7 @@ const IDLE_TIMEOUT_MS = 5_000;
 const MAX_HEAP_MB = 512;
 const YOUNG_HEAP_MB = 12;
 
-/** The functions that worker-entry.mjs runs. */
+/** The functions that worker-entry.cjs runs. */
 interface FileTasks {
   parseEmployeeFile: typeof parseEmployeeFile;
   writeCsv: typeof writeCsv;
@@ -31,10 +32,9 @@ type TaskOutcome<Name extends TaskName> =
 const getPool = once(
   () =>
     new Piscina({
-      // package.json maps this to worker-entry.mjs, so it also resolves from the bundle.
-      filename: require.resolve('#worker-entry'),
-      name: 'handleTask',
-      execArgv: [],
+      filename: join(__dirname, 'worker-entry.cjs'),
+      // Outside the bundle, a thread needs a TypeScript loader of its own.
+      execArgv: __filename.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [],
       minThreads: 0,
       maxThreads: MAX_THREAD_COUNT,
       idleTimeout: IDLE_TIMEOUT_MS,

@@ -37,11 +37,11 @@ function drawDayRow(pdf: Pdf, day: DayRow, top: number): void {
   }
   drawRule(pdf, CONTENT.left, CONTENT.width, top);
   const style = { centreY: top + ROW_HEIGHT / 2, size: FONT_SIZE, minSize: MIN_FONT_SIZE };
-  drawText(pdf, day.dayNumber, { ...style, ...DAY_NUMBER_BOX, weight: 'Medium' });
-  drawText(pdf, day.weekday, { ...style, ...WEEKDAY_BOX, color: COLORS.secondaryText });
+  drawText(pdf, day.dayNumber, { weight: 'Medium', ...style, ...DAY_NUMBER_BOX });
+  drawText(pdf, day.weekday, { color: COLORS.secondaryText, ...style, ...WEEKDAY_BOX });
   for (const { field, box } of COLUMNS) {
     const color = day.isFlagged && field === 'notes' ? COLORS.danger : COLORS.text;
-    drawWrappedText(pdf, day[field], { ...style, ...box, color });
+    drawWrappedText(pdf, day[field], { color, ...style, ...box });
   }
 }
 

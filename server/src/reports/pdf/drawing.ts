@@ -1,6 +1,8 @@
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
-const FONT_DIRECTORY = join(__dirname, '../../../../assets/fonts');
+// `__dirname` would differ between the source and the bundle.
+const SOURCE_DIRECTORY = dirname(require.resolve('@tapsheet/server/main'));
+const FONT_DIRECTORY = join(SOURCE_DIRECTORY, '../../assets/fonts');
 const FONT_PATH_BY_WEIGHT = {
   Regular: join(FONT_DIRECTORY, 'NotoSans-Regular.ttf'),
   Medium: join(FONT_DIRECTORY, 'NotoSans-Medium.ttf'),
@@ -38,7 +40,7 @@ export interface TextBox {
   align?: 'left' | 'center' | 'right';
 }
 
-function selectFont(pdf: Pdf, { weight = 'Regular', size }: TextBox): Pdf {
+function selectFont(pdf: Pdf, { weight = 'Regular', size }: Pick<TextBox, 'weight' | 'size'>): Pdf {
   return pdf.font(FONT_PATH_BY_WEIGHT[weight], size);
 }
 
@@ -74,12 +76,13 @@ export function drawText(pdf: Pdf, text: string, box: TextBox): void {
 
 /** Like `drawText`, but text that does not fit at `minSize` takes two lines. */
 export function drawWrappedText(pdf: Pdf, text: string, box: TextBox & { minSize: number }): void {
-  const lineBox = { ...box, size: box.minSize };
+  const font = { weight: box.weight, size: box.minSize };
   const breakIndex = text.indexOf(' ', text.length / 2 - 1);
-  if (breakIndex < 0 || selectFont(pdf, lineBox).widthOfString(text) <= box.width) {
+  if (breakIndex < 0 || selectFont(pdf, font).widthOfString(text) <= box.width) {
     drawText(pdf, text, box);
     return;
   }
+  const lineBox = { ...box, ...font };
   const lineOffset = (box.minSize * LINE_SPACING) / 2;
   drawText(pdf, text.slice(0, breakIndex), { ...lineBox, centreY: box.centreY - lineOffset });
   drawText(pdf, text.slice(breakIndex + 1), { ...lineBox, centreY: box.centreY + lineOffset });

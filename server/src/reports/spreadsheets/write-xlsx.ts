@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { Style, Workbook } from 'exceljs';
+import ExcelJS, { type Style, type Workbook } from 'exceljs';
 import type { ColumnType, ReportTable } from './report-tables';
 
 const FORMAT_BY_COLUMN_TYPE: Record<ColumnType, { width: number; style: Partial<Style> }> = {
@@ -34,8 +34,6 @@ function addWorksheet(workbook: Workbook, { title, columns, rows }: ReportTable)
 
 /** Text is stored as string cells, which Excel never evaluates. */
 export async function writeXlsx(tables: ReportTable[]): Promise<Uint8Array> {
-  // A dynamic import skips the TypeScript loader, which would double the library's load time.
-  const { default: ExcelJS } = await import('exceljs');
   const stream = new PassThrough();
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream,

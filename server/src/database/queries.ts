@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import {
   sql,
   type Expression,
@@ -9,6 +10,9 @@ import {
 import { rethrowConstraintError } from './constraint-errors';
 import type { CompanyRowByTable, Tables } from './tables';
 
+/** Bounds the memory of one statement, and how long serializing it blocks other requests. */
+const MAX_ROWS_PER_STATEMENT = 500;
+
 /** A pool or a transaction, and the company to which every query is limited. */
 export interface CompanyScope {
   db: Kysely<Tables>;
@@ -17,6 +21,7 @@ export interface CompanyScope {
 
 type TableName = keyof CompanyRowByTable;
 type NewRow<Name extends TableName> = Insertable<CompanyRowByTable[Name]>;
+type ConflictClauseBuilder = (columns: string[]) => RawBuilder<unknown>;
 
 /** Matches the rows whose `column` is one of `values`, or every row when `values` is omitted. */
 export function matchAnyOf(column: string, values: string[] | undefined): Expression<SqlBool> {
@@ -31,13 +36,13 @@ function joinColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
   return sql.join(columns.map(column => sql.ref(prefix + column)));
 }
 
-// The rows travel as one JSON parameter, so a batch of any size is one statement and stays below
-// PostgreSQL's limit of 65,535 parameters. Every row must have the fields of the first.
-async function writeRows(
+// The rows travel as one JSON parameter, which is faster than a parameter per value. Every row must
+// have the fields of the first.
+async function executeInsert(
   { db, companyId }: CompanyScope,
   tableName: TableName,
   rows: object[],
-  buildConflictClause: (columns: string[]) => RawBuilder<unknown>,
+  buildConflictClause: ConflictClauseBuilder,
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) {
@@ -53,6 +58,23 @@ async function writeRows(
   `
     .execute(db)
     .catch(rethrowConstraintError);
+}
+
+/** Writes all `rows` or none. */
+function writeRows(
+  scope: CompanyScope,
+  tableName: TableName,
+  rows: object[],
+  buildConflictClause: ConflictClauseBuilder,
+): Promise<void> {
+  if (rows.length <= MAX_ROWS_PER_STATEMENT) {
+    return executeInsert(scope, tableName, rows, buildConflictClause);
+  }
+  return runInTransaction(scope, async transaction => {
+    for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
+      await executeInsert(transaction, tableName, batch, buildConflictClause);
+    }
+  });
 }
 
 export function insertRows<Name extends TableName>(

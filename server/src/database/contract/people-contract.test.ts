@@ -1,4 +1,4 @@
-import { buildTerm } from '@tapsheet/core/testing/entity-builders';
+import { buildEmployee, buildTerm } from '@tapsheet/core/testing/entity-builders';
 import { describeContract } from '../../testing/describe-contract';
 
 describeContract(createCompany => {
@@ -41,6 +41,29 @@ describeContract(createCompany => {
     await addEmployee({ personalNo: '00042' });
 
     expect(await repositories.employees.list()).toHaveLength(1);
+  });
+
+  test('saves none of 600 employees when the last personal number is in use', async () => {
+    const { repositories, addEmployee } = await createCompany();
+    const { personalNo, terms } = await addEmployee();
+    const employees = Array.from({ length: 599 }, () => buildEmployee({ terms }));
+
+    const result = repositories.employees.save([
+      ...employees,
+      buildEmployee({ personalNo, terms }),
+    ]);
+
+    await expect(result).rejects.toMatchObject({ code: 'personalNoInUse' });
+    expect(await repositories.employees.list()).toHaveLength(1);
+  });
+
+  test('saves all of 600 employees', async () => {
+    const { repositories, addEmployee } = await createCompany();
+    const { terms } = await addEmployee();
+
+    await repositories.employees.save(Array.from({ length: 600 }, () => buildEmployee({ terms })));
+
+    expect(await repositories.employees.list()).toHaveLength(601);
   });
 
   test('listNames returns the names of its own company only', async () => {

@@ -7,15 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Tone } from '../../themes/colors';
 import { useColors } from '../../themes/theme-context';
 import { radius, spacing, typography } from '../../themes/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { IconBadge } from '../lists/IconBadge';
 import { Text } from '../text/Text';
-
-/** A longer value, such as most month names, does not fit a phone's tile in the display size. */
-const MAX_DISPLAY_LENGTH = 5;
 
 const TONE_BY_MONTH_STATE = {
   open: 'neutral',
@@ -34,6 +32,8 @@ interface TileProps {
 
 function Tile({ label, icon, figure, onPress }: TileProps): ReactElement {
   const colors = useColors();
+  // A phone's tile is too narrow for a month name in the display size.
+  const isTablet = useIsTablet();
   return (
     <Touchable
       label={compact([label, figure && `${figure.value} ${figure.caption}`]).join(', ')}
@@ -41,18 +41,13 @@ function Tile({ label, icon, figure, onPress }: TileProps): ReactElement {
       style={[styles.tile, { backgroundColor: colors.surface }]}
     >
       {icon}
-      <View style={styles.figure}>
+      <View style={[styles.figure, isTablet && styles.tabletFigure]}>
         {figure ? (
           <>
-            <Text
-              variant={figure.value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.value}
-            >
+            <Text variant={isTablet ? 'display' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
               {figure.value}
             </Text>
-            <Text variant="caption" tone={figure.tone}>
+            <Text variant={isTablet ? 'body' : 'caption'} tone={figure.tone}>
               {figure.caption}
             </Text>
           </>
@@ -77,8 +72,8 @@ export function HomeTiles({ overview }: { overview: CompanyOverview | undefined 
         icon={<IconBadge icon={UsersRound} tone="success" />}
         figure={
           presence && {
-            value: String(presence.inCount),
-            caption: t('admin.home.presentOf', { total: presence.totalCount }),
+            value: t('admin.home.presentOf', presence),
+            caption: t('admin.home.atWork'),
             tone: 'neutral',
           }
         }
@@ -102,11 +97,8 @@ export function HomeTiles({ overview }: { overview: CompanyOverview | undefined 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
-  figure: {
-    minHeight: typography.display.lineHeight + typography.caption.lineHeight,
-    justifyContent: 'center',
-  },
-  value: { lineHeight: typography.display.lineHeight },
+  tile: { flex: 1, gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
+  figure: { minHeight: typography.title.lineHeight + typography.caption.lineHeight },
+  tabletFigure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   placeholder: { width: '60%', height: 28, borderRadius: radius.small },
 });

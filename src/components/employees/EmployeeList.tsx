@@ -79,10 +79,10 @@ export function EmployeeList({
               placeholder={t('people.employees.searchPlaceholder')}
             />
             <CentreFilter centres={centres} centreId={centreId} onChange={setCentreId} />
-            {isTablet && matches.length > 0 && <EmployeeColumnHeadings isArchive={isArchive} />}
           </>
         )
       }
+      columnHeadings={isTablet && <EmployeeColumnHeadings isArchive={isArchive} />}
       emptyState={query ? <NoSearchResult query={query} /> : emptyState}
       onRefresh={onRefresh}
       hasFloatingButton={!isArchive}

@@ -20,7 +20,7 @@ export function EmployeeColumnHeadings({ isArchive }: { isArchive: boolean }): R
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.headings}>
-      <Cell variant="caption">{t('people.employee.name')}</Cell>
+      <Cell variant="caption">{t('people.employee.title')}</Cell>
       <View style={styles.cells}>
         <Cell variant="caption">{t('common.centre')}</Cell>
         <Cell variant="caption" align="right">
@@ -92,7 +92,7 @@ export function EmployeeRow({
 }
 
 const styles = StyleSheet.create({
-  headings: { flexDirection: 'row', paddingHorizontal: spacing.lg },
+  headings: { flexDirection: 'row' },
   cells: { width: '64%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cell: { flex: 1 },
   wideCell: { flex: 1.5 },

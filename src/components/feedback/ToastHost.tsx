@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '../../themes/theme-context';
+import { darkColors, lightColors } from '../../themes/colors';
+import { ThemeContext, useColors } from '../../themes/theme-context';
 import { radius, sizes, spacing } from '../../themes/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from '../buttons/FloatingButton';
 import { IconBadge } from '../lists/IconBadge';
@@ -16,12 +17,7 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   const isError = message.type === 'danger';
   return (
     <View style={[styles.container, { bottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }]}>
-      <View
-        style={[
-          styles.toast,
-          { backgroundColor: colors.raisedSurface, borderColor: colors.border },
-        ]}
-      >
+      <View role="status" style={[styles.toast, { backgroundColor: colors.surface }]}>
         <IconBadge
           icon={isError ? TriangleAlert : Check}
           tone={isError ? 'danger' : 'success'}
@@ -35,8 +31,14 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   );
 }
 
+/** A toast uses the opposite theme, so that it stands out from the cards below it. */
 export function ToastHost(): ReactElement {
-  return <FlashMessage position="bottom" MessageComponent={Toast} />;
+  const inverseColors = useColors().isDark ? lightColors : darkColors;
+  return (
+    <ThemeContext value={inverseColors}>
+      <FlashMessage position="bottom" MessageComponent={Toast} />
+    </ThemeContext>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -55,7 +57,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
     paddingRight: spacing.lg,
-    borderWidth: 1,
     borderRadius: radius.sheet,
     elevation: 6,
   },

@@ -10,7 +10,7 @@ import { DiscardSheet } from './DiscardSheet';
 import { SubmitFooter, type SubmitFooterProps } from './SubmitFooter';
 
 interface FormScreenProps<Input extends FieldValues, Output>
-  extends SubmitFooterProps<Input, Output>, ScreenHeaderProps {
+  extends SubmitFooterProps<Input, Output>, Pick<ScreenHeaderProps, 'title' | 'actions'> {
   /** Leaves the screen without the discard question, for example after a deletion. */
   isFinished?: boolean;
   /** For a submission that can end without saving. Only `isFinished` then leaves the screen. */

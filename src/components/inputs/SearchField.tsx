@@ -3,30 +3,28 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
-import { TextBox } from './TextBox';
+import { TextBox, type TextBoxProps } from './TextBox';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextBoxProps, 'placeholder' | 'autoFocus' | 'isLarge'> {
   query: string;
   onChange: (query: string) => void;
-  placeholder?: string;
-  autoFocus?: boolean;
 }
 
 export function SearchField({
   query,
   onChange,
   placeholder,
-  autoFocus,
+  ...boxProps
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextBox
+      {...boxProps}
       label={t('common.search')}
       placeholder={placeholder ?? t('common.search')}
       icon={Search}
       value={query}
       onChangeText={onChange}
-      autoFocus={autoFocus}
       autoCorrect={false}
       enterKeyHint="search"
       trailingButton={

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../../themes/theme-context';
-import { fontFamilies, spacing, typography } from '../../themes/tokens';
+import { fontFamilies, sizes, spacing, typography } from '../../themes/tokens';
 import { Text } from '../text/Text';
 import { getFieldBoxStyle } from './FieldFrame';
 
@@ -14,6 +14,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' |
   /** An `IconButton` at the right edge. */
   trailingButton?: ReactNode;
   hasError?: boolean;
+  /** Uses the terminal's touch target. */
+  isLarge?: boolean;
   onBlur?: () => void;
   ref?: Ref<TextInput>;
 }
@@ -25,6 +27,7 @@ export function TextBox({
   unit,
   trailingButton,
   hasError = false,
+  isLarge,
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactElement {
@@ -47,6 +50,7 @@ export function TextBox({
         onBlur={handleBlur}
         style={[
           styles.input,
+          isLarge && styles.largeInput,
           { color: inputProps.readOnly ? colors.toneText.neutral : colors.text },
         ]}
         {...inputProps}
@@ -70,5 +74,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  largeInput: { minHeight: sizes.terminalTouchTarget },
   trailingButton: { marginRight: -spacing.md },
 });

@@ -18,6 +18,6 @@ export function Columns({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
 });

@@ -13,12 +13,21 @@ interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
 }
 
 /** The container of every screen. A screen without `title` draws its own header. */
-export function Screen({ title, actions, isWide, footer, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  isWide,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
   const colors = useColors();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={[styles.column, { maxWidth: isWide ? sizes.wideMaxWidth : sizes.formMaxWidth }]}>
-        {title !== undefined && <ScreenHeader title={title} actions={actions} />}
+        {title !== undefined && (
+          <ScreenHeader title={title} subtitle={subtitle} actions={actions} />
+        )}
         <View style={styles.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
@@ -29,5 +38,12 @@ export function Screen({ title, actions, isWide, footer, children }: ScreenProps
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
-  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 });

@@ -9,11 +9,12 @@ import { Text } from '../text/Text';
 
 export interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   /** Icon buttons at the right edge. */
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -23,9 +24,16 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
       {!isFirstScreen && (
         <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       )}
-      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="neutral" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {actions}
     </View>
   );
@@ -39,5 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   firstScreenHeader: { paddingLeft: spacing.md, paddingRight: spacing.sm },
-  title: { flex: 1, marginHorizontal: spacing.xs },
+  titles: { flex: 1, marginHorizontal: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { useColors } from '../../themes/theme-context';
 import { radius, spacing } from '../../themes/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from '../buttons/FloatingButton';
@@ -12,6 +12,8 @@ export interface CardListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Stays in view above the rows. */
+  columnHeadings?: ReactNode;
   footer?: ReactNode;
   emptyState?: ReactElement;
   onRefresh?: RefreshHandler;
@@ -24,6 +26,7 @@ export function CardList<Item>({
   getKey,
   renderRow,
   header,
+  columnHeadings,
   footer,
   emptyState,
   onRefresh,
@@ -32,8 +35,16 @@ export function CardList<Item>({
   const colors = useColors();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <FlatList
-      data={items}
+    <SectionList
+      sections={items.length > 0 ? [{ data: items }] : []}
+      stickySectionHeadersEnabled={Boolean(columnHeadings)}
+      renderSectionHeader={() =>
+        columnHeadings ? (
+          <View style={[styles.columnHeadings, { backgroundColor: colors.background }]}>
+            {columnHeadings}
+          </View>
+        ) : null
+      }
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View
@@ -66,6 +77,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
   floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { gap: spacing.md, marginBottom: spacing.md },
+  columnHeadings: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: spacing.md, marginTop: spacing.md },
   row: { overflow: 'hidden' },
   firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

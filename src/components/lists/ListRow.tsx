@@ -25,6 +25,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   trailing?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
+  /** Uses the terminal's touch target. */
+  isLarge?: boolean;
 }
 
 export function ListRow({
@@ -39,6 +41,7 @@ export function ListRow({
   trailing,
   onPress,
   isDisabled,
+  isLarge,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const colors = useColors();
@@ -77,7 +80,7 @@ export function ListRow({
       label={compact([title, subtitle, value, badge?.label]).join(', ')}
       onPress={() => onPress()}
       disabled={isDisabled}
-      style={styles.row}
+      style={[styles.row, isLarge && styles.largeRow]}
       {...accessibilityProps}
     >
       {content}
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  largeRow: { minHeight: sizes.terminalTouchTarget },
   texts: { flex: 1 },
   value: { maxWidth: '50%' },
 });

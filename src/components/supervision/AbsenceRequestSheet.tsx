@@ -1,5 +1,6 @@
 import type { AbsenceChange } from '@tapsheet/core/api/approvals';
 import { absenceRequestSchema } from '@tapsheet/core/model/approval-request';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -85,7 +86,12 @@ export function AbsenceRequestSheet({
           {field => <SwitchRow label={t('supervision.request.halfDay')} {...field} />}
         </FormField>
       </RowGroup>
-      <FormTextField form={form} name="note" label={t('supervision.request.note')} />
+      <FormTextField
+        form={form}
+        name="note"
+        icon={MessageSquareText}
+        label={t('supervision.request.note')}
+      />
       {interruptionTypeId && (
         <RequestPreview
           change={{ kind: 'absence', interruptionTypeId, startDate, endDate, isHalfDay }}

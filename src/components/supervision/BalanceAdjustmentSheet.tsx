@@ -1,5 +1,6 @@
 import { balanceAdjustmentInputSchema } from '@tapsheet/core/api/balances';
 import { getMonthOfDate, HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -88,6 +89,7 @@ export function BalanceAdjustmentSheet({
       <FormTextField
         form={form}
         name="reason"
+        icon={MessageSquareText}
         label={t('common.reason')}
         hint={t('supervision.balance.reasonHint')}
       />

@@ -3,6 +3,7 @@ import { correctionRequestSchema } from '@tapsheet/core/model/approval-request';
 import { dateSchema, toInstant } from '@tapsheet/core/model/primitives';
 import { recordTypeSchema } from '@tapsheet/core/model/record';
 import { getLocalDate, getLocalTime, toEpochMs } from '@tapsheet/core/timesheet/local-time';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -108,7 +109,13 @@ export function CorrectionRequestSheet({
           {field => <TimeField label={t('supervision.request.time')} {...field} />}
         </FormField>
       </EqualWidthRow>
-      <FormTextField form={form} name="reason" label={t('common.reason')} selectTextOnFocus />
+      <FormTextField
+        form={form}
+        name="reason"
+        icon={MessageSquareText}
+        label={t('common.reason')}
+        selectTextOnFocus
+      />
       <RequestPreview change={buildChange(values)} />
     </FormSheet>
   );

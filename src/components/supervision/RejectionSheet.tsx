@@ -1,4 +1,5 @@
 import type { InboxItem } from '@tapsheet/core/api/approvals';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -38,6 +39,7 @@ export function RejectionSheet({ item, onClose }: RejectionSheetProps): ReactEle
       <FormTextField
         form={form}
         name="note"
+        icon={MessageSquareText}
         label={t('supervision.request.note')}
         hint={t('supervision.inbox.rejectHint', { name: item.employeeName })}
       />

@@ -1,3 +1,4 @@
+import type { CompanyOverview } from '@tapsheet/core/api/company';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,31 @@ import { useSession } from '../../hooks/useSession';
 import { translateError } from '../../i18n/translate-error';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useGetCompanyOverviewQuery } from '../../redux/api/company-endpoints';
+
+/** On a tablet an unfinished checklist takes a column of its own. */
+function HomeSections({ overview }: { overview: CompanyOverview | undefined }): ReactElement {
+  if (overview && overview.remainingSetupSteps.length > 0) {
+    return (
+      <Columns>
+        <SetupChecklist remainingSteps={overview.remainingSetupSteps} />
+        <>
+          <HomeTiles overview={overview} />
+          <PeopleMenu overview={overview} />
+          <SetupMenu overview={overview} />
+        </>
+      </Columns>
+    );
+  }
+  return (
+    <>
+      <HomeTiles overview={overview} />
+      <Columns>
+        <PeopleMenu overview={overview} />
+        <SetupMenu overview={overview} />
+      </Columns>
+    </>
+  );
+}
 
 export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): ReactElement {
   const { t } = useTranslation();
@@ -48,16 +74,7 @@ export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): React
                 onPress={refetch}
               />
             )}
-            <Columns>
-              <>
-                {overview && overview.remainingSetupSteps.length > 0 && (
-                  <SetupChecklist remainingSteps={overview.remainingSetupSteps} />
-                )}
-                <HomeTiles overview={overview} />
-                <PeopleMenu overview={overview} />
-              </>
-              <SetupMenu overview={overview} />
-            </Columns>
+            <HomeSections overview={overview} />
           </ScrollContent>
         )}
       </QueryView>

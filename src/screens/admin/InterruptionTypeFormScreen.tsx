@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CatalogFormScreen } from '../../components/admin/CatalogFormScreen';
+import { describeInterruptionType } from '../../components/attendance/record-appearance';
 import { Notice } from '../../components/feedback/Notice';
 import { FormField, FormTextField } from '../../components/forms/FormField';
 import { useZodForm } from '../../components/forms/useZodForm';
@@ -38,8 +39,10 @@ export function InterruptionTypeFormScreen({
   const [saveType] = useSaveInterruptionTypeMutation();
   const [deleteType] = useDeleteInterruptionTypeMutation();
   const initialValues = type ?? { ...UNPAID_TYPE, code: '', name: '' };
+  const shownName = type ? describeInterruptionType(t, type).label : '';
   const form = useZodForm(formSchema, {
     ...initialValues,
+    name: shownName,
     flexiCode: initialValues.flexiCode ?? '',
   });
   const isToil = initialValues.code === TOIL_CODE;
@@ -48,13 +51,19 @@ export function InterruptionTypeFormScreen({
     ...MONEY_S3_TYPES.map(value => ({ value, label: t(`admin.moneyS3Types.${value}`) })),
   ];
 
+  // Storing the translation of a default name would show it to users of every language.
+  function submitType(input: z.output<typeof formSchema>): Promise<unknown> {
+    const name = input.name === shownName ? initialValues.name : input.name;
+    return saveType({ ...input, name, id: type?.id }).unwrap();
+  }
+
   return (
     <CatalogFormScreen
       catalogName="interruptionTypes"
-      item={type}
+      item={type && { ...type, name: shownName }}
       form={form}
       isBuiltIn={isReservedCode(initialValues.code)}
-      onSave={input => saveType({ ...input, id: type?.id }).unwrap()}
+      onSave={submitType}
       onDelete={id => deleteType(id).unwrap()}
     >
       {isToil && <Notice message={t('admin.interruptionTypes.toilNotice')} />}

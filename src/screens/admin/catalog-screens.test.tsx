@@ -108,6 +108,28 @@ test('stores a cleared Flexi code and a Money S3 type chosen by name', async () 
   );
 });
 
+test('shows the translated name of a default type in its form', async () => {
+  await openTypeForm(await createTestApp(), /SICK/);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sick leave');
+});
+
+test.each([
+  ['Sick leave', 'Nemoc'],
+  ['Illness', 'Illness'],
+])('stores the name "%s" of a default type as "%s"', async (typedName, expectedName) => {
+  const app = await createTestApp();
+  await openTypeForm(app, /SICK/);
+
+  await fillField('Name', typedName);
+  await pressControl('Save');
+
+  await screen.findByText('Saved');
+  expect(await app.company.repositories.interruptionTypes.list()).toContainEqual(
+    expect.objectContaining({ code: 'SICK', name: expectedName }),
+  );
+});
+
 test('disables the paid and work switches of time off in lieu', async () => {
   await openTypeForm(await createTestApp(), /TOIL/);
 

@@ -1,6 +1,6 @@
 import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
+import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
-import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +79,7 @@ export function AttendanceOverviewScreen({
       </QueryView>
       {hasClockButton && (
         <FloatingButton
-          icon={Timer}
+          icon={Clock}
           label={t('attendance.overview.ownClock')}
           onPress={() => navigation.navigate('MobileClock')}
         />

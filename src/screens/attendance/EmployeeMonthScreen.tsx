@@ -69,6 +69,7 @@ export function EmployeeMonthScreen({
     <Screen
       isWide
       title={query.data?.employee.name ?? t('attendance.overview.title')}
+      subtitle={query.data?.employee.centreName}
       actions={
         <>
           {canAddEntries(query.currentData) && (
@@ -88,7 +89,7 @@ export function EmployeeMonthScreen({
       />
       <QueryView
         query={query}
-        skeleton={<Skeleton cardHeights={[130, 68, 68, 68, 68]} rowCount={0} />}
+        skeleton={<Skeleton cardHeights={[180, 68, 68, 68, 68]} rowCount={0} />}
       >
         {data =>
           data.summary ? (

@@ -1,16 +1,18 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Stat } from '../../components/layout/StatRow';
 import { Text } from '../../components/text/Text';
 import type { Tone } from '../../themes/colors';
+
+const SEPARATOR_WIDTH = 10;
 
 export interface TextPart {
   text: string;
   tone?: Tone;
 }
 
-/** Joins with no-break spaces, so that the part wraps as a whole. */
 export function toTextPart({ label, value, tone }: Stat): TextPart {
-  return { text: `${label} ${value}`.replaceAll(' ', '\u00A0'), tone };
+  return { text: `${label} ${value}`, tone };
 }
 
 /** A caption of several parts, each in its own colour. Renders nothing without parts. */
@@ -19,15 +21,34 @@ export function TextParts({ parts }: { parts: TextPart[] }): ReactElement | null
     return null;
   }
   return (
-    <Text variant="caption" tone="neutral">
-      {parts.map(({ text, tone = 'neutral' }, index) => (
-        <Fragment key={index}>
-          {index > 0 && ' · '}
-          <Text variant="caption" tone={tone}>
-            {text}
-          </Text>
-        </Fragment>
-      ))}
-    </Text>
+    <View style={styles.clip}>
+      <View style={styles.parts}>
+        {parts.map(({ text, tone = 'neutral' }, index) => (
+          <View key={index} style={styles.part}>
+            <Text
+              aria-hidden
+              variant="caption"
+              tone="neutral"
+              align="center"
+              style={styles.separator}
+            >
+              ·
+            </Text>
+            <Text variant="caption" tone={tone} style={styles.text}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Every part starts with a separator, and the negative margin clips the first of each line.
+  clip: { overflow: 'hidden' },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SEPARATOR_WIDTH },
+  part: { maxWidth: '100%', flexDirection: 'row' },
+  separator: { width: SEPARATOR_WIDTH },
+  text: { flexShrink: 1 },
+});

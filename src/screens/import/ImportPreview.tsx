@@ -61,7 +61,7 @@ export function ImportPreview({ preview, header }: ImportPreviewProps): ReactEle
   );
   const statusOptions = rowStatusSchema.options
     .filter(status => counts[status] > 0)
-    .map(value => ({ value, label: `${t(`files.import.filters.${value}`)} ${counts[value]}` }));
+    .map(value => ({ value, label: `${t(`files.import.filters.${value}`)} · ${counts[value]}` }));
 
   return (
     <CardList
@@ -75,7 +75,7 @@ export function ImportPreview({ preview, header }: ImportPreviewProps): ReactEle
           {statusOptions.length > 1 && (
             <ChoicePills<RowStatus | 'all'>
               options={[
-                { value: 'all', label: `${t('files.import.allRows')} ${rows.length}` },
+                { value: 'all', label: `${t('files.import.allRows')} · ${rows.length}` },
                 ...statusOptions,
               ]}
               value={filter}

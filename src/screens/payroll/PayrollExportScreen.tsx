@@ -1,7 +1,7 @@
 import type { MonthScope } from '@tapsheet/core/api/payroll';
 import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import { getPayrollMonth } from '@tapsheet/core/use-cases/company/payroll-month';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
+import History from 'lucide-react-native/icons/history';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,7 @@ export function PayrollExportScreen(): ReactElement {
         />
       )}
       <IconButton
-        icon={ScrollText}
+        icon={History}
         label={t('payroll.log.title')}
         onPress={() => setSheet({ name: 'log' })}
       />

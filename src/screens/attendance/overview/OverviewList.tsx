@@ -14,7 +14,7 @@ import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useToday } from '../../../hooks/useNow';
 import { useUser } from '../../../hooks/useSession';
 import { useListInterruptionTypesQuery } from '../../../redux/api/catalog-endpoints';
-import { OverviewRow, OverviewTableHeader } from './OverviewRow';
+import { OverviewColumnHeadings, OverviewRow } from './OverviewRow';
 import { useOverviewRows } from './useOverviewRows';
 
 interface OverviewListProps {
@@ -73,14 +73,15 @@ export function OverviewList({
         />
       )}
       header={
-        rows.length > 0 && (
+        rows.length > 0 &&
+        searchText === undefined && (
           <>
-            {searchText === undefined && <PresenceSummaryCard centreId={filter.centreId} />}
-            {searchText === undefined && <AttentionNotice {...filter} />}
-            {isTablet && <OverviewTableHeader />}
+            <PresenceSummaryCard centreId={filter.centreId} />
+            <AttentionNotice {...filter} />
           </>
         )
       }
+      columnHeadings={isTablet && <OverviewColumnHeadings />}
       emptyState={searchText?.trim() ? <NoSearchResult query={searchText} /> : <NoEmployees />}
       {...listProps}
     />

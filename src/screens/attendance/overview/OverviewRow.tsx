@@ -26,10 +26,10 @@ interface OverviewRowProps {
   onPress: () => void;
 }
 
-export function OverviewTableHeader(): ReactElement {
+export function OverviewColumnHeadings(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View aria-hidden style={[styles.row, styles.header]}>
+    <View aria-hidden style={styles.headings}>
       <Text variant="caption" tone="neutral" style={styles.texts}>
         {t('common.roles.employee')}
       </Text>
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  header: { paddingTop: spacing.xs, paddingBottom: 0 },
+  headings: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
   cell: { width: '13%' },
 });

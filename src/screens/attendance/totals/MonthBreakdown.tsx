@@ -1,12 +1,10 @@
 import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/layout/Card';
+import { Section } from '../../../components/layout/Section';
 import type { Stat } from '../../../components/layout/StatRow';
-import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { spacing } from '../../../themes/tokens';
 import { listAbsenceStats } from '../absence-hours';
 import { useMonthContext } from '../month/month-context';
 import { FigureLine } from './FigureLine';
@@ -18,14 +16,13 @@ function FigureCard({ title, stats }: { title: string; stats: Stat[] }): ReactEl
     return null;
   }
   return (
-    <Card style={styles.card}>
-      <Text role="heading" weight="medium">
-        {title}
-      </Text>
-      {stats.map((stat, index) => (
-        <FigureLine key={index} {...stat} />
-      ))}
-    </Card>
+    <Section title={title}>
+      <Card>
+        {stats.map((stat, index) => (
+          <FigureLine key={index} {...stat} />
+        ))}
+      </Card>
+    </Section>
   );
 }
 
@@ -35,9 +32,9 @@ export function MonthBreakdown(): ReactElement {
   const { formatDuration } = useFormatters();
   const { summary, jobs, calculationInput } = useMonthContext().view;
   const workStats = [
-    { label: t('attendance.totals.workedDayCount'), value: String(summary.workedDayCount) },
+    { label: t('common.figures.workedDayCount'), value: String(summary.workedDayCount) },
     ...HOUR_FIELDS.map(field => ({
-      label: t(`attendance.totals.${field}`),
+      label: t(`common.figures.${field}`),
       value: formatDuration(summary[field]),
     })),
   ];
@@ -51,7 +48,7 @@ export function MonthBreakdown(): ReactElement {
     summary.holidayFundH > 0
       ? [
           {
-            label: t('attendance.totals.holidayFundH'),
+            label: t('common.figures.holidayFundH'),
             value: formatDuration(summary.holidayFundH),
           },
         ]
@@ -64,11 +61,7 @@ export function MonthBreakdown(): ReactElement {
     <>
       <FigureCard title={t('attendance.totals.work')} stats={workStats} />
       <FigureCard title={t('common.figures.absence')} stats={[...absenceStats, ...holidayStats]} />
-      <FigureCard title={t('attendance.totals.jobs')} stats={jobStats} />
+      <FigureCard title={t('common.figures.jobH')} stats={jobStats} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-});

@@ -23,7 +23,7 @@ export function useMonthStats(): MonthStats {
   return {
     worked: { label: t('common.figures.worked'), value: formatDuration(summary.workedH) },
     absence: {
-      label: t('attendance.totals.absence'),
+      label: t('common.figures.absence'),
       value: formatDuration(sumAbsenceHours(summary.absenceH)),
     },
     fund: { label: t('common.figures.fund'), value: formatDuration(summary.fundH) },

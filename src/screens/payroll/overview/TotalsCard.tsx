@@ -1,22 +1,19 @@
 import { sumBy } from 'es-toolkit';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/layout/Card';
+import { MainFigure } from '../../../components/layout/MainFigure';
 import { StatRow } from '../../../components/layout/StatRow';
 import { ListRow } from '../../../components/lists/ListRow';
-import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useColors } from '../../../themes/theme-context';
-import { radius, spacing } from '../../../themes/tokens';
+import { radius } from '../../../themes/tokens';
 import { usePayrollContext } from '../payroll-context';
 import { useIsShortWindow } from './useIsShortWindow';
 
 export function TotalsCard(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatDuration, formatMoney } = useFormatters();
   const isShortWindow = useIsShortWindow();
   const { payroll, openSheet } = usePayrollContext();
@@ -49,20 +46,7 @@ export function TotalsCard(): ReactElement {
       style={styles.card}
     >
       <Card>
-        <View>
-          <View style={styles.captionRow}>
-            <Text variant="caption" tone="neutral" style={styles.caption}>
-              {t('payroll.totalWages')}
-            </Text>
-            <Text variant="caption" weight="medium" tone="success">
-              {t('payroll.figures.link')}
-            </Text>
-            <ChevronRight size={16} color={colors.toneText.success} />
-          </View>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {wages}
-          </Text>
-        </View>
+        <MainFigure label={t('payroll.totalWages')} value={wages} />
         <StatRow stats={stats} />
       </Card>
     </Touchable>
@@ -71,6 +55,4 @@ export function TotalsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card },
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  caption: { flex: 1 },
 });

@@ -51,7 +51,7 @@ export function FigureList({
             />
             <FigureLine label={t('common.figures.fund')} value={formatHours('fundH')} />
             <FigureLine
-              label={t('payroll.figures.workedDayCount')}
+              label={t('common.figures.workedDayCount')}
               value={String(sumField('workedDayCount'))}
             />
           </Card>
@@ -60,13 +60,13 @@ export function FigureList({
               {PREMIUM_FIELDS.map(field => (
                 <FigureLine
                   key={field}
-                  label={t(`payroll.figures.${field}`)}
+                  label={t(`common.figures.${field}`)}
                   value={formatHours(field)}
                 />
               ))}
             </Card>
           </Section>
-          {jobHours.length > 0 && <Section title={t('payroll.figures.jobs')} />}
+          {jobHours.length > 0 && <Section title={t('common.figures.jobH')} />}
         </>
       }
     />

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function LogSheet({ onClose }: { onClose: () => void }): ReactElement {
         )}
         emptyState={
           <EmptyState
-            icon={ScrollText}
+            icon={History}
             title={t('payroll.log.emptyTitle')}
             message={t('payroll.log.emptyMessage')}
           />

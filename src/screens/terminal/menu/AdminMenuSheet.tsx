@@ -49,6 +49,7 @@ export function AdminMenuSheet({ onClose }: { onClose: () => void }): ReactEleme
       <ErrorNotice error={suspension.error} />
       <RowGroup>
         <ListRow
+          isLarge
           icon={CloudUpload}
           title={t('terminal.menu.queue')}
           value={String(unsentCount)}
@@ -60,18 +61,21 @@ export function AdminMenuSheet({ onClose }: { onClose: () => void }): ReactEleme
       ) : (
         <RowGroup>
           <ListRow
+            isLarge
             icon={LockOpen}
             title={t('terminal.menu.suspend')}
             subtitle={t('terminal.menu.suspendHint')}
             onPress={suspension.runAction}
           />
           <ListRow
+            isLarge
             icon={LogOut}
             title={t('terminal.menu.leave.label')}
             subtitle={t('terminal.menu.leave.hint')}
             onPress={() => setPage('leave')}
           />
           <ListRow
+            isLarge
             icon={ShieldOff}
             tone="danger"
             title={t('terminal.menu.release.label')}

@@ -60,7 +60,7 @@ export function JobPicker({ jobs, onSelect, onQueryChange }: JobPickerProps): Re
           {t('terminal.punch.chooseJob')}
         </TerminalText>
         <View style={isTablet && styles.fill}>
-          <SearchField query={query} onChange={changeQuery} />
+          <SearchField isLarge query={query} onChange={changeQuery} />
         </View>
       </View>
       <FlatList

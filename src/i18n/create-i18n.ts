@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import type { Language } from '@tapsheet/core/formatters';
 import { createInstance, type i18n, type ParseKeys } from 'i18next';
+import { applyCzechTypography } from './czech-typography';
 import { cs } from './locales/cs';
 import { en } from './locales/en';
 
@@ -27,10 +28,12 @@ export function getDefaultLanguage(deviceLanguageTags: string[]): Language {
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
+  instance.use({ type: 'postProcessor', name: 'czechTypography', process: applyCzechTypography });
   instance.init({
     lng: language,
     resources: { cs: { translation: cs }, en: { translation: en } },
     initAsync: false,
+    postProcess: language === 'cs' && 'czechTypography',
     interpolation: { escapeValue: false },
   });
   return instance;

@@ -56,7 +56,7 @@ describe('checklist', () => {
     await pressControl('Deduct the break');
     await pressControl('Save');
 
-    await screen.findByText('Breaks decided');
+    await screen.findByText('Breaks set up');
     const [{ terms }] = await app.company.repositories.employees.list();
     expect(terms.at(-1)).toMatchObject({ validFrom: '2026-06-01', hasAutomaticBreak: true });
   });
@@ -68,7 +68,7 @@ describe('checklist', () => {
     await pressControl('Decide about breaks');
     await pressControl('Save');
 
-    await screen.findByText('Breaks decided');
+    await screen.findByText('Breaks set up');
     expect(await app.company.repositories.employees.list()).toEqual([employee]);
   });
 

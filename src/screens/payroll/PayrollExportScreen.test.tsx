@@ -126,7 +126,7 @@ test('counts a late punch that is applied after reopening', async () => {
   await pressControl('Reopen');
   await pressControl('Reopen month');
   await screen.findByText('Month open');
-  await pressControl('Late or rejected punches');
+  await pressControl('Rejected punches');
   await pressControl('Apply');
 
   expect(await screen.findByLabelText(/^Total wages, CZK\s2,000/)).toBeOnTheScreen();

@@ -42,7 +42,7 @@ test('draws white text after the dark theme is chosen', async () => {
 test('offers no Mobile clock to an administrator who is not an employee', async () => {
   await openSettings();
 
-  expect(screen.queryByLabelText('Mobile clock')).toBeNull();
+  expect(screen.queryByLabelText('My attendance')).toBeNull();
 });
 
 test("mentions a manager's waiting punch before signing out", async () => {
@@ -50,7 +50,7 @@ test("mentions a manager's waiting punch before signing out", async () => {
   const employee = await app.company.addEmployee();
   await app.launchAsUser(await app.company.addUser({ role: 'admin', employeeId: employee.id }));
   await pressControl('Settings');
-  await pressControl('Mobile clock');
+  await pressControl('My attendance');
   await screen.findByLabelText(/^Arrival/);
   await app.updateDevice({ isConnected: false });
   await pressControl('Arrival');

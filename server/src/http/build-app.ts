@@ -75,6 +75,10 @@ export async function buildApp({
   });
 
   registerBodyParsers(app);
+  // Android's HTTP client would otherwise write each GET response, wages included, to a plain file.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.addHook('preClose', async () => drainConnections(app.server));
 
   await app.register(helmet);

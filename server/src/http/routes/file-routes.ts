@@ -22,7 +22,6 @@ function sendFile(reply: FastifyReply, { name, contentType, bytes }: ReportFile)
   return reply
     .type(contentType)
     .header('content-disposition', `attachment; filename="${name}"`)
-    .header('cache-control', 'no-store')
     .send(bytes);
 }
 

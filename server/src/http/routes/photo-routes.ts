@@ -7,7 +7,7 @@ import type { HttpApp } from '../http-app';
 import { readUploadedFile } from '../uploads';
 
 function sendJpeg(reply: FastifyReply, content: Uint8Array): FastifyReply {
-  return reply.type('image/jpeg').header('cache-control', 'private, no-store').send(content);
+  return reply.type('image/jpeg').send(content);
 }
 
 export function registerPhotoRoutes(app: HttpApp): void {

@@ -5,8 +5,8 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_REASON_LENGTH = 500;
 
 const SUPPORTED_YEAR_PATTERN = /^(19[5-9]|20\d)\d-/;
-// PostgreSQL stores neither NUL nor an unpaired surrogate, and XML forbids most control characters.
-const PRINTABLE_TEXT_PATTERN = /^(?:[^\p{Cc}\p{Cs}]|[\t\n\r])*$/u;
+// PostgreSQL stores neither NUL nor an unpaired surrogate, and XML forbids the other characters.
+const PRINTABLE_TEXT_PATTERN = /^(?:[^\p{Cc}\p{Cs}\uFFFE\uFFFF]|[\t\n\r])*$/u;
 
 function describeMismatch(format: string): { error: (issue: { input?: unknown }) => string } {
   return { error: issue => `must match ${format}, received ${JSON.stringify(issue.input)}` };
@@ -51,8 +51,8 @@ export const instantSchema = z
   .check(
     z.iso.datetime({ offset: true, ...describeMismatch('ISO 8601 with an offset'), abort: true }),
   )
-  .regex(SUPPORTED_YEAR_PATTERN, yearRangeError)
-  .overwrite(value => new Date(value).toISOString());
+  .overwrite(value => new Date(value).toISOString())
+  .regex(SUPPORTED_YEAR_PATTERN, yearRangeError);
 
 export function toInstant(epochMs: number): string {
   return new Date(epochMs).toISOString();

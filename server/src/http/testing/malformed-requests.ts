@@ -1,4 +1,4 @@
-import { flattenObject } from 'es-toolkit';
+import { cloneDeep, flattenObject, uniq } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
 import { encodeMultipart, MULTIPART_TYPE } from './route-requests';
@@ -7,9 +7,10 @@ const STRINGS = [
   ...['', ' ', 'a\u0000b', '\ud800', '\ufffe', '💥'.repeat(15), 'x'.repeat(10_000)],
   ...['constructor', '__proto__', 'toString', "' or 1=1 --", '{a,"b}', '\\', '%', 'NaN', '1e999'],
   ...['00000000-0000-0000-0000-000000000000', '9999999999999-0'],
-  ...['0000-01', '1950-01', '2099-12', '1950-01-01', '2099-12-31', '2026-02-30', '9999-12-31'],
-  ...['1950-01-01T00:00:00+23:59', '2099-12-31T23:59:59.999999999-23:59', '2026-06-12T24:00:60Z'],
+  ...['0000-01', '1950-01', '2099-12', '2026-02-30', '9999-12-31', '2026-06-12T24:00:60Z'],
 ];
+const DATE_BOUNDS = ['1950-01-01', '2099-12-31'];
+const INSTANT_BOUNDS = ['1950-01-01T00:00:00+23:59', '2099-12-31T23:59:59.999999999-23:59'];
 const NUMBERS = [0, -1, 0.005, 5e-324, 2 ** 31, 2 ** 53, 1e308];
 const STRUCTURES = [null, true, [], [null], {}, { constructor: 1, toString: 1, length: 1e9 }];
 
@@ -43,18 +44,16 @@ const contentTypeArbitrary = fc.constantFrom(
 /** Returns the dotted path of each value in `body`, arrays and objects included. */
 function listPaths(body) {
   const leafPaths = Object.keys(flattenObject(body)).map(path => path.split('.'));
-  return [
-    ...new Set(
-      leafPaths.flatMap(keys => keys.map((_, index) => keys.slice(0, index + 1).join('.'))),
-    ),
-  ];
+  return uniq(
+    leafPaths.flatMap(keys => keys.map((_, index) => keys.slice(0, index + 1).join('.'))),
+  );
 }
 
 function mutateBody(body) {
   return fc
     .tuple(fc.constantFrom(...listPaths(body), 'constructor'), jsonArbitrary)
     .map(([path, json]) => {
-      const template = JSON.stringify(set(JSON.parse(JSON.stringify(body)), path, 'PLACEHOLDER'));
+      const template = JSON.stringify(set(cloneDeep(body), path, 'PLACEHOLDER'));
       return { payload: template.replace('"PLACEHOLDER"', () => json) };
     });
 }
@@ -123,4 +122,24 @@ export function mutateRequest(request) {
     headerArbitrary,
   ];
   return fc.oneof(...mutations.filter(Boolean)).map(mutation => ({ ...request, ...mutation }));
+}
+
+function listExtremeValues(validValue) {
+  if (typeof validValue === 'number') {
+    return NUMBERS;
+  }
+  if (!/^\d{4}-\d\d-\d\d/.test(validValue)) {
+    return [];
+  }
+  return validValue.includes('T') ? INSTANT_BOUNDS : DATE_BOUNDS;
+}
+
+/**
+ * Returns each extreme number, date and instant with the path of each such field of `body`. These
+ * can pass validation, and random mutations seldom pair them with the right field.
+ */
+export function listExtremeFields(body = {}) {
+  return Object.entries(flattenObject(body)).flatMap(([path, validValue]) =>
+    listExtremeValues(validValue).map(value => ({ path, value })),
+  );
 }

@@ -9,6 +9,8 @@ export const sizes = {
   icon: 22,
   /** A window at least this wide gets the tablet layout. */
   tabletMinWidth: 720,
+  /** A window below this height shrinks or drops its decoration. */
+  regularMinHeight: 480,
   formMaxWidth: 640,
   wideMaxWidth: 1280,
 } as const;

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { Tone } from '../../themes/colors';
 import { spacing } from '../../themes/tokens';
 import { Button, type ButtonProps } from '../buttons/Button';
@@ -17,9 +18,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={72} />
+      {!isCompactHeight && <IconBadge icon={icon} tone={tone} size={72} />}
       <View style={styles.texts}>
         <Text role="heading" variant="subtitle" align="center">
           {title}

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TONE_BY_PRESENCE } from '../../components/attendance/record-appearance';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -25,6 +25,8 @@ export function ClockHeader({ attendance }: { attendance?: EmployeeAttendance })
   const today = useToday();
   const name = attendance?.employee.name ?? user.name;
   const isHomeScreen = user.role === 'employee';
+  // With enlarged text, a labelled button would leave no room for the name.
+  const hasLabelledButton = useWindowDimensions().fontScale <= 1 && isHomeScreen;
   const monthButtonProps = {
     icon: CalendarDays,
     label: t('clock.myMonth'),
@@ -54,7 +56,7 @@ export function ClockHeader({ attendance }: { attendance?: EmployeeAttendance })
           </Text>
         </View>
       </Touchable>
-      {isHomeScreen ? (
+      {hasLabelledButton ? (
         <Button variant="secondary" isCompact {...monthButtonProps} />
       ) : (
         <IconButton {...monthButtonProps} />

@@ -31,7 +31,7 @@ export function JobRow({
       <ListRow
         icon={ClipboardList}
         title={t('common.job')}
-        value={job?.name ?? placeholder}
+        subtitle={job?.name ?? placeholder}
         onPress={() => flow.showSheet({ kind: 'job', action: isWorking ? 'changeJob' : undefined })}
       />
     </RowGroup>

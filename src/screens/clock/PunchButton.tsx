@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { describeAction, getPrimaryActionColors } from '../../components/punch/punch-appearance';
 import { Text } from '../../components/text/Text';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useCachedCatalogs } from '../../hooks/useSync';
 import { useColors } from '../../themes/theme-context';
@@ -25,9 +26,11 @@ export function PunchButton({ action, onPress }: PunchButtonProps): ReactElement
   const { height } = useWindowDimensions();
   const { label, icon: Icon } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
   const { backgroundColor, color } = getPrimaryActionColors(useColors(), action);
-  const diameter = useIsTablet()
-    ? MAX_DIAMETER
-    : clamp(height * WINDOW_HEIGHT_FRACTION, MIN_DIAMETER, MAX_DIAMETER);
+  const isCompactHeight = useIsCompactHeight();
+  const diameter =
+    useIsTablet() && !isCompactHeight
+      ? MAX_DIAMETER
+      : clamp(height * WINDOW_HEIGHT_FRACTION, MIN_DIAMETER, MAX_DIAMETER);
   return (
     <View style={[styles.ring, { borderColor: backgroundColor }]}>
       <Touchable

@@ -24,6 +24,8 @@ export function KioskClock({ onLongPress }: { onLongPress: () => void }): ReactE
       role="button"
       aria-label={`${time}, ${date}`}
       accessibilityHint={t('terminal.clockHint')}
+      accessibilityActions={[{ name: 'longpress' }]}
+      onAccessibilityAction={() => onLongPress()}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={() => onLongPress()}
       style={styles.clock}

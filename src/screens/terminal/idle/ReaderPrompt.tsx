@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '../../../components/lists/IconBadge';
 import { RingedIcon } from '../../../components/punch/RingedIcon';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNfcStatus } from '../../../hooks/useNfc';
 import { useIsDemo } from '../../../hooks/useSession';
@@ -56,6 +57,7 @@ export function ReaderPrompt({ onTurnOnNfc }: { onTurnOnNfc: () => void }): Reac
   const { hasData, downloadFailureCode } = useSyncStatus();
   const isOnline = useIsOnline();
   const isDemo = useIsDemo();
+  const isCompactHeight = useIsCompactHeight();
 
   if (nfcStatus === 'disabled' || (nfcStatus === 'unsupported' && !isDemo)) {
     const isDisabled = nfcStatus === 'disabled';
@@ -90,7 +92,7 @@ export function ReaderPrompt({ onTurnOnNfc }: { onTurnOnNfc: () => void }): Reac
   return (
     <View style={styles.prompt}>
       {/* The demo leaves room for its banner and sample chips. */}
-      <RingedIcon icon={Nfc} size={scaleSize(isDemo ? 200 : 310)} isPulsing />
+      <RingedIcon icon={Nfc} size={scaleSize(isDemo || isCompactHeight ? 200 : 310)} isPulsing />
       <TerminalText role="heading" variant="heading" weight="medium" align="center">
         {t('terminal.tapChip')}
       </TerminalText>

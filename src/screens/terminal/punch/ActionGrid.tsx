@@ -25,7 +25,7 @@ export function ActionGrid({ primaryAction, actions, onSelect }: ActionGridProps
   return (
     <View style={[styles.fill, isLandscape && styles.row, { gap }]}>
       {primaryAction && (
-        <View style={styles.primary}>
+        <View style={isLandscape || rows.length === 0 ? styles.primary : styles.stackedPrimary}>
           <PrimaryActionTile action={primaryAction} onPress={onSelect} />
         </View>
       )}
@@ -52,7 +52,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  primary: { flex: 5, minHeight: 104 },
+  primary: { flex: 5 },
+  // Not `flex`: unlike CSS, Yoga would add the flex share on top of `minHeight`.
+  stackedPrimary: { height: '34%', minHeight: 104 },
   secondary: { flex: 9 },
   wideSecondary: { flex: 14 },
 });

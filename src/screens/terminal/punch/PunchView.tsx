@@ -17,6 +17,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useCachedCatalogs, usePunchSettings, useSyncEngine } from '../../../hooks/useSync';
 import type { CameraHandle } from '../../../services/camera/camera';
 import type { EmployeeAttendance, PunchRequest } from '../../../services/sync/sync-engine';
+import { spacing } from '../../../themes/tokens';
 import { Countdown } from '../Countdown';
 import { useTerminalLayout } from '../useTerminalLayout';
 import { ActionGrid } from './ActionGrid';
@@ -93,6 +94,7 @@ export function PunchView({ attendance, onSave, onCancel }: PunchViewProps): Rea
         style={[
           styles.fill,
           { gap: scaleSize(18), padding: scaleSize(26) },
+          isKeyboardVisible && styles.aboveKeyboard,
           submission.isRunning && styles.saving,
         ]}
       >
@@ -144,5 +146,6 @@ export function PunchView({ attendance, onSave, onCancel }: PunchViewProps): Rea
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  aboveKeyboard: { gap: spacing.sm, paddingVertical: spacing.sm },
   saving: { opacity: 0.7, pointerEvents: 'none' },
 });

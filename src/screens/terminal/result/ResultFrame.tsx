@@ -4,6 +4,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { RingedIcon } from '../../../components/punch/RingedIcon';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import type { Tone } from '../../../themes/colors';
 import { useColors } from '../../../themes/theme-context';
 import { spacing } from '../../../themes/tokens';
@@ -50,6 +51,7 @@ export function ResultFrame({
   children,
 }: ResultFrameProps): ReactElement {
   const { scaleSize } = useTerminalLayout();
+  const isCompactHeight = useIsCompactHeight();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
@@ -59,7 +61,7 @@ export function ResultFrame({
     <SafeAreaView style={styles.frame}>
       <GradientBackground tone={tone} />
       <ScrollView contentContainerStyle={[styles.content, { gap: scaleSize(24) }]}>
-        <RingedIcon icon={icon} tone={tone} size={scaleSize(232)} />
+        <RingedIcon icon={icon} tone={tone} size={scaleSize(isCompactHeight ? 140 : 232)} />
         <View style={styles.texts}>
           <TerminalText role="heading" variant="hero" align="center">
             {title}

@@ -46,6 +46,20 @@ test('saves a punch while a permission prompt is unanswered', async () => {
   expect(await screen.findByLabelText('12:00, Arrival, Sent')).toBeOnTheScreen();
 });
 
+test('does not request the camera permission while a punch waits for its position', async () => {
+  const app = await createClockApp({
+    settings: { defaultPhotoOn: true, defaultGpsOn: true },
+    deviceState: { cameraPermission: 'denied' },
+  });
+  const requestPermission = jest.spyOn(app.device.services.permissions, 'requestPermission');
+  await app.launchClock();
+
+  await pressControl('Arrival');
+  await screen.findByLabelText('12:00, Arrival, Sent');
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
 test('attaches the photo and the position when both are on', async () => {
   const app = await createClockApp({ settings: { defaultPhotoOn: true, defaultGpsOn: true } });
   await app.launchClock();

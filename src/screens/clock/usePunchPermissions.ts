@@ -7,7 +7,7 @@ export interface PunchPermissions {
   canTakePhoto: boolean;
   /** Permissions that the device's settings need and that are not granted. */
   missingPermissions: PermissionState[];
-  /** Prompts only on the first call. Call it after a punch, so that no prompt delays one. */
+  /** Prompts at most once. Call it after a punch, so that no prompt delays one. */
   requestMissingPermissions(): Promise<void>;
 }
 
@@ -21,7 +21,9 @@ export function usePunchPermissions(): PunchPermissions {
   );
 
   async function requestMissingPermissions(): Promise<void> {
-    if (hasRequestedRef.current) {
+    // Even a blocked request pauses the activity, which would cancel the punch's position fix.
+    const isLocating = gpsOn && location.status === 'granted';
+    if (hasRequestedRef.current || isLocating) {
       return;
     }
     hasRequestedRef.current = true;

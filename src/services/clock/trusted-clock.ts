@@ -6,9 +6,9 @@ import type { SystemClock } from './system-clock';
 
 const ANCHOR_KEY = 'clock-anchor';
 
-interface ClockAnchor {
+export interface ClockAnchor {
   bootCount: number;
-  /** The server's time at the moment the device booted. */
+  /** The clock's time at the moment the device booted. */
   bootTimeMs: number;
 }
 
@@ -16,6 +16,8 @@ interface ClockAnchor {
 export interface TrustedClock extends Clock {
   /** False from a reboot until the next sync; the time is then the device's own. */
   isVerified(): boolean;
+  /** Derived from the device's own time while the clock is not verified. */
+  getAnchor(): ClockAnchor;
   /** `serverTimeMs` was read at some moment of a request that has just taken `roundTripMs`. */
   anchorToServerTime(serverTimeMs: number, roundTripMs: number): void;
 }
@@ -31,6 +33,10 @@ export function createTrustedClock(systemClock: SystemClock, store: KeyValueStor
       : systemClock.getWallTimeMs();
   }
 
+  function getAnchor(): ClockAnchor {
+    return anchor ?? { bootCount, bootTimeMs: getNowMs() - systemClock.getElapsedRealtimeMs() };
+  }
+
   function anchorToServerTime(serverTimeMs: number, roundTripMs: number): void {
     // The clock moves only as far as the response proves it wrong, so a slow one adds no error.
     const nowMs = getNowMs();
@@ -42,5 +48,5 @@ export function createTrustedClock(systemClock: SystemClock, store: KeyValueStor
     }
   }
 
-  return { getNowMs, isVerified: () => anchor !== undefined, anchorToServerTime };
+  return { getNowMs, isVerified: () => anchor !== undefined, getAnchor, anchorToServerTime };
 }

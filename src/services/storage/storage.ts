@@ -13,7 +13,15 @@ export interface KeyValueStore {
 
 /** Each store is a separate file, so that damage to one cannot affect another. */
 export type StoreName =
-  'settings' | 'cache' | 'queue' | 'months' | 'demo' | 'demo-cache' | 'demo-queue';
+  | 'settings'
+  | 'cache'
+  | 'queue'
+  | 'sent'
+  | 'months'
+  | 'demo'
+  | 'demo-cache'
+  | 'demo-queue'
+  | 'demo-sent';
 
 export interface Storage {
   /** Returns the same store for the same `name`. */

@@ -8,6 +8,7 @@ import { openOfflineCache } from './offline-cache';
 import { openPunchQueue } from './punch-queue';
 import { toQueuedRecord } from './queue-entry';
 import { savePunch } from './save-punch';
+import { openSentLog } from './sent-log';
 import type { SyncContext } from './sync-context';
 import type { Catalogs, SyncEngine, SyncStatus } from './sync-engine';
 import { createSyncScheduler } from './sync-scheduler';
@@ -45,6 +46,7 @@ function openSyncContext(
     clock,
     api: runtime.createApiClient(session),
     queue: openPunchQueue(openStore(isDemo ? 'demo-queue' : 'queue'), getQueueOwnerId(session)),
+    sentLog: openSentLog(openStore(isDemo ? 'demo-sent' : 'sent'), getQueueOwnerId(session)),
     cache: openOfflineCache(openStore(isDemo ? 'demo-cache' : 'cache'), callerId),
     incompleteIds: new Set(),
     onDeviceRevoked: () => runtime.sessionExpiryEvents.emit(callerId),

@@ -99,7 +99,7 @@ describe('a terminal', () => {
     expect(device.engine.listRecords(team.employee.id)).toEqual([]);
   });
 
-  test('stores no more after 60 days of punches with photos than after 7', async () => {
+  test('stores no more after 60 days of punches with photos than after 8', async () => {
     async function punchDaily(dayCount) {
       for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
         jest.setSystemTime(Date.now() + DAY_MS);
@@ -109,11 +109,11 @@ describe('a terminal', () => {
       return JSON.stringify([device.storedValues, [...device.files.bytesByUri.keys()]]).length;
     }
     await device.signInAsTerminal(await team.addDevice({ photoOn: true }));
-    const lengthAfterWeek = await punchDaily(7);
+    const initialLength = await punchDaily(8);
 
-    const finalLength = await punchDaily(53);
+    const finalLength = await punchDaily(52);
 
-    expect(finalLength).toBe(lengthAfterWeek);
+    expect(finalLength).toBe(initialLength);
   });
 
   test('caches a snapshot that is written in several chunks', async () => {

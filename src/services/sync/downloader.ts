@@ -9,6 +9,7 @@ import { partition, shuffle } from 'es-toolkit';
 import { isDemoSession } from '../session/session';
 import { getPhoneDeviceId, removePhoneDeviceId } from './phone-identity';
 import type { PunchQueue } from './punch-queue';
+import { buildPendingEntry, type QueuedPunch } from './queue-entry';
 import type { SyncContext } from './sync-context';
 
 function describeQueue(queue: PunchQueue): Pick<DeviceReport, 'pendingCount' | 'rejectedIds'> {
@@ -27,9 +28,14 @@ function describeQueue(queue: PunchQueue): Pick<DeviceReport, 'pendingCount' | '
 }
 
 async function requestSyncData(context: SyncContext, fields: DeviceReport): Promise<SyncData> {
-  const { api, cache, clock, queue, session } = context;
+  const { api, cache, clock, queue, sentLog, session } = context;
   const { config, systemClock } = context.services;
-  const report = { ...fields, ...describeQueue(queue), appVersion: config.appVersion };
+  const report = {
+    ...fields,
+    ...describeQueue(queue),
+    lastStoredId: sentLog.getLastStoredId(),
+    appVersion: config.appVersion,
+  };
   const cursor = cache.getCursor();
   const startMs = systemClock.getElapsedRealtimeMs();
   const data = await (cursor ? api.getChanges({ ...report, cursor }) : api.getBootstrap(report));
@@ -74,29 +80,50 @@ async function applyDownload(
   }
 }
 
-/** Reports the device's status, and brings the clock and the cache up to date. */
-export async function downloadChanges(context: SyncContext, signal: AbortSignal): Promise<void> {
-  const { queue, services } = context;
+function requeueSentPunches(context: SyncContext, syncedPunches: QueuedPunch[]): void {
+  const { queue, sentLog } = context;
+  const punches = [...sentLog.listPunches(), ...syncedPunches];
+  queue.addEntries(punches.map(buildPendingEntry));
+  sentLog.removeAllPunches();
+  context.notifyListeners();
+}
+
+/**
+ * Reports the device's status, and brings the clock and the cache up to date. Resolves with whether
+ * the server has lost records, which are then in the queue again.
+ */
+export async function downloadChanges(context: SyncContext, signal: AbortSignal): Promise<boolean> {
+  const { queue, sentLog, services } = context;
   const { caller } = context.session;
   // A synced punch leaves the queue only once a later download has put it in the cache, so the
   // employee's state never lacks it.
-  const syncedIds = queue.listEntries('synced').map(entry => entry.punch.id);
+  const syncedPunches = queue.listEntries('synced').map(entry => entry.punch);
   const data =
     caller.kind === 'terminal'
       ? await requestSyncData(context, { lockLevel: await services.kiosk.getLockLevel() })
       : await requestPhoneData(context, caller.user);
   // The cache may belong to the next caller by now.
   if (signal.aborted) {
-    return;
+    return false;
   }
   if (data.device?.revoked) {
     context.onDeviceRevoked();
-    return;
+    return false;
+  }
+  if (data.hasLostRecords) {
+    requeueSentPunches(context, syncedPunches);
+    await applyDownload(context, data, signal);
+    return true;
   }
   try {
     await applyDownload(context, data, signal);
   } finally {
     // Also after a failed write, because it frees storage for the next attempt.
-    queue.removeEntries(syncedIds);
+    sentLog.addPunches(syncedPunches, data);
+    queue.removeEntries(syncedPunches.map(punch => punch.id));
+    if (data.isSnapshot) {
+      sentLog.removeExpiredPunches(data.serverTime);
+    }
   }
+  return false;
 }

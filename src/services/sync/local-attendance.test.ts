@@ -48,6 +48,8 @@ test('ignores a failed punch from the future in the state', async () => {
   await device.changeState({ isConnected: false, bootCount: 2, wallClockOffsetMs: DAY_MS });
   await device.restartApp();
   await device.savePunch(ARRIVAL);
+  await device.changeState({ bootCount: 3 });
+  await device.restartApp();
 
   await device.changeState({ isConnected: true });
 

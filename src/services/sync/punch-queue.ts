@@ -7,7 +7,7 @@ import { getSyncState, queueEntrySchema, type QueueEntry } from './queue-entry';
 
 /** The punches of one owner, stored under one key each and indexed in memory. */
 export interface PunchQueue {
-  /** Stores all of `entries`, or throws and stores none. */
+  /** Stores all of `entries`, or throws and stores none. Each replaces an entry with its id. */
   addEntries(entries: QueueEntry[]): void;
   /** Never throws, and ignores an entry that was removed. */
   updateEntry(id: string, getChanges: (entry: QueueEntry) => Partial<QueueEntry>): void;
@@ -78,6 +78,7 @@ export function openPunchQueue(store: KeyValueStore, ownerId: string): PunchQueu
       removeEntries(storedIds);
       throw error;
     }
+    entries.forEach(entry => unindexEntry(entry.punch.id));
     entries.forEach(indexEntry);
   }
 

@@ -27,9 +27,15 @@ export const queueEntrySchema = z.object({
   /** The check photo that is still to be uploaded. */
   photoUri: z.string().nullable(),
   failureCode: z.custom<FailureCode>(code => typeof code === 'string').nullable(),
+  /** The unverified clock from which `punch.at` was read, until the server's time checks it. */
+  clockAnchor: z.object({ bootCount: z.number(), bootTimeMs: z.number() }).optional(),
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 export type QueuedPunch = QueueEntry['punch'];
+
+export function buildPendingEntry(punch: QueuedPunch): QueueEntry {
+  return { punch, isUploaded: false, photoUri: null, failureCode: null };
+}
 
 export function getSyncState({ isUploaded, photoUri, failureCode }: QueueEntry): SyncState {
   if (failureCode !== null) {

@@ -134,6 +134,21 @@ describe('the time', () => {
 
     expect(await team.listRecords()).toMatchObject([{ flags: ['unverifiedTime'] }]);
   });
+
+  test.each([-50 * 365 * 24, 2])(
+    'is corrected when the clock was off by %i h after an offline reboot',
+    async offsetHours => {
+      await startTerminal();
+      const wallClockOffsetMs = offsetHours * 3_600_000;
+      await device.changeState({ isConnected: false, bootCount: 2, wallClockOffsetMs });
+      await device.restartApp();
+      await device.savePunch(ARRIVAL);
+
+      await device.changeState({ isConnected: true });
+
+      expect(await team.listRecords()).toMatchObject([{ at: '2026-06-15T10:00:00.000Z' }]);
+    },
+  );
 });
 
 describe('the photo', () => {

@@ -1,5 +1,6 @@
 import { requireFound } from '@tapsheet/core/errors';
 import type { RecordFlag } from '@tapsheet/core/model/record';
+import type { ClockAnchor } from '../clock/trusted-clock';
 import { isDemoSession } from '../session/session';
 import { findEmployeeState, getPunchSettings } from './local-attendance';
 import {
@@ -9,31 +10,30 @@ import {
   type PressRecord,
 } from './press-records';
 import { attachPhoto, attachPosition } from './punch-attachments';
-import { toQueuedRecord, type QueueEntry } from './queue-entry';
+import {
+  buildPendingEntry,
+  toQueuedRecord,
+  type QueuedPunch,
+  type QueueEntry,
+} from './queue-entry';
 import type { SyncContext } from './sync-context';
 import type { PunchOutcome, PunchRequest } from './sync-engine';
 
 function buildEntry(
-  { session, services, clock, cache }: SyncContext,
-  employeeId: string,
-  record: PressRecord,
+  { session, services, cache }: SyncContext,
+  record: PressRecord & Pick<QueuedPunch, 'employeeId'>,
   flags: RecordFlag[],
+  clockAnchor: ClockAnchor | undefined,
 ): QueueEntry {
   const { caller } = session;
   const device = caller.kind === 'terminal' ? caller.device : cache.getCompanyEntry()?.device;
-  const isTimeVerified = clock.isVerified() || isDemoSession(session);
-  return {
-    punch: {
-      ...record,
-      id: services.createId(),
-      employeeId,
-      deviceId: device?.id ?? null,
-      flags: isTimeVerified ? flags : [...flags, 'unverifiedTime'],
-    },
-    isUploaded: false,
-    photoUri: null,
-    failureCode: null,
-  };
+  const entry = buildPendingEntry({
+    ...record,
+    id: services.createId(),
+    deviceId: device?.id ?? null,
+    flags: clockAnchor ? [...flags, 'unverifiedTime'] : flags,
+  });
+  return { ...entry, clockAnchor };
 }
 
 /** Implements `SyncEngine.savePunch`. `onComplete` is called once the punch may be uploaded. */
@@ -42,7 +42,7 @@ export async function savePunch(
   request: PunchRequest,
   onComplete: () => void,
 ): Promise<PunchOutcome> {
-  const { session, services, queue, incompleteIds } = context;
+  const { session, services, clock, queue, incompleteIds } = context;
   const { employeeId, takePhoto } = request;
   const pressContext: PressContext = {
     source: session.caller.kind === 'terminal' ? 'chip' : 'mobile',
@@ -55,10 +55,16 @@ export async function savePunch(
 
   const { photoOn, gpsOn } = getPunchSettings(context);
   const { closingRecord, mainRecord } = buildPress(request, pressContext);
+  const clockAnchor = clock.isVerified() || isDemoSession(session) ? undefined : clock.getAnchor();
   // The flag is stored first and removed with the photo, so a crash in between leaves it set.
-  const mainEntry = buildEntry(context, employeeId, mainRecord, photoOn ? ['missingPhoto'] : []);
+  const mainEntry = buildEntry(
+    context,
+    { ...mainRecord, employeeId },
+    photoOn ? ['missingPhoto'] : [],
+    clockAnchor,
+  );
   const entries = closingRecord
-    ? [buildEntry(context, employeeId, closingRecord, []), mainEntry]
+    ? [buildEntry(context, { ...closingRecord, employeeId }, [], clockAnchor), mainEntry]
     : [mainEntry];
   queue.addEntries(entries);
 

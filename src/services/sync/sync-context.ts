@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import type { AppSession } from '../session/session';
 import type { OfflineCache } from './offline-cache';
 import type { PunchQueue } from './punch-queue';
+import type { SentLog } from './sent-log';
 
 /** What the parts of one caller's sync engine share. */
 export interface SyncContext {
@@ -14,6 +15,7 @@ export interface SyncContext {
   services: Services;
   clock: TrustedClock;
   queue: PunchQueue;
+  sentLog: SentLog;
   cache: OfflineCache;
   /** The punches whose upload waits for a photo or a position. A restart ends the wait. */
   incompleteIds: Set<string>;

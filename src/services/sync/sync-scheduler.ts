@@ -2,6 +2,7 @@ import { random } from 'es-toolkit';
 import { toApiFailure, type FailureCode } from '../api/api-failure';
 import type { Unsubscribe } from '../subscription';
 import { downloadChanges } from './downloader';
+import { correctPunchTimes, needsServerTime } from './punch-times';
 import type { SyncContext } from './sync-context';
 import { createSyncLoop } from './sync-loop';
 import { uploadPhotos, uploadPunches } from './uploader';
@@ -47,6 +48,10 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
 
   const punchLoop = createSyncLoop({
     runTask: async signal => {
+      if (needsServerTime(context)) {
+        await downloadLoop.runNow();
+      }
+      correctPunchTimes(context);
       // The batches before a failed one may have photos.
       const punchCount = await uploadPunches(context, signal).finally(photoLoop.runUnlessFailing);
       if (punchCount > 0) {
@@ -69,11 +74,14 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
       if (!appLifecycle.isInForeground()) {
         return;
       }
-      await downloadChanges(context, signal);
+      const hasLostRecords = await downloadChanges(context, signal);
       // The server answers again, so the rest of each backoff is skipped.
       if (downloadFailureCode !== null) {
         void punchLoop.runNow();
         void photoLoop.runNow();
+      }
+      if (hasLostRecords) {
+        void punchLoop.runNow();
       }
       // A failed punch that an administrator has applied may still have its photo.
       photoLoop.runUnlessFailing();
@@ -87,7 +95,8 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
       isTerminal || failureCount > 0 ? TERMINAL_POLL_INTERVAL_MS : PHONE_POLL_INTERVAL_MS,
   });
 
-  const loops = [punchLoop, photoLoop, downloadLoop];
+  // `downloadLoop` starts first, because the first run of `punchLoop` may wait for it.
+  const loops = [downloadLoop, punchLoop, photoLoop];
 
   async function syncNow(): Promise<void> {
     await Promise.all(loops.map(loop => loop.runNow()));

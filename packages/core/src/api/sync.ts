@@ -42,6 +42,8 @@ export const deviceReportSchema = z.object({
   pendingCount: z.coerce.number().pipe(deviceSchema.shape.pendingCount).optional(),
   lockLevel: lockLevelSchema.optional(),
   appVersion: codeSchema.optional(),
+  /** A record that the server has acknowledged to this device. */
+  lastStoredId: idSchema.optional(),
   /** The comma-separated ids of the rejected punches that the device still holds. */
   rejectedIds: z
     .string()
@@ -62,6 +64,8 @@ export const syncDataSchema = z.object({
   /** True when the lists replace the device's cache; false when they are upserted into it. */
   isSnapshot: z.boolean(),
   cursor: z.string(),
+  /** The record `lastStoredId` is missing, as after a restore from a backup. */
+  hasLostRecords: z.boolean(),
   serverTime: instantSchema,
   company: companySchema,
   /** Null when the request named no device that the caller may use. */

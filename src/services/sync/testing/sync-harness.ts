@@ -1,3 +1,4 @@
+import { createInMemoryDatabase } from '@tapsheet/core/repositories/in-memory/database';
 import { createTestHost, TEST_NOW } from '@tapsheet/core/testing/test-host';
 import { addPunchTeam } from '@tapsheet/core/use-cases/punches/testing/punch-team';
 import { createTestServer } from '@tapsheet/server/testing/test-server';
@@ -93,7 +94,9 @@ export async function createSyncHarness(settings = {}) {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   });
   const host = { ...createTestHost(), clock: { getNowMs: () => Date.now() } };
-  const server = await createTestServer({ host, settings });
+  const rowsByCompanyId = new Map();
+  const database = createInMemoryDatabase({ rowsByCompanyId });
+  const server = await createTestServer({ host, settings, database });
   await server.app.ready();
   const team = await addPunchTeam(server.company);
   const injectRequest = createInjectAdapter(server.app);
@@ -115,6 +118,8 @@ export async function createSyncHarness(settings = {}) {
   return {
     team,
     waitUntilIdle,
+    /** Acts as a restore from a backup that was taken before the first punch. */
+    eraseRecords: () => rowsByCompanyId.get(team.settings.id).records.clear(),
     createDevice: () => createSyncDevice({ server, team, sendRequest, waitUntilIdle }),
     /** Advances by whole seconds, and lets the requests of each second finish. */
     advanceSeconds: async secondCount => {

@@ -21,13 +21,20 @@ async function listDecidedIds(
   return rejections.map(rejection => rejection.id);
 }
 
+// Records are never erased, so only a restore from a backup makes one disappear.
+async function isRecordMissing({ repositories }: UseCaseContext, id?: string): Promise<boolean> {
+  return id !== undefined && (await repositories.records.list({ ids: [id] })).length === 0;
+}
+
 async function loadSyncData(
   context: UseCaseContext,
   report: DeviceReport,
-  updatedAfter: string | undefined,
+  changesStart: string | undefined,
 ): Promise<SyncData> {
   const { calendar, centres, interruptionTypes, jobs } = context.repositories;
   const cursor = createCursor(context);
+  const hasLostRecords = await isRecordMissing(context, report.lastStoredId);
+  const updatedAfter = hasLostRecords ? undefined : changesStart;
   const scope = getSyncScope(context, report.deviceId);
   const employeeData =
     updatedAfter === undefined
@@ -37,6 +44,7 @@ async function loadSyncData(
     ...employeeData,
     isSnapshot: updatedAfter === undefined,
     cursor,
+    hasLostRecords,
     company: context.company,
     device: await saveDeviceReport(context, report),
     calendar: await calendar.list(),
@@ -55,7 +63,7 @@ export function getBootstrap(context: UseCaseContext, report: DeviceReport): Pro
   return loadSyncData(context, report, undefined);
 }
 
-/** Answers with a snapshot on a new day, and when the caller's centres have changed. */
+/** Answers with a snapshot on a new day, after a restore, and when the caller's centres have changed. */
 export function getChanges(context: UseCaseContext, query: ChangesQuery): Promise<SyncData> {
   return loadSyncData(context, query, findChangesStart(context, query.cursor));
 }

@@ -9,6 +9,7 @@ import { lockEmployee } from '../records/edit-guards';
 import { renameLinkedUsers } from '../users/user-changes';
 import { createUser } from '../users/users';
 import { proposeLastDay, revokeEmployeeAccess, toRestoredEmployee } from './archiving';
+import { requireUnchangedClosedShifts } from './closed-shifts';
 import { applyEmployeeChanges, buildNewEmployee, getDefaultValidFrom } from './employee-changes';
 import { toEmployeeDetails } from './employee-views';
 
@@ -80,6 +81,7 @@ export async function updateEmployee(
     if (employee.archivedAt !== null && employee.employedUntil === null) {
       throw new DomainError('employeeArchived', `archived employee "${id}" requires employedUntil`);
     }
+    await requireUnchangedClosedShifts(transaction, storedEmployee, employee);
     await renameLinkedUsers(transaction, [employee]);
     return saveEmployee(transaction, employee);
   });

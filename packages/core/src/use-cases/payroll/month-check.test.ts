@@ -77,6 +77,7 @@ describe('days', () => {
 describe('rejected punches', () => {
   test.each([
     ['a punch in the month', 'monthClosed', { at: '2026-05-04T08:00+02:00' }, 1],
+    ['an undecided punch of an earlier month', 'monthClosed', { at: '2026-04-20T08:00+02:00' }, 1],
     ['an arrival of the next month', 'monthClosed', { at: '2026-06-01T06:00+02:00' }, 0],
     [
       'the end of the last night shift',

@@ -79,6 +79,7 @@ function listCandidateInstants({ record, errorCode }: RejectedRecord): number[] 
   return record.type === 'arrival' ? [atMs] : [atMs, atMs - OVERNIGHT_SHIFT_MS];
 }
 
+/** Includes earlier months, because nobody returns to an exported month to look for late punches. */
 export async function checkRejectedRecords(
   { company: { timezone }, repositories }: CompanyContext,
   month: string,
@@ -86,7 +87,7 @@ export async function checkRejectedRecords(
 ): Promise<MonthFinding[]> {
   const rejections = (await repositories.rejectedRecords.list({ states: ['open'] })).filter(
     rejection =>
-      listCandidateInstants(rejection).some(epochMs => getLocalMonth(epochMs, timezone) === month),
+      listCandidateInstants(rejection).some(epochMs => getLocalMonth(epochMs, timezone) <= month),
   );
   const rejectionsByEmployeeId = groupBy(rejections, ({ record }) => record.employeeId);
   return employees.flatMap(({ id, name }) =>

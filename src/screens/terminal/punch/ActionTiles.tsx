@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { IconBadge } from '../../../components/lists/IconBadge';
 import { describeAction, getPrimaryActionColors } from '../../../components/punch/punch-appearance';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useCachedCatalogs } from '../../../hooks/useSync';
 import { useColors } from '../../../themes/theme-context';
 import { radius, sizes, spacing } from '../../../themes/tokens';
@@ -19,6 +20,7 @@ interface TileProps {
 export function PrimaryActionTile({ action, onPress }: TileProps): ReactElement {
   const { t } = useTranslation();
   const { scaleSize } = useTerminalLayout();
+  const isCompactHeight = useIsCompactHeight();
   const { label, icon: Icon } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
   const { backgroundColor, color } = getPrimaryActionColors(useColors(), action);
   return (
@@ -27,7 +29,7 @@ export function PrimaryActionTile({ action, onPress }: TileProps): ReactElement 
       onPress={() => onPress(action)}
       style={[styles.tile, { backgroundColor, borderRadius: scaleSize(radius.sheet) }]}
     >
-      <Icon size={scaleSize(80)} color={color} strokeWidth={1.6} />
+      <Icon size={scaleSize(isCompactHeight ? 48 : 80)} color={color} strokeWidth={1.6} />
       <TerminalText variant="heading" align="center" style={{ color }}>
         {label}
       </TerminalText>

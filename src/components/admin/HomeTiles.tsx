@@ -99,6 +99,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   tile: { flex: 1, gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
   figure: { minHeight: typography.title.lineHeight + typography.caption.lineHeight },
-  tabletFigure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  tabletFigure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   placeholder: { width: '60%', height: 28, borderRadius: radius.small },
 });

@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         <Text role="heading" variant="subtitle" align="center">
           {title}
         </Text>
-        <Text tone="neutral" align="center">
+        <Text tone="neutral" align="center" textBreakStrategy="balanced">
           {message}
         </Text>
       </View>

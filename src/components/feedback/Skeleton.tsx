@@ -11,17 +11,42 @@ import Animated, {
 import { useColors } from '../../themes/theme-context';
 import { radius, spacing } from '../../themes/tokens';
 import { Card } from '../layout/Card';
+import { Columns } from '../layout/Columns';
 import { RowGroup } from '../lists/RowGroup';
 
 const PULSE_DURATION_MS = 800;
 
 interface SkeletonProps {
+  /** The heights of the first cards, which a tablet shows in a column of their own. */
+  summaryHeights?: number[];
   /** The heights of the cards above the rows. */
   cardHeights?: number[];
   rowCount?: number;
 }
 
-export function Skeleton({ cardHeights = [], rowCount = 6 }: SkeletonProps): ReactElement {
+function PlaceholderLines(): ReactElement {
+  const fill = { backgroundColor: useColors().border };
+  return (
+    <View style={styles.lines}>
+      <View style={[styles.titleLine, fill]} />
+      <View style={[styles.subtitleLine, fill]} />
+    </View>
+  );
+}
+
+function PlaceholderCards({ heights }: { heights: number[] }): ReactElement[] {
+  return heights.map((height, index) => (
+    <Card key={index} style={{ height }}>
+      <PlaceholderLines />
+    </Card>
+  ));
+}
+
+export function Skeleton({
+  summaryHeights,
+  cardHeights = [],
+  rowCount = 6,
+}: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const fill = { backgroundColor: useColors().border };
   const opacity = useSharedValue(1);
@@ -38,20 +63,20 @@ export function Skeleton({ cardHeights = [], rowCount = 6 }: SkeletonProps): Rea
       aria-label={t('common.loading')}
       style={[styles.container, pulseStyle]}
     >
-      {cardHeights.map((height, index) => (
-        <Card key={index} style={{ height }} />
-      ))}
-      <RowGroup>
-        {range(rowCount).map(index => (
-          <View key={index} style={styles.row}>
-            <View style={[styles.circle, fill]} />
-            <View style={styles.lines}>
-              <View style={[styles.titleLine, fill]} />
-              <View style={[styles.subtitleLine, fill]} />
-            </View>
-          </View>
-        ))}
-      </RowGroup>
+      <Columns>
+        {summaryHeights && <PlaceholderCards heights={summaryHeights} />}
+        <>
+          <PlaceholderCards heights={cardHeights} />
+          <RowGroup>
+            {range(rowCount).map(index => (
+              <View key={index} style={styles.row}>
+                <View style={[styles.circle, fill]} />
+                <PlaceholderLines />
+              </View>
+            ))}
+          </RowGroup>
+        </>
+      </Columns>
     </Animated.View>
   );
 }
@@ -59,7 +84,6 @@ export function Skeleton({ cardHeights = [], rowCount = 6 }: SkeletonProps): Rea
 const styles = StyleSheet.create({
   container: {
     flexShrink: 1,
-    gap: spacing.md,
     padding: spacing.lg,
     paddingTop: spacing.xs,
     overflow: 'hidden',

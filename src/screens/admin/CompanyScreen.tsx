@@ -78,7 +78,7 @@ export function CompanyScreen(): ReactElement {
         <ListRow
           icon={Utensils}
           title={t('admin.automaticBreak.title')}
-          value={t(`admin.automaticBreak.${company.defaultHasAutomaticBreak ? 'on' : 'off'}`)}
+          subtitle={t(`admin.automaticBreak.${company.defaultHasAutomaticBreak ? 'on' : 'off'}`)}
           onPress={() => setIsBreakSheetOpen(true)}
         />
       </RowGroup>

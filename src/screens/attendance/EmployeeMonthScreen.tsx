@@ -89,7 +89,7 @@ export function EmployeeMonthScreen({
       />
       <QueryView
         query={query}
-        skeleton={<Skeleton cardHeights={[180, 68, 68, 68, 68]} rowCount={0} />}
+        skeleton={<Skeleton summaryHeights={[200]} cardHeights={[68, 68, 68, 68]} rowCount={0} />}
       >
         {data =>
           data.summary ? (

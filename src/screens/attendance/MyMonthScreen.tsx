@@ -72,7 +72,10 @@ export function MyMonthScreen({ navigation, route }: ScreenProps<'MyMonth'>): Re
       }
     >
       <MonthNavigation month={month} onChange={setMonth} />
-      <QueryView query={query} skeleton={<Skeleton cardHeights={[226, 68, 68, 68]} rowCount={0} />}>
+      <QueryView
+        query={query}
+        skeleton={<Skeleton summaryHeights={[226]} cardHeights={[68, 68, 68, 68]} rowCount={0} />}
+      >
         {view => (
           <OwnMonth
             key={month}

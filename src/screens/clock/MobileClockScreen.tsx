@@ -33,7 +33,7 @@ function UnavailableClock(): ReactElement {
     );
   }
   if (isOnline && downloadFailureCode === null) {
-    return <Skeleton cardHeights={SKELETON_CARD_HEIGHTS} rowCount={2} />;
+    return <Skeleton summaryHeights={SKELETON_CARD_HEIGHTS} rowCount={2} />;
   }
   return (
     <EmptyState

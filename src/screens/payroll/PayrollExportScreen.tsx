@@ -58,7 +58,7 @@ export function PayrollExportScreen(): ReactElement {
       <QueryView
         key={`${scope.month}/${scope.centreId}`}
         query={query}
-        skeleton={<Skeleton cardHeights={SKELETON_CARD_HEIGHTS} rowCount={3} />}
+        skeleton={<Skeleton summaryHeights={SKELETON_CARD_HEIGHTS} />}
       >
         {payroll => (
           <PayrollContext value={{ ...contextFields, payroll }}>

@@ -20,7 +20,10 @@ export function ApprovalInboxScreen(): ReactElement {
   const [itemToReject, setItemToReject] = useState<InboxItem>();
   return (
     <Screen title={t('supervision.inbox.title')} isWide>
-      <QueryView query={query} skeleton={<Skeleton cardHeights={[280, 280]} rowCount={0} />}>
+      <QueryView
+        query={query}
+        skeleton={<Skeleton summaryHeights={[280]} cardHeights={[280]} rowCount={0} />}
+      >
         {({ items }) => (
           <CardGrid
             items={items}

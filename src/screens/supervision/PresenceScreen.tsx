@@ -105,7 +105,7 @@ export function PresenceScreen({ navigation, route }: ScreenProps<'Presence'>): 
   };
   return (
     <Screen title={t('supervision.presence.title')} isWide>
-      <QueryView query={query} skeleton={<Skeleton cardHeights={[56, 74, 420]} rowCount={0} />}>
+      <QueryView query={query} skeleton={<Skeleton cardHeights={[74, 420]} rowCount={0} />}>
         {({ items }) =>
           items.length > 0 ? (
             <PresenceBoard

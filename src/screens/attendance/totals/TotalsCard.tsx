@@ -38,5 +38,5 @@ export function TotalsCard({ stats, onShowCalculation, children }: TotalsCardPro
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  figures: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 14 },
 });

@@ -1,0 +1,122 @@
+import { SAMPLE_NAMES } from '@tapsheet/core/sample/sample-people';
+import { TEST_LOGINS } from '../../../dev/dev-settings';
+
+// `loading` is last, because its requests stay pending after the screen is left.
+const FAULT_STATES = [
+  { state: 'error', fault: '500', isConnected: true },
+  { state: 'no-connection', fault: '500', isConnected: false },
+  { state: 'loading', fault: 'timeout', isConnected: true },
+];
+
+/** In each fault state, opens each screen by its control, captures it and goes back. */
+async function captureFaultStates(app, labelByScreenName, backLabel = app.t('common.back')) {
+  const { api, pressControl, updateDevice, captureScreen } = app;
+  for (const { state, fault, isConnected } of FAULT_STATES) {
+    api.faultSwitch.fault = fault;
+    await updateDevice({ isConnected });
+    for (const [screenName, label] of Object.entries(labelByScreenName)) {
+      await pressControl(label);
+      await captureScreen(`${screenName}-${state}`, { isLoading: state === 'loading' });
+      await pressControl(backLabel);
+    }
+  }
+}
+
+async function restartWithEmptyCache({ api, page }, fault = '500') {
+  api.faultSwitch.fault = fault;
+  await page.reload();
+}
+
+export async function captureAdminFaults(app) {
+  const { t, signIn, getText, captureScreen } = app;
+  await signIn(TEST_LOGINS.admin);
+  await restartWithEmptyCache(app, 'timeout');
+  await getText(t('admin.home.people')).waitFor();
+  await captureScreen('admin-home-loading');
+  await restartWithEmptyCache(app);
+  await getText(t('errors.internalError')).waitFor();
+  await captureScreen('admin-home-error');
+  await captureFaultStates(app, {
+    inbox: t('supervision.inbox.title'),
+    overview: t('admin.home.attendance'),
+    payroll: t('admin.home.payroll'),
+    employees: t('admin.home.employees'),
+    chips: t('admin.home.chips'),
+    accounts: t('admin.home.accounts'),
+    'admin-centres': t('admin.home.centres'),
+    'admin-types': t('admin.home.interruptionTypes'),
+    'admin-jobs': t('admin.home.jobs'),
+    'admin-devices': t('admin.home.devices'),
+    'admin-calendar': t('admin.home.calendar'),
+  });
+}
+
+export async function captureMyRequestsFaults(app) {
+  await app.signIn(TEST_LOGINS.employee);
+  await app.getText(app.t('clock.more')).waitFor();
+  await restartWithEmptyCache(app);
+  await app.getText(app.t('clock.more')).waitFor();
+  await captureFaultStates(app, { 'my-requests': app.t('supervision.myRequests.title') });
+}
+
+export async function captureMyMonthFaults(app) {
+  const { t, signIn, pressControl, getText } = app;
+  await signIn(TEST_LOGINS.employee);
+  await pressControl(t('clock.myMonth'));
+  await getText(t('attendance.totals.wageSoFar')).waitFor();
+  await captureFaultStates(app, { 'my-month': t('common.nextMonth') }, t('common.previousMonth'));
+}
+
+export async function captureEmployeeMonthFaults(app) {
+  await app.signIn(TEST_LOGINS.supervisor);
+  await app.getText(SAMPLE_NAMES.onHoliday).waitFor();
+  await captureFaultStates(app, { 'employee-month': SAMPLE_NAMES.onHoliday });
+}
+
+export async function captureAttentionFaults(app) {
+  const { t, signIn, pressControl } = app;
+  await signIn(TEST_LOGINS.supervisor);
+  await pressControl(t('supervision.attention.notice', { count: 2 }));
+  await captureFaultStates(
+    app,
+    { 'needs-attention': t('common.previousMonth') },
+    t('common.nextMonth'),
+  );
+}
+
+export async function captureFormStates(app) {
+  const { t, api, signIn, pressControl, fillField, getText, updateDevice, captureScreen } = app;
+  await signIn(TEST_LOGINS.admin);
+  await pressControl(t('admin.home.centres'));
+  await captureScreen('admin-centres');
+  await pressControl(t('admin.centres.add'));
+  await fillField(t('admin.fields.name'), 'Povrchové úpravy a prášková lakovna Týn nad Vltavou');
+  await fillField(t('admin.fields.code'), 'LAK');
+  await captureScreen('admin-centre-form');
+  await pressControl(t('common.back'));
+  await captureScreen('form-discard');
+  await pressControl(t('common.discard.cancel'));
+  await updateDevice({ isConnected: false });
+  await captureScreen('form-offline');
+  await updateDevice({ isConnected: true });
+  api.faultSwitch.fault = '500';
+  await pressControl(t('common.save'));
+  await getText(t('errors.internalError')).waitFor();
+  await captureScreen('form-error');
+  api.faultSwitch.fault = 'timeout';
+  await pressControl(t('common.save'));
+  await captureScreen('form-submitting');
+  await getText(t('errors.timeout')).waitFor();
+  api.faultSwitch.fault = 'none';
+  await pressControl(t('common.save'));
+  await getText(t('common.saved')).waitFor();
+  await captureScreen('form-saved', { hasToast: true, hasTimer: true });
+}
+
+export async function captureCrash({ t, page, signIn, pressControl, getText, captureScreen }) {
+  await signIn(TEST_LOGINS.admin);
+  await page.route('**/jobs', route => route.fulfill({ json: { items: [null] } }));
+  await pressControl(t('admin.home.jobs'));
+  await getText(t('terminal.crash.title')).waitFor();
+  await captureScreen('crash');
+}

@@ -16,14 +16,16 @@ import { FormSheet } from '../forms/FormSheet';
 import { useZodForm } from '../forms/useZodForm';
 import { DateField } from '../inputs/DateField';
 import { SelectField } from '../inputs/SelectField';
+import { SwitchRow } from '../inputs/SwitchRow';
 import { TimeField } from '../inputs/TimeField';
 import { EqualWidthRow } from '../layout/EqualWidthRow';
+import { RowGroup } from '../lists/RowGroup';
 import { RequestPreview } from './RequestPreview';
 import { RequestTypeField } from './RequestTypeField';
 import { useSendRequest } from './useSendRequest';
 
 const formSchema = correctionRequestSchema
-  .pick({ type: true, interruptionTypeId: true, reason: true })
+  .pick({ type: true, interruptionTypeId: true, deleted: true, reason: true })
   .extend({ date: dateSchema, time: z.string() })
   .refine(values => values.type !== 'interruptionStart' || values.interruptionTypeId !== null, {
     path: ['interruptionTypeId'],
@@ -41,7 +43,7 @@ interface CorrectionRequestSheetProps {
   onClose: () => void;
 }
 
-/** Asks to add a record of the signed-in employee, or with `recordId` to change one. */
+/** Asks to add a record of the signed-in employee, or with `recordId` to change or delete one. */
 export function CorrectionRequestSheet({
   initialValues = {},
   onClose,
@@ -51,24 +53,27 @@ export function CorrectionRequestSheet({
   const { timezone } = useSession().company;
   const today = useToday();
   const sendRequest = useSendRequest();
-  const { recordId = null } = initialValues;
+  const { recordId = null, deleted = false, type: initialType = 'departure' } = initialValues;
   const initialMs = initialValues.at ? Date.parse(initialValues.at) : clock.getNowMs();
   const form = useZodForm(formSchema, {
-    type: initialValues.type ?? 'departure',
+    type: initialType,
     interruptionTypeId: initialValues.interruptionTypeId ?? null,
     date: (!initialValues.at && initialValues.date) || getLocalDate(initialMs, timezone),
     time: getLocalTime(initialMs, timezone),
+    deleted,
     reason: t(`supervision.request.${recordId ? 'wrongRecordReason' : 'missingRecordReason'}`),
   });
   const values = form.watch();
+  const recordLabel = `${describeRecord(t, initialType).label} ${getLocalTime(initialMs, timezone)}`;
   const typeOptions = recordTypeSchema.options.map(value => ({
     value,
     label: t(`common.recordTypes.${value}`),
   }));
 
-  function buildChange({ type, interruptionTypeId, date, time }: FormValues): CorrectionChange {
+  function buildChange(fields: FormValues): CorrectionChange {
+    const { type, interruptionTypeId, date, time } = fields;
     const at = toInstant(toEpochMs(date, time, timezone));
-    return { kind: 'correction', recordId, type, interruptionTypeId, at };
+    return { kind: 'correction', recordId, type, interruptionTypeId, at, deleted: fields.deleted };
   }
 
   return (
@@ -79,36 +84,53 @@ export function CorrectionRequestSheet({
       onSubmit={output => sendRequest({ ...buildChange(output), reason: output.reason })}
       onClose={onClose}
     >
-      <FormField form={form} name="type">
-        {field => (
-          <SelectField
-            label={t('supervision.request.record')}
-            icon={describeRecord(t, field.value).icon}
-            options={typeOptions}
-            {...field}
-          />
-        )}
-      </FormField>
-      {values.type === 'interruptionStart' && (
-        <FormField form={form} name="interruptionTypeId">
-          {field => <RequestTypeField hasBreak {...field} />}
-        </FormField>
+      {recordId !== null && (
+        <RowGroup>
+          <FormField form={form} name="deleted">
+            {field => (
+              <SwitchRow
+                label={t('supervision.request.deleteRecord')}
+                hint={recordLabel}
+                {...field}
+              />
+            )}
+          </FormField>
+        </RowGroup>
       )}
-      <EqualWidthRow>
-        <FormField form={form} name="date">
-          {field => (
-            <DateField
-              label={t('supervision.request.date')}
-              icon={undefined}
-              maxDate={today}
-              {...field}
-            />
+      {!values.deleted && (
+        <>
+          <FormField form={form} name="type">
+            {field => (
+              <SelectField
+                label={t('supervision.request.record')}
+                icon={describeRecord(t, field.value).icon}
+                options={typeOptions}
+                {...field}
+              />
+            )}
+          </FormField>
+          {values.type === 'interruptionStart' && (
+            <FormField form={form} name="interruptionTypeId">
+              {field => <RequestTypeField hasBreak {...field} />}
+            </FormField>
           )}
-        </FormField>
-        <FormField form={form} name="time">
-          {field => <TimeField label={t('supervision.request.time')} {...field} />}
-        </FormField>
-      </EqualWidthRow>
+          <EqualWidthRow>
+            <FormField form={form} name="date">
+              {field => (
+                <DateField
+                  label={t('supervision.request.date')}
+                  icon={undefined}
+                  maxDate={today}
+                  {...field}
+                />
+              )}
+            </FormField>
+            <FormField form={form} name="time">
+              {field => <TimeField label={t('supervision.request.time')} {...field} />}
+            </FormField>
+          </EqualWidthRow>
+        </>
+      )}
       <FormTextField
         form={form}
         name="reason"

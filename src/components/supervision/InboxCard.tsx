@@ -33,6 +33,7 @@ export function InboxCard({ item, findType, onReject }: InboxCardProps): ReactEl
   const nowMs = useNowMs();
   const { request, currentRecord, refusalCode } = item;
   const { employeeId } = request;
+  const isDeletion = request.kind === 'correction' && request.deleted;
   const date = getRequestDates(request, useSession().company.timezone).startDate;
   return (
     <Card isFlush>
@@ -47,7 +48,7 @@ export function InboxCard({ item, findType, onReject }: InboxCardProps): ReactEl
       <Divider />
       <Card>
         <RequestSummary request={request} findType={findType} />
-        {currentRecord && (
+        {currentRecord && !isDeletion && (
           <Text variant="caption" tone="warning">
             {t('supervision.inbox.currentRecord', {
               label: describeRecord(

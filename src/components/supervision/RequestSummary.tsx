@@ -43,7 +43,8 @@ export function RequestSummary({ request, findType, badge }: RequestSummaryProps
 
   function getTitle(): string {
     if (request.kind === 'correction') {
-      return `${label} ${formatTime(request.at)}`;
+      const record = `${label} ${formatTime(request.at)}`;
+      return request.deleted ? t('supervision.request.deletionOf', { record }) : record;
     }
     return request.isHalfDay ? t('supervision.request.halfDayOf', { name: label }) : label;
   }

@@ -19,6 +19,7 @@ const correctionChangeSchema = correctionRequestSchema
   .extend({
     recordId: idSchema.nullable().default(null),
     interruptionTypeId: idSchema.nullable().default(null),
+    deleted: z.boolean().default(false),
   });
 export type CorrectionChange = z.infer<typeof correctionChangeSchema>;
 

@@ -31,6 +31,8 @@ export const correctionRequestSchema = requestBaseSchema.extend({
   type: recordTypeSchema,
   interruptionTypeId: idSchema.nullable(),
   at: instantSchema,
+  /** True asks to delete the record `recordId`, whose values the other fields repeat. */
+  deleted: z.boolean(),
 });
 
 export const approvalRequestSchema = z.discriminatedUnion('kind', [

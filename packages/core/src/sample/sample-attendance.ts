@@ -58,6 +58,7 @@ function buildRequests(
       type: 'departure',
       interruptionTypeId: null,
       at: omittedDeparture.at,
+      deleted: false,
       reason: 'Zapomněl jsem přiložit čip',
     },
     {

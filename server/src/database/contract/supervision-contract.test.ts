@@ -6,7 +6,7 @@ const INSTANT = '2026-06-02T06:00:00.000Z';
 describeContract(createCompany => {
   test.each([
     { kind: 'absence', startDate: '2026-07-02', endDate: '2026-07-07', isHalfDay: false },
-    { kind: 'correction', recordId: null, type: 'interruptionStart', at: INSTANT },
+    { kind: 'correction', recordId: null, type: 'interruptionStart', at: INSTANT, deleted: false },
   ])('returns a request of kind $kind as it was saved', async fields => {
     const { repositories, addEmployee, types } = await createCompany();
     const request = {

@@ -14,6 +14,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "recordId" uuid,
       type text,
       at timestamptz,
+      deleted boolean check (not deleted or "recordId" is not null),
       reason text not null check (reason <> ''),
       state text not null check (state in ('open', 'approved', 'rejected', 'cancelled')),
       "createdAt" timestamptz not null,
@@ -28,7 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (
         kind <> 'absence' or num_nulls("interruptionTypeId", "startDate", "endDate", "isHalfDay") = 0
       ),
-      check (kind <> 'correction' or num_nulls(type, at) = 0)
+      check (kind <> 'correction' or num_nulls(type, at, deleted) = 0)
     );
     create index on approval_requests ("companyId", state);
     create index on approval_requests ("employeeId");

@@ -36,6 +36,7 @@ async function addAttendance(team) {
       type: 'arrival',
       at: '2026-06-12T05:00:00.000Z',
       interruptionTypeId: null,
+      deleted: false,
       reason: 'Fronta u terminálu',
     }),
   };

@@ -15,14 +15,14 @@ function toRecordCorrection(record: RecordView): CorrectionInitialValues {
   return { ...toRecordValues(record), recordId: record.id };
 }
 
-/** A request adds or changes one record, so an open interruption gets an end, not an absence. */
+/** A request concerns one record, so an open interruption gets an end, not an absence. */
 function proposeCorrection(view: MonthView, date: string, nowMs: number): CorrectionInitialValues {
   const [option] = listFixOptions(view, listDayFixes(view, date, nowMs));
   if (option?.fix.kind === 'addArrival' || option?.fix.kind === 'addDeparture') {
     return { type: option.fix.kind === 'addArrival' ? 'arrival' : 'departure', at: option.fix.at };
   }
   return option?.record && option.fix.flag !== 'openInterruption'
-    ? toRecordCorrection(option.record)
+    ? { ...toRecordCorrection(option.record), deleted: option.fix.kind === 'deleteRecord' }
     : proposeNextRecord(view, date, nowMs);
 }
 

@@ -13,7 +13,8 @@ function listRequestedDates(view: MonthView, requests: ApprovalRequest[], nowMs:
     .filter(request => request.kind === 'correction')
     .flatMap(request => {
       const id = request.recordId ?? request.id;
-      const records = [buildManualRecord({ ...request, id }, request.createdAt)];
+      const record = buildManualRecord({ ...request, id }, request.createdAt);
+      const records = [{ ...record, deleted: request.deleted }];
       return previewDayChanges(view, { records, absences: [] }, nowMs).map(
         ({ after }) => after.date,
       );

@@ -21,6 +21,12 @@ test('refuses a request from a user who is not an employee', async () => {
 });
 
 describe('correction', () => {
+  test('refuses a deletion that names no record', async () => {
+    const result = requestCorrection({ deleted: true });
+
+    await expect(result).rejects.toMatchObject({ code: 'invalidInput' });
+  });
+
   test('opens a request of the calling employee', async () => {
     expect(await requestCorrection()).toMatchObject({
       state: 'open',

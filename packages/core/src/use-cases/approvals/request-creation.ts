@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type {
   AbsenceChange,
   CorrectionChange,
@@ -5,6 +6,7 @@ import type {
   RequestEffect,
   RequestInput,
 } from '../../api/approvals';
+import type { RecordChanges } from '../../api/record-edits';
 import { DomainError } from '../../errors';
 import type { ApprovalRequest } from '../../model/approval-request';
 import type { Employee } from '../../model/employee';
@@ -44,6 +46,11 @@ async function validateAbsenceChange(
   return { change, employee, currentRecord: null };
 }
 
+/** Returns the edit that `change` makes to the record that it names. */
+export function toRecordChanges(change: CorrectionChange): Omit<RecordChanges, 'reason'> {
+  return change.deleted ? { deleted: true } : pick(change, ['type', 'at', 'interruptionTypeId']);
+}
+
 async function validateCorrectionChange(
   context: CompanyContext,
   employee: Employee,
@@ -55,15 +62,17 @@ async function validateCorrectionChange(
       throw new DomainError('forbidden', `record "${before.id}" belongs to another employee`);
     }
     requireCurrentVersion(before, {});
+  } else if (change.deleted) {
+    throw new DomainError('invalidInput', 'recordId is required when deleted is true');
   }
   const now = getNowInstant(context);
   const after = before
-    ? applyRecordChanges(before, change, now)
+    ? applyRecordChanges(before, toRecordChanges(change), now)
     : buildManualRecord({ ...change, id: context.createId(), employeeId: employee.id }, now);
   await checkClosedMonths(context, { employee, before, after });
   await validateRecord(context, employee, after, before);
-  const { interruptionTypeId } = after;
-  return { change: { ...change, interruptionTypeId }, employee, currentRecord: before };
+  const { type, at, interruptionTypeId } = after;
+  return { change: { ...change, type, at, interruptionTypeId }, employee, currentRecord: before };
 }
 
 /** Applies the checks of the edit that an approval would make now. */

@@ -37,6 +37,17 @@ test('changes the record that an approved request names', async () => {
   ]);
 });
 
+test('deletes the record of an approved deletion and keeps its values', async () => {
+  const { id: recordId } = await team.addPunch('06-01 12:00', 'arrival');
+  const id = await openRequest(buildCorrectionInput({ recordId, deleted: true }));
+
+  await approveRequest(team.supervisorContext, id);
+
+  expect(await team.repositories.records.list({})).toMatchObject([
+    { type: 'arrival', at: '2026-06-01T10:00:00.000Z', deleted: true },
+  ]);
+});
+
 test('adds an approved absence', async () => {
   await approveRequest(team.supervisorContext, await openRequest(buildAbsenceInput(team)));
 

@@ -1,4 +1,3 @@
-import { pick } from 'es-toolkit';
 import type { RejectionInput } from '../../api/approvals';
 import { DomainError, requireFound } from '../../errors';
 import type { ApprovalRequest } from '../../model/approval-request';
@@ -13,6 +12,7 @@ import {
 } from '../context';
 import { lockEmployee } from '../records/edit-guards';
 import { addManualRecord, editRecord } from '../records/record-edits';
+import { toRecordChanges } from './request-creation';
 import { findRefusalCode, listChangeCentreIds } from './request-rights';
 
 async function requireRequest(
@@ -72,10 +72,10 @@ function applyRequest(transaction: UseCaseContext, request: ApprovalRequest): Pr
   if (request.kind === 'absence') {
     return createAbsence(transaction, request);
   }
-  const changes = pick(request, ['type', 'at', 'interruptionTypeId', 'reason']);
+  const { employeeId, type, at, interruptionTypeId, reason } = request;
   return request.recordId === null
-    ? addManualRecord(transaction, { ...changes, employeeId: request.employeeId })
-    : editRecord(transaction, request.recordId, changes);
+    ? addManualRecord(transaction, { employeeId, type, at, interruptionTypeId, reason })
+    : editRecord(transaction, request.recordId, { ...toRecordChanges(request), reason });
 }
 
 /** Makes the audited edit in the caller's name. When the edit is refused, the request stays open. */

@@ -37,7 +37,7 @@ function applyCorrection(
   const replacedIndex = input.records.findIndex(record => isEqual(record, replacedRecord));
   const otherRecords = input.records.filter((_, index) => index !== replacedIndex);
   const requestedRecords = toTimesheetRecords([
-    { ...change, jobId: currentRecord?.jobId ?? null, isConfirmed: true, deleted: false },
+    { ...change, jobId: currentRecord?.jobId ?? null, isConfirmed: true },
   ]);
   return { ...input, records: [...otherRecords, ...requestedRecords] };
 }

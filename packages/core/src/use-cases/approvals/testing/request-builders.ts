@@ -6,6 +6,7 @@ export function buildCorrectionInput(overrides = {}) {
     at: '2026-06-01T14:00:00.000Z',
     recordId: null,
     interruptionTypeId: null,
+    deleted: false,
     reason: 'Forgot to punch',
     ...overrides,
   };

@@ -18,6 +18,7 @@ import {
 /** The encodings in which Czech Excel saves text. A diacritic may first occur in the last row. */
 const DETECTION_OPTIONS = {
   includeEncodings: ['utf-8', 'utf-16', 'windows-1250'],
+  noMatchEncoding: 'windows-1250',
   maxBytes: MAX_IMPORT_BYTES,
 };
 const DELIMITERS = [';', ',', '\t', '|'];

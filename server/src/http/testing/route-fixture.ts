@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { buildRecord, buildTerm } from '@tapsheet/core/testing/entity-builders';
 import { createTestCompany } from '@tapsheet/core/testing/test-company';
 import { createTestTeam } from '@tapsheet/core/testing/test-team';

@@ -38,25 +38,22 @@ async function addOvernightShift({ database }) {
   ]);
 }
 
-export async function captureOverview({
-  t,
-  signIn,
-  pressControl,
-  fillField,
-  getText,
-  captureScreen,
-}) {
+export async function captureOverview(app) {
+  const { t, signIn, pressControl, fillField, getText, updateDevice, captureScreen, captureSheet } =
+    app;
   await signIn(TEST_LOGINS.supervisor);
   await getText(SAMPLE_NAMES.onHoliday).waitFor();
   await captureScreen('overview');
+  await getText(SAMPLE_NAMES.employee).scrollIntoViewIfNeeded();
+  await updateDevice({ isConnected: false });
+  await captureScreen('overview-offline');
+  await updateDevice({ isConnected: true });
   await pressControl(SAMPLE_NAMES.onHoliday);
   await getText(t('attendance.month.upcoming')).waitFor();
   await captureScreen('employee-month-absence');
   await pressControl(t('common.interruptionTypes.HOLIDAY.name'));
   await captureScreen('absence-form');
-  await pressControl(t('attendance.absence.delete'));
-  await captureScreen('absence-deletion');
-  await pressControl(t('common.close'));
+  await captureSheet(t('attendance.absence.delete'), 'absence-deletion');
   await pressControl(t('common.close'));
   await pressControl(t('common.previousMonth'));
   await pressControl(t('common.previousMonth'));
@@ -64,6 +61,8 @@ export async function captureOverview({
   await captureScreen('employee-month-closed');
   await pressControl(t('common.back'));
   await pressControl(t('common.search'));
+  await fillField(t('common.search'), 'xyz');
+  await captureScreen('overview-no-result');
   await fillField(t('common.search'), 'mar');
   await getText(OTHER_CENTRE_NAME).waitFor();
   await captureScreen('overview-search');
@@ -72,22 +71,18 @@ export async function captureOverview({
   await captureScreen('employee-month-other-centre');
 }
 
-export async function captureEmployeeMonth({
-  t,
-  api,
-  signIn,
-  pressControl,
-  getControl,
-  getText,
-  pickValue,
-  captureScreen,
-}) {
-  async function captureSheet(label, name) {
-    await pressControl(label);
-    await captureScreen(name);
-    await pressControl(t('common.close'));
-  }
-
+export async function captureEmployeeMonth(app) {
+  const {
+    t,
+    api,
+    signIn,
+    pressControl,
+    pickValue,
+    getControl,
+    getText,
+    captureScreen,
+    captureSheet,
+  } = app;
   await addOvernightShift(api);
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.attendance'));
@@ -112,22 +107,35 @@ export async function captureEmployeeMonth({
   await captureScreen('record-form-types');
 }
 
-export async function captureMyMonth({
-  t,
-  signIn,
-  pressControl,
-  getControl,
-  getText,
-  updateDevice,
-  captureScreen,
-}) {
+export async function captureReadOnlySupervisor(app) {
+  const { t, api, signIn, pressControl, getText, captureScreen } = app;
+  const { user } = await api.database.auth.findCredentials(TEST_LOGINS.supervisor.email);
+  await api.database.getRepositories(user.companyId).users.update({ ...user, canEdit: false });
+  await signIn(TEST_LOGINS.supervisor);
+  await pressControl(SAMPLE_NAMES.missingDeparture);
+  await getText(t('attendance.month.readOnly')).waitFor();
+  await captureScreen('employee-month-read-only');
+  await pressControl(t('common.back'));
+  await pressControl(t('supervision.inbox.title'));
+  await captureScreen('inbox-read-only');
+}
+
+export async function captureMyMonth(app) {
+  const {
+    t,
+    signIn,
+    pressControl,
+    getControl,
+    getText,
+    updateDevice,
+    captureScreen,
+    captureSheet,
+  } = app;
   await signIn(TEST_LOGINS.employee);
   await pressControl(t('clock.myMonth'));
   await getText(t('attendance.totals.wageSoFar')).waitFor();
   await captureScreen('my-month');
-  await pressControl(t('attendance.totals.calculation'));
-  await captureScreen('my-month-calculation');
-  await pressControl(t('common.close'));
+  await captureSheet(t('attendance.totals.calculation'), 'my-month-calculation');
   await pressControl(t('attendance.day.askToFix'));
   await pressControl(t('supervision.request.send'));
   await getText(t('attendance.day.requested')).waitFor();
@@ -135,7 +143,7 @@ export async function captureMyMonth({
   await getControl(t('attendance.record.request')).scrollIntoViewIfNeeded();
   await captureScreen('my-month-requested');
   await pressControl(t('common.nextMonth'));
-  await getText(t('attendance.month.emptyTitle')).waitFor();
+  await getText(t('attendance.month.notStarted')).waitFor();
   await captureScreen('my-month-future');
   await pressControl(t('common.previousMonth'));
   await pressControl(t('common.previousMonth'));
@@ -144,15 +152,14 @@ export async function captureMyMonth({
   await captureScreen('my-month-offline');
 }
 
-export async function captureLinkedDay({ t, signIn, pressControl, getText, captureScreen }) {
+export async function captureLinkedDay(app) {
+  const { t, signIn, pressControl, getText, captureScreen, captureSheet } = app;
   await signIn(TEST_LOGINS.supervisor);
   await pressControl(t('supervision.attention.notice', { count: 2 }));
   await pressControl(SAMPLE_NAMES.employee);
   await pressControl(t('common.close'));
   await captureScreen('employee-month-linked-day');
-  await pressControl(new RegExp(`^${t('common.recordTypes.arrival')} `));
-  await captureScreen('record-form-job');
-  await pressControl(t('common.close'));
+  await captureSheet(new RegExp(`^${t('common.recordTypes.arrival')} `), 'record-form-job');
   await pressControl(t('common.back'));
   await pressControl(t('common.back'));
   await pressControl(SAMPLE_NAMES.missingDeparture);

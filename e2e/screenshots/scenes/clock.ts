@@ -1,25 +1,13 @@
 import { TEST_LOGINS } from '../../../dev/dev-settings';
 
-export async function captureClock({
-  t,
-  signIn,
-  pressControl,
-  getText,
-  updateDevice,
-  captureScreen,
-}) {
+export async function captureClock(app) {
+  const { t, signIn, pressControl, getText, updateDevice, captureScreen, captureSheet } = app;
   await signIn(TEST_LOGINS.employee);
   await getText(t('clock.more')).waitFor();
   await captureScreen('clock');
-  await pressControl(t('clock.more'));
-  await captureScreen('clock-more');
-  await pressControl(t('common.close'));
-  await pressControl(t('common.interruptionTypes.HOLIDAY.name'));
-  await captureScreen('clock-holiday');
-  await pressControl(t('common.close'));
-  await pressControl(t('common.job'));
-  await captureScreen('clock-job');
-  await pressControl(t('common.close'));
+  await captureSheet(t('clock.more'), 'clock-more');
+  await captureSheet(t('common.interruptionTypes.HOLIDAY.name'), 'clock-holiday');
+  await captureSheet(t('common.job'), 'clock-job');
   await updateDevice({ isConnected: false });
   await pressControl(t('common.interruptionTypes.DOCTOR.name'));
   await captureScreen('clock-interrupted');
@@ -30,15 +18,8 @@ export async function captureClock({
   await captureScreen('clock-records');
 }
 
-export async function captureClockPhoto({
-  t,
-  api,
-  signIn,
-  pressControl,
-  getText,
-  updateDevice,
-  captureScreen,
-}) {
+export async function captureClockPhoto(app) {
+  const { t, api, signIn, pressControl, getText, updateDevice, captureScreen } = app;
   for (const company of await api.database.listCompanies()) {
     await api.database
       .getRepositories(company.id)
@@ -50,7 +31,7 @@ export async function captureClockPhoto({
   await pressControl(t('common.recordTypes.departure'));
   await captureScreen('clock-photo');
   await pressControl(t('clock.photo.submit'));
-  await getText(t('clock.permissions.location.blocked')).waitFor();
+  await getText(t('clock.permissions.location.blocked')).scrollIntoViewIfNeeded();
   await captureScreen('clock-location-blocked');
 }
 

@@ -22,7 +22,7 @@ async function closeMonth({ t, pressControl, getText }) {
 }
 
 export async function capturePayrollCheck(app) {
-  const { t, api, pressControl, getText, captureScreen } = app;
+  const { t, api, pressControl, getText, captureScreen, captureSheet } = app;
   const { records, rejectedRecords, devices } = await getRepositories(api);
   const departures = (await records.list({ range: MAY_RANGE })).filter(
     record => record.type === 'departure',
@@ -46,37 +46,35 @@ export async function capturePayrollCheck(app) {
   await pressControl(t('payroll.findings.rejectedRecord'));
   await getText(t('sync.rejected.explanation')).waitFor();
   await captureScreen('payroll-late-punches');
+  await captureSheet(t('sync.rejected.dismiss'), 'payroll-dismiss-punch');
   await pressControl(t('common.close'));
   await pressControl(t('common.findings.missingDeparture'));
   await captureScreen('payroll-flagged-days');
 }
 
 export async function capturePayrollExport(app) {
-  const { t, api, pressControl, getText, updateDevice, captureScreen } = app;
+  const { t, api, pressControl, getText, updateDevice, captureScreen, captureSheet } = app;
   const person = api.flexi.listRows('osoba-hlavicka')[3];
   const { osbCis } = person;
   person.osbCis = 'other';
 
   await openPayroll(app);
   await captureScreen('payroll-open');
-  await pressControl(t('payroll.totalWages'));
-  await captureScreen('payroll-breakdown');
-  await pressControl(t('common.close'));
+  await captureSheet(t('payroll.log.title'), 'payroll-log-empty');
+  await captureSheet(t('payroll.close.action'), 'payroll-close');
+  await captureSheet(t('payroll.totalWages'), 'payroll-breakdown');
   await closeMonth(app);
   await captureScreen('payroll-closed');
   await pressControl(t('payroll.export.action'));
   await getText(t('common.retry')).waitFor();
   await captureScreen('payroll-failed');
-  await pressControl('Martin Beneš');
-  await captureScreen('payroll-employee');
-  await pressControl(t('common.close'));
+  await captureSheet('Martin Beneš', 'payroll-employee');
   person.osbCis = osbCis;
   await pressControl(t('common.retry'));
   await getText(t('payroll.export.done')).waitFor();
   await captureScreen('payroll-exported');
-  await pressControl(t('payroll.log.title'));
-  await captureScreen('payroll-log');
-  await pressControl(t('common.close'));
+  await captureSheet(t('payroll.resend.action'), 'payroll-resend');
+  await captureSheet(t('payroll.log.title'), 'payroll-log');
   await pressControl(t('payroll.reopen.action'));
   await captureScreen('payroll-reopen');
   await pressControl(t('payroll.reopen.confirm'));

@@ -20,3 +20,14 @@ export async function captureSyncQueue(app) {
   await getText(t('sync.failedNotice', { count: 2 })).waitFor();
   await captureScreen('sync-queue-failed');
 }
+
+export async function captureUnreadablePunch(app) {
+  const { t, api, page, signIn, pressControl, captureScreen, captureSheet } = app;
+  const { user } = await api.database.auth.findCredentials(TEST_LOGINS.employee.email);
+  const storageKey = `queue/${user.companyId}/${user.employeeId}/damaged`;
+  await page.evaluate(key => localStorage.setItem(key, '{'), storageKey);
+  await signIn(TEST_LOGINS.employee);
+  await pressControl(t('sync.title'));
+  await captureScreen('sync-queue-unreadable');
+  await captureSheet(t('sync.unreadable.notice', { count: 1 }), 'sync-queue-removal');
+}

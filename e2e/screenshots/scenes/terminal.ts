@@ -44,7 +44,7 @@ async function getSampleRepositories({ database }) {
 }
 
 export async function captureDeviceSetup(app) {
-  const { t, getText, pressControl, updateDevice, captureScreen } = app;
+  const { t, pressControl, getText, updateDevice, captureScreen } = app;
   await updateDevice({
     adminLevel: 'none',
     adminLevelAfterRequest: 'none',
@@ -63,15 +63,15 @@ export async function captureDeviceSetup(app) {
 }
 
 export async function capturePunch(app) {
-  const { t, tapChip, pressControl, updateDevice, captureScreen } = app;
+  const { t, pressControl, tapChip, updateDevice, captureScreen } = app;
   await startTerminal(app);
   await tapChip(CHIPS.atWork);
   await captureScreen('terminal-punch');
   await updateDevice({ isConnected: false });
   await pressControl(t('common.interruptionTypes.BREAK.name'));
-  await captureScreen('terminal-saved');
+  await captureScreen('terminal-saved', { hasTimer: true });
   await tapChip(CHIPS.atWork);
-  await captureScreen('terminal-already-saved');
+  await captureScreen('terminal-already-saved', { hasTimer: true });
   await tapChip(CHIPS.atWork);
   await pressControl(t('terminal.punch.otherAction'));
   await captureScreen('terminal-interrupted');
@@ -82,7 +82,7 @@ export async function capturePunch(app) {
   await captureScreen('terminal-storage-failure');
   await updateDevice({ isStorageFull: false });
   await tapChip(CHIPS.unknown);
-  await captureScreen('terminal-unknown-chip');
+  await captureScreen('terminal-unknown-chip', { hasTimer: true });
   await app.getText(t('terminal.tapChip')).waitFor();
   await captureScreen('terminal-idle');
   await updateDevice({ nfcStatus: 'disabled' });
@@ -90,7 +90,7 @@ export async function capturePunch(app) {
 }
 
 export async function captureJobAndPhoto(app) {
-  const { t, api, tapChip, pressControl, captureScreen } = app;
+  const { t, api, pressControl, fillField, tapChip, captureScreen } = app;
   const { interruptionTypes } = await getSampleRepositories(api);
   const [template] = await interruptionTypes.list();
   await interruptionTypes.save(
@@ -108,10 +108,12 @@ export async function captureJobAndPhoto(app) {
   await tapChip(CHIPS.notAtWork);
   await pressControl(t('common.recordTypes.arrival'));
   await captureScreen('terminal-job');
+  await fillField(t('common.search'), 'xyz');
+  await captureScreen('terminal-job-no-result');
 }
 
 export async function captureAdminMenu(app) {
-  const { t, api, pressControl, captureScreen } = app;
+  const { t, api, pressControl, captureScreen, captureSheet } = app;
   await startTerminal(app);
   await pressControl(CLOCK_LABEL, LONG_PRESS);
   await enterPin(app, '9999');
@@ -119,9 +121,8 @@ export async function captureAdminMenu(app) {
   await captureScreen('terminal-pin');
   await enterPin(app, '234');
   await captureScreen('terminal-menu');
-  await pressControl(t('terminal.menu.queue'));
-  await captureScreen('terminal-queue');
-  await pressControl(t('common.close'));
+  await captureSheet(t('terminal.menu.leave.label'), 'terminal-leave');
+  await captureSheet(t('terminal.menu.queue'), 'terminal-queue');
   await pressControl(t('terminal.menu.release.label'));
   await captureScreen('terminal-release');
   const { devices } = await getSampleRepositories(api);
@@ -147,6 +148,8 @@ export async function captureFirstLoad(app) {
   await pressControl(t('terminal.setup.modes.terminal.submit'));
   await getText(t('terminal.firstLoad.failedTitle')).waitFor();
   await captureScreen('terminal-first-load');
+  await app.tapChip(CHIPS.atWork);
+  await captureScreen('terminal-not-loaded', { hasTimer: true });
 }
 
 export async function captureMissingDeparture(app) {

@@ -28,6 +28,9 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   const hasBadge = badgeCount > 0;
+  const { backgroundColor, color } = tone
+    ? { backgroundColor: colors.toneText[tone], color: colors.background }
+    : { backgroundColor: colors.primary, color: colors.onPrimary };
   return (
     <View>
       <Touchable
@@ -39,13 +42,8 @@ export function IconButton({
         <Icon size={sizes.icon} color={tone ? colors.toneText[tone] : colors.text} />
       </Touchable>
       {hasBadge && (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.primary }]}>
-          <Text
-            variant="caption"
-            weight="bold"
-            allowFontScaling={false}
-            style={{ color: colors.onPrimary }}
-          >
+        <View aria-hidden style={[styles.badge, { backgroundColor }]}>
+          <Text variant="caption" weight="bold" allowFontScaling={false} style={{ color }}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>

@@ -26,7 +26,7 @@ export function Touchable({ label, style, ...props }: TouchableProps): ReactElem
         styles.base,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

@@ -7,6 +7,9 @@ import { spacing } from '../../themes/tokens';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 
+/** A longer title, such as a double surname, is set smaller so that it fits two lines. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -25,7 +28,12 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+          weight="bold"
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -47,5 +55,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   firstScreenHeader: { paddingLeft: spacing.md, paddingRight: spacing.sm },
-  titles: { flex: 1, marginHorizontal: spacing.xs },
+  titles: { flex: 1, marginHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

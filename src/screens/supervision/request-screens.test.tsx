@@ -43,7 +43,7 @@ describe('an employee', () => {
     await launchAndPress(team.employeeUser, [
       'My requests',
       'New request',
-      'Absence',
+      'Time off',
       ...formLabels,
     ]);
 
@@ -54,7 +54,7 @@ describe('an employee', () => {
   });
 
   test('is asked for the type of an absence that has none', async () => {
-    await launchAndPress(team.employeeUser, ['My requests', 'New request', 'Absence']);
+    await launchAndPress(team.employeeUser, ['My requests', 'New request', 'Time off']);
 
     await pressControl('Send request');
 

@@ -1,7 +1,7 @@
 import type { DayView } from '@tapsheet/core/api/months';
 import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
 import { isEmployedInMonth } from '@tapsheet/core/timesheet/employment';
-import { getIsoWeekday, listDates } from '@tapsheet/core/timesheet/local-time';
+import { getIsoWeekday, getMonthOfDate, listDates } from '@tapsheet/core/timesheet/local-time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,8 @@ function DaysOffLabel({ startDate, endDate }: DateRange): ReactElement {
 export function DayList({ focusedDate, onFocusedDayLayout }: DayListProps): ReactElement {
   const { t } = useTranslation();
   const { view } = useMonthContext();
-  const entries = listDayEntries(view, useToday());
+  const today = useToday();
+  const entries = listDayEntries(view, today);
   const runningDay = findRunningDay(view, useNowMs());
   const getRunningDay = (day: DayView): RunningDay | undefined =>
     runningDay?.date === day.date ? runningDay : undefined;
@@ -48,6 +49,13 @@ export function DayList({ focusedDate, onFocusedDayLayout }: DayListProps): Reac
     buildTimeline(view, day, (getRunningDay(day) ?? day).segments);
   const axis = getTimelineAxis(view.days.flatMap(getTimeline));
 
+  if (entries.length === 0 && view.summary.month > getMonthOfDate(today)) {
+    return (
+      <Text variant="caption" tone="neutral" align="center">
+        {t('attendance.month.notStarted')}
+      </Text>
+    );
+  }
   if (entries.length === 0) {
     const isEmployed = isEmployedInMonth(view.calculationInput.employee, view.summary.month);
     return (

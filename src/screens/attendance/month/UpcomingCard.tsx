@@ -44,7 +44,7 @@ export function UpcomingCard(): ReactElement | null {
   }
   return (
     <Card isFlush style={styles.card}>
-      <Text role="heading" variant="caption" tone="neutral" style={styles.title}>
+      <Text role="heading" variant="caption" weight="medium" tone="neutral" style={styles.title}>
         {t('attendance.month.upcoming')}
       </Text>
       {items.map(item => item.row)}

@@ -7,13 +7,11 @@ import { startDevApi } from '../../dev/server/dev-api';
 import { getLaunchOptions } from '../../dev/testing/find-chromium';
 import { openApp } from '../support/app-driver';
 import startPreview from '../support/start-preview';
+import { createCaptureActions, OUTPUT_DIRECTORY, VIEWPORTS } from './capture-actions';
 
-const OUTPUT_DIRECTORY = 'screenshots';
 const SCENE_DIRECTORY = join(__dirname, 'scenes');
 const SCENE_START_MS = Date.parse('2026-06-17T13:10:00+02:00');
-const RENDER_DELAY_MS = 350;
 const ACTION_TIMEOUT_MS = 20_000;
-const VIEWPORTS = { phone: { width: 360, height: 640 }, tablet: { width: 1024, height: 640 } };
 
 const { values: options } = parseArgs({
   options: {
@@ -39,17 +37,6 @@ async function loadScenes() {
   return scenes.filter(scene => new RegExp(options.only, 'i').test(scene.name));
 }
 
-async function captureVariants(page, name, language) {
-  for (const variant of options.variant) {
-    const [size, colorScheme] = variant.split('-');
-    await page.setViewportSize(VIEWPORTS[size]);
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variant}.${language}.png`) });
-  }
-  await page.setViewportSize(VIEWPORTS.phone);
-}
-
 /** Plays one scene on a new device and a new in-memory server with the sample company. */
 async function runScene(browser, { name, playScene }, language) {
   const clockOffsetMs = SCENE_START_MS - Date.now();
@@ -65,11 +52,7 @@ async function runScene(browser, { name, playScene }, language) {
   try {
     await page.clock.install({ time: clock.getNowMs() });
     const app = await openApp(page, api.url, language);
-    await playScene({
-      ...app,
-      api,
-      captureScreen: screenName => captureVariants(page, screenName, language),
-    });
+    await playScene({ ...app, ...createCaptureActions(app, options.variant, language), api });
     console.log(`captured ${name} (${language})`);
   } catch (error) {
     const path = join(OUTPUT_DIRECTORY, 'failed', `${name}.png`);

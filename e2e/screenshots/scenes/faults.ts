@@ -95,7 +95,8 @@ export async function captureAttentionFaults(app) {
 }
 
 export async function captureFormStates(app) {
-  const { t, api, signIn, pressControl, fillField, getText, updateDevice, captureScreen } = app;
+  const { t, api, page, signIn, pressControl, fillField, getText, updateDevice, captureScreen } =
+    app;
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.centres'));
   await captureScreen('admin-centres');

@@ -1,15 +1,8 @@
 import { SAMPLE_NAMES } from '@tapsheet/core/sample/sample-people';
 import { TEST_LOGINS } from '../../../dev/dev-settings';
 
-export async function captureFirstEmployee({
-  t,
-  signIn,
-  pressControl,
-  fillField,
-  getControl,
-  getText,
-  captureScreen,
-}) {
+export async function captureFirstEmployee(app) {
+  const { t, signIn, pressControl, fillField, getControl, getText, captureScreen } = app;
   await signIn(TEST_LOGINS.emptyCompany);
   await pressControl(t('admin.home.chips'));
   await getText(t('people.chips.empty.all.title')).waitFor();
@@ -34,26 +27,34 @@ export async function captureFirstEmployee({
   await captureScreen('employee-new-account');
 }
 
-export async function captureEmployees({
-  t,
-  signIn,
-  pressControl,
-  fillField,
-  pickValue,
-  getControl,
-  getText,
-  captureScreen,
-}) {
+export async function captureEmployees(app) {
+  const {
+    t,
+    signIn,
+    pressControl,
+    fillField,
+    pickValue,
+    getControl,
+    getText,
+    captureScreen,
+    captureSheet,
+  } = app;
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.employees'));
   await getText(SAMPLE_NAMES.onHoliday).waitFor();
   await captureScreen('employees');
+  await pressControl(t('people.employees.showArchive'));
+  await captureScreen('employees-archive-empty');
+  await pressControl(t('common.back'));
+  await fillField(t('common.search'), 'xyz');
+  await captureScreen('employees-no-result');
   await fillField(t('common.search'), 'mar');
   await captureScreen('employees-search');
   await pressControl(SAMPLE_NAMES.missingDeparture);
   await pressControl(t('people.employee.addPhoto'));
   await getControl(t('people.employee.changePhoto')).waitFor();
   await captureScreen('employee-form');
+  await captureSheet(t('people.employee.removePhoto'), 'employee-photo-removal');
   await fillField(t('people.terms.hourlyRate'), '262,5');
   await pickValue(t('people.terms.validFrom'), '2026-07-01');
   await getText(t('people.terms.workWeekdays')).scrollIntoViewIfNeeded();
@@ -65,29 +66,34 @@ export async function captureEmployees({
   await pressControl(t('people.archive.action'));
   await captureScreen('employee-archive-sheet');
   await pressControl(t('people.archive.action'));
-  await pressControl(t('people.archive.restore'));
-  await captureScreen('employee-restore-sheet');
-  await pressControl(t('common.close'));
+  await captureSheet(t('people.archive.restore'), 'employee-restore-sheet');
   await pressControl(t('common.back'));
   await pressControl(t('people.employees.showArchive'));
   await captureScreen('employees-archive');
 }
 
-export async function captureChips({
-  t,
-  signIn,
-  pressControl,
-  getControl,
-  getText,
-  tapChip,
-  captureScreen,
-}) {
+export async function captureChips(app) {
+  const {
+    t,
+    signIn,
+    pressControl,
+    fillField,
+    getControl,
+    getText,
+    tapChip,
+    captureScreen,
+    captureSheet,
+  } = app;
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.chips'));
   await getText(SAMPLE_NAMES.missingDeparture).waitFor();
   await captureScreen('chips');
+  await fillField(t('common.search'), 'xyz');
+  await captureScreen('chips-no-result');
+  await pressControl(t('common.clear'));
   await pressControl(SAMPLE_NAMES.missingDeparture);
   await captureScreen('chip-sheet');
+  await captureSheet(t('people.chips.deactivate'), 'chip-deactivation');
   await pressControl(t('people.chips.replace'));
   await captureScreen('chip-replace');
   await tapChip('04C3D2E1F05A80');
@@ -99,15 +105,8 @@ export async function captureChips({
   await captureScreen('chip-reissue-sheet');
 }
 
-export async function captureChipSequence({
-  t,
-  signIn,
-  pressControl,
-  getText,
-  tapChip,
-  updateDevice,
-  captureScreen,
-}) {
+export async function captureChipSequence(app) {
+  const { t, signIn, pressControl, getText, tapChip, updateDevice, captureScreen } = app;
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.chips'));
   await pressControl(t('people.chips.enrolAll'));
@@ -125,7 +124,8 @@ export async function captureChipSequence({
   await captureScreen('chip-uid-sheet');
 }
 
-export async function captureAccounts({ t, signIn, pressControl, getText, captureScreen }) {
+export async function captureAccounts(app) {
+  const { t, signIn, pressControl, getText, captureScreen, captureSheet } = app;
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.accounts'));
   await getText(SAMPLE_NAMES.supervisor).waitFor();
@@ -135,6 +135,9 @@ export async function captureAccounts({ t, signIn, pressControl, getText, captur
   await pressControl(t('common.back'));
   await pressControl(SAMPLE_NAMES.supervisor);
   await captureScreen('account-form');
+  await captureSheet(t('people.accounts.remove'), 'account-removal');
+  await captureSheet(t('people.accounts.employee'), 'account-employee-sheet');
+  await captureSheet(t('people.accounts.centres'), 'account-centres-sheet');
   await pressControl(t('people.accounts.resetPassword'));
   await pressControl(t('people.accounts.generatePassword'));
   await captureScreen('account-reset-sheet');

@@ -1,14 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/dev-settings';
 
-export async function capturePresence({
-  t,
-  signIn,
-  getControl,
-  pressControl,
-  fillField,
-  updateDevice,
-  captureScreen,
-}) {
+export async function capturePresence(app) {
+  const { t, signIn, pressControl, fillField, getControl, updateDevice, captureScreen } = app;
   await signIn(TEST_LOGINS.supervisor);
   await pressControl(t('supervision.presence.title'));
   await getControl(t('supervision.presence.statuses.absent')).waitFor();
@@ -21,6 +14,8 @@ export async function capturePresence({
   await fillField(t('common.search'), 'ova');
   await updateDevice({ isConnected: false });
   await captureScreen('presence-search-offline');
+  await fillField(t('common.search'), 'xyz');
+  await captureScreen('presence-no-result');
 }
 
 export async function captureInbox({ t, signIn, pressControl, getText, captureScreen }) {
@@ -37,14 +32,8 @@ export async function captureInbox({ t, signIn, pressControl, getText, captureSc
   await captureScreen('inbox-empty');
 }
 
-export async function captureRequests({
-  t,
-  signIn,
-  pressControl,
-  pickValue,
-  getText,
-  captureScreen,
-}) {
+export async function captureRequests(app) {
+  const { t, signIn, pressControl, pickValue, getText, captureScreen } = app;
   await signIn(TEST_LOGINS.employee);
   await pressControl(t('supervision.myRequests.title'));
   await getText(t('supervision.myRequests.emptyTitle')).waitFor();
@@ -84,15 +73,8 @@ async function addSuspiciousRecord({ database }) {
   });
 }
 
-export async function captureAttention({
-  t,
-  api,
-  signIn,
-  getControl,
-  pressControl,
-  getText,
-  captureScreen,
-}) {
+export async function captureAttention(app) {
+  const { t, api, signIn, pressControl, getControl, getText, captureScreen } = app;
   const noticeEnding = t('supervision.attention.notice', { count: 1 }).split(' ').at(-1);
   await addSuspiciousRecord(api);
   await signIn(TEST_LOGINS.supervisor);
@@ -109,14 +91,8 @@ export async function captureAttention({
   await captureScreen('needs-attention-empty');
 }
 
-export async function captureBalance({
-  t,
-  signIn,
-  pressControl,
-  fillField,
-  getText,
-  captureScreen,
-}) {
+export async function captureBalance(app) {
+  const { t, signIn, pressControl, fillField, getText, updateDevice, captureScreen } = app;
   await signIn(TEST_LOGINS.admin);
   await pressControl(t('admin.home.attendance'));
   await pressControl('Tomáš Dvořák');
@@ -128,4 +104,6 @@ export async function captureBalance({
   await pressControl(t('common.save'));
   await getText(t('supervision.balance.notClosed')).waitFor();
   await captureScreen('carried-balance');
+  await updateDevice({ isConnected: false });
+  await captureScreen('carried-balance-offline');
 }

@@ -78,6 +78,18 @@ test('keeps a change across a restart', async () => {
   expect(await screen.findByLabelText('Centres, 4')).toBeOnTheScreen();
 });
 
+test('shows people at work when it is opened again on a later day', async () => {
+  const app = await openDemo();
+  await screen.findByLabelText('Attendance, 0 of 25 at work');
+
+  await app.updateDevice({
+    wallClockOffsetMs: Date.parse('2026-06-30T09:30+02:00') - Date.parse(NOW),
+  });
+  await app.restartApp();
+
+  expect(await screen.findByLabelText('Attendance, 20 of 25 at work')).toBeOnTheScreen();
+});
+
 test('drops a change on wipe', async () => {
   await openDemo();
   await addCentre();

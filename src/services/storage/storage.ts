@@ -21,6 +21,7 @@ export type StoreName =
   | 'demo'
   | 'demo-cache'
   | 'demo-queue'
+  | 'demo-sample'
   | 'demo-sent';
 
 export interface Storage {

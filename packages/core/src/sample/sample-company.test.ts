@@ -1,20 +1,6 @@
-import { createInMemoryDatabase } from '../repositories/in-memory/database';
-import { createTestHost } from '../testing/test-host';
 import { listMonths } from '../timesheet/local-time';
 import { loadMonthSheets } from '../use-cases/months/month-sheets';
-import { createSampleCompany } from './sample-company';
-
-async function createSampleContext(now) {
-  const host = createTestHost(now);
-  const database = createInMemoryDatabase();
-  const emailByRole = {
-    admin: 'a@example.com',
-    supervisor: 's@example.com',
-    employee: 'e@example.com',
-  };
-  const company = await createSampleCompany(database, host, { emailByRole, passwordHash: '' });
-  return { ...host, company, repositories: database.getRepositories(company.id) };
-}
+import { createSampleContext } from './testing/sample-context';
 
 describe.each(['2026-06-17T13:10+02:00', '2027-01-01T00:30+01:00', '2026-10-25T23:50+01:00'])(
   'generated at %s',

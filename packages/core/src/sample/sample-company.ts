@@ -4,14 +4,7 @@ import type { Device } from '../model/device';
 import { toInstant } from '../model/primitives';
 import type { Role, User } from '../model/user';
 import type { Database } from '../repositories/database';
-import { isHoliday } from '../timesheet/holidays';
-import {
-  addMonths,
-  getIsoWeekday,
-  getLocalMonth,
-  listDates,
-  toEpochMs,
-} from '../timesheet/local-time';
+import { addMonths, getMonthOfDate, toEpochMs } from '../timesheet/local-time';
 import { buildCompany, buildDefaultInterruptionTypes } from '../use-cases/company/create-company';
 import {
   getNowInstant,
@@ -22,11 +15,16 @@ import {
 } from '../use-cases/context';
 import { loadMonthSheets } from '../use-cases/months/month-sheets';
 import { addSampleAttendance } from './sample-attendance';
+import { getSampleStartDate, listWorkdays } from './sample-calendar';
 import { SAMPLE_NAMES } from './sample-people';
-import { addSampleStaff, getEmployeeId, type SampleStaff } from './sample-staff';
+import {
+  addSampleStaff,
+  getEmployeeId,
+  type NewSampleStaff,
+  type SampleStaff,
+} from './sample-staff';
 
 const TIMEZONE = 'Europe/Prague';
-const PAST_MONTH_COUNT = 2;
 
 export interface SampleAccounts {
   emailByRole: Record<Role, string>;
@@ -35,7 +33,7 @@ export interface SampleAccounts {
 
 async function addUser(
   context: CompanyContext,
-  staff: SampleStaff,
+  staff: NewSampleStaff,
   role: Role,
   accounts: SampleAccounts,
 ): Promise<User> {
@@ -105,14 +103,13 @@ export async function createSampleCompany(
   host: HostServices,
   accounts: SampleAccounts,
 ): Promise<Company> {
-  const firstMonth = addMonths(getLocalMonth(host.clock.getNowMs(), TIMEZONE), -PAST_MONTH_COUNT);
   const company = {
     ...buildCompany(host, {
       name: 'Strojírny Vltava',
       timezone: TIMEZONE,
       erpCompanyCode: 'vltava',
     }),
-    trackingStartDate: `${firstMonth}-01`,
+    trackingStartDate: getSampleStartDate(host.clock.getNowMs(), TIMEZONE),
     defaultHasAutomaticBreak: false,
   };
   const interruptionTypes = buildDefaultInterruptionTypes(host);
@@ -133,15 +130,13 @@ export async function createSampleCompany(
       const supervisor = await addUser(context, staff, 'supervisor', accounts);
       await addUser(context, staff, 'employee', accounts);
       const terminal = await addTerminal(context);
-      const workdays = listDates(company.trackingStartDate, getToday(context)).filter(
-        date => getIsoWeekday(date) <= 5 && !isHoliday(date, []),
-      );
+      const workdays = listWorkdays(company.trackingStartDate, getToday(context), []);
       await addSampleAttendance(
         context,
         { staff, workdays, terminalId: terminal.id, getTypeId },
         supervisor.id,
       );
-      await addExportedMonth(context, staff, firstMonth, admin.id);
+      await addExportedMonth(context, staff, getMonthOfDate(company.trackingStartDate), admin.id);
     },
   );
   return company;

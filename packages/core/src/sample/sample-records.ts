@@ -13,7 +13,7 @@ const FACTORY_POSITION = { lat: 48.9745, lon: 14.4743 };
 
 export interface SampleHistory {
   staff: SampleStaff;
-  /** From the first tracked day to today. */
+  /** The days to generate, ending with today. */
   workdays: string[];
   terminalId: string;
   getTypeId(code: DefaultInterruptionCode): string;

@@ -23,9 +23,16 @@ export interface StaffMember {
 }
 
 export interface SampleStaff {
-  centres: Record<SampleCentreCode, Centre>;
   jobs: Job[];
   members: StaffMember[];
+}
+
+export interface NewSampleStaff extends SampleStaff {
+  centres: Record<SampleCentreCode, Centre>;
+}
+
+function getPersonalNo(personIndex: number): string {
+  return String(101 + personIndex).padStart(5, '0');
 }
 
 function buildEmployee(
@@ -45,7 +52,7 @@ function buildEmployee(
   };
   return {
     id: context.createId(),
-    personalNo: String(101 + index).padStart(5, '0'),
+    personalNo: getPersonalNo(index),
     name: person.name,
     photoRef: null,
     employedFrom: EMPLOYED_FROM,
@@ -66,7 +73,7 @@ function buildChip({ employee }: StaffMember, index: number): Chip {
   };
 }
 
-export async function addSampleStaff(context: CompanyContext): Promise<SampleStaff> {
+export async function addSampleStaff(context: CompanyContext): Promise<NewSampleStaff> {
   const centres = mapValues(SAMPLE_CENTRES, (name, code) => ({
     ...createItemBase(context),
     code,
@@ -88,6 +95,20 @@ export async function addSampleStaff(context: CompanyContext): Promise<SampleSta
   await repositories.employees.save(members.map(member => member.employee));
   await repositories.chips.save(members.filter(member => !member.person.isMobile).map(buildChip));
   return { centres, jobs, members };
+}
+
+/** Returns the active jobs, and the sample people that a visitor has not archived or renumbered. */
+export async function loadSampleStaff({ repositories }: CompanyContext): Promise<SampleStaff> {
+  const employees = await repositories.employees.list();
+  const members = SAMPLE_PEOPLE.flatMap((person, index) =>
+    employees
+      .filter(({ personalNo, archivedAt }) => personalNo === getPersonalNo(index) && !archivedAt)
+      .map(employee => ({ person, employee })),
+  );
+  return {
+    jobs: (await repositories.jobs.list()).filter(job => job.active && !job.deleted),
+    members,
+  };
 }
 
 export function getEmployeeId({ members }: SampleStaff, name: string): string {

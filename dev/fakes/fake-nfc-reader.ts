@@ -4,7 +4,7 @@ import type { NfcReader } from '../../src/services/nfc/nfc-reader';
 import { createEmitter } from '../../src/services/subscription';
 import type { DeviceStateStore } from './device-state';
 
-export interface FakeNfcReader extends NfcReader {
+interface FakeNfcReader extends NfcReader {
   tapChip(uid: string): void;
 }
 

@@ -27,7 +27,7 @@ export function createFakeCameraPreview(state: DeviceState, files: FakeFileSyste
 
 export function FakePositionMap({ color, style }: PositionMapProps): ReactElement {
   return (
-    <View testID="position-map" style={style}>
+    <View style={style}>
       <Svg width="100%" height="100%" viewBox="0 0 320 200" preserveAspectRatio="xMidYMid slice">
         <Rect width={320} height={200} fill="#E8EAED" />
         <Path d="M0 170C80 120 120 220 320 150" stroke="#A8D4F0" strokeWidth={16} fill="none" />

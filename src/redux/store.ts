@@ -19,7 +19,7 @@ const combinedReducer = combineSlices(settingsSlice, sessionSlice, connectionSli
 
 export type RootState = ReturnType<typeof combinedReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Runtime, UnknownAction>;
-export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,
   RootState,

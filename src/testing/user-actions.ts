@@ -3,7 +3,7 @@ import { escapeRegExp } from 'es-toolkit';
 import { DeviceEventEmitter, Modal } from 'react-native';
 
 /** Matches a label that is `label`, or that starts with `label` and a comma. */
-export function toLabelPattern(label) {
+function toLabelPattern(label) {
   return typeof label === 'string' ? new RegExp(`^${escapeRegExp(label)}(,|$)`) : label;
 }
 

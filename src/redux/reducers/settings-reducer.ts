@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@tapsheet/core/formatters';
 import type { ThemePreference } from '../../themes/colors';
 
-export interface SettingsState {
+interface SettingsState {
   /** Null follows the device. */
   language: Language | null;
   theme: ThemePreference;

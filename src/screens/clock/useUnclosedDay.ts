@@ -1,3 +1,4 @@
+import type { SyncEmployee } from '@tapsheet/core/api/sync';
 import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
 import { proposeDayFixes, type DayFix } from '@tapsheet/core/timesheet/day-fixes';
 import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
@@ -6,9 +7,8 @@ import { useNowMs } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { useCachedCatalogs, useLocalRecords } from '../../hooks/useSync';
 import { useListRequestsQuery } from '../../redux/api/supervision-endpoints';
-import type { SyncEmployee } from '@tapsheet/core/api/sync';
 
-export interface UnclosedDay {
+interface UnclosedDay {
   date: string;
   fix: DayFix;
 }

@@ -16,7 +16,7 @@ export type PayrollSheet =
   | { name: 'days'; kind: MonthDayFinding['kind'] }
   | { name: 'employee'; employeeId: string };
 
-export interface PayrollContextValue {
+interface PayrollContextValue {
   scope: MonthScope;
   payroll: PayrollOverview;
   setScope(scope: MonthScope): void;

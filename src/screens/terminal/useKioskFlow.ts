@@ -15,7 +15,7 @@ import type {
 export type RefusalReason = 'unknownChip' | 'notLoaded' | 'storageFailure';
 
 /** `attendance` is a snapshot, so that a sync cannot move the actions under a finger. */
-export type KioskView =
+type KioskView =
   | { kind: 'idle' }
   | { kind: 'punch'; attendance: EmployeeAttendance }
   | { kind: 'saved'; attendance: EmployeeAttendance; outcome: PunchOutcome }
@@ -23,7 +23,7 @@ export type KioskView =
   | { kind: 'pin'; purpose: 'menu' | 'nfcSettings' }
   | { kind: 'menu' };
 
-export interface KioskFlow {
+interface KioskFlow {
   view: KioskView;
   /** Increases with each view, so that a repeated view restarts its timeout. */
   viewKey: number;

@@ -5,7 +5,7 @@ const REFERENCE_SHORT_SIDE = 640;
 const MIN_SCALE = 0.62;
 const MAX_SCALE = 1.3;
 
-export interface TerminalLayout {
+interface TerminalLayout {
   isLandscape: boolean;
   /** Converts a size on a tablet whose short side is 640 dp to this window. */
   scaleSize(size: number): number;

@@ -12,7 +12,7 @@ import type { FileSystem, LocalFile } from '../files/file-system';
 import type { TokenStore } from '../session/token-store';
 import { isUnreachable, toApiFailure, type ApiFailure } from './api-failure';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ImageSource {
   uri: string;
@@ -26,7 +26,7 @@ export interface HttpClient {
   post<Result>(url: string, data?: object): Promise<Result>;
   put<Result>(url: string, data: object): Promise<Result>;
   patch<Result>(url: string, data: object): Promise<Result>;
-  delete<Result>(url: string, params?: object): Promise<Result>;
+  delete<Result>(url: string): Promise<Result>;
   uploadFile<Result>(
     url: string,
     fieldName: string,
@@ -36,7 +36,7 @@ export interface HttpClient {
   getImageSource(url: string): Promise<ImageSource>;
 }
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   serverUrl: string;
   callerId: string;
   adapter: AxiosAdapter;
@@ -136,7 +136,7 @@ export function createHttpClient({
     post: (url, data = {}) => sendRequest({ method: 'POST', url, data }),
     put: (url, data) => sendRequest({ method: 'PUT', url, data }),
     patch: (url, data) => sendRequest({ method: 'PATCH', url, data }),
-    delete: (url, params) => sendRequest({ method: 'DELETE', url, params }),
+    delete: url => sendRequest({ method: 'DELETE', url }),
     uploadFile: async (url, fieldName, file, config) =>
       sendRequest({
         ...config,

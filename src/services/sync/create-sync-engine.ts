@@ -16,7 +16,7 @@ import { uploadPhotos, uploadPunches } from './uploader';
 
 const EMPTY_CATALOGS: Catalogs = { centres: [], interruptionTypes: [], jobs: [] };
 
-export type SyncCallbacks = Pick<SyncContext, 'onUploaded' | 'onSettingsChanged'>;
+type SyncCallbacks = Pick<SyncContext, 'onUploaded' | 'onSettingsChanged'>;
 
 /** All terminals of a company are one owner, so setting a tablet up again keeps its punches. */
 function getQueueOwnerId({ caller, company }: AppSession): string {

@@ -11,7 +11,7 @@ export type PressRecord = Pick<
 >;
 
 /** What one press of a button stores. Both records have the same instant. */
-export interface Press {
+interface Press {
   /** The departure of a job change, or the end of an interruption that an arrival follows. */
   closingRecord?: PressRecord;
   mainRecord: PressRecord;

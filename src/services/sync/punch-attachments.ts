@@ -1,7 +1,7 @@
 import { noop, without, withTimeout } from 'es-toolkit';
 import type { SyncContext } from './sync-context';
 
-export const PHOTO_TIMEOUT_MS = 2000;
+const PHOTO_TIMEOUT_MS = 2000;
 
 /** Never rejects. Without a photo the punch keeps the `missingPhoto` flag it was stored with. */
 export async function attachPhoto(

@@ -1,4 +1,4 @@
-export interface SyncLoopOptions {
+interface SyncLoopOptions {
   /** `signal` aborts when the loop stops. */
   runTask(signal: AbortSignal): Promise<void>;
   onFailure(error: unknown, failureCount: number): void;
@@ -7,7 +7,7 @@ export interface SyncLoopOptions {
 }
 
 /** Repeats a task, and never runs it twice at the same time. */
-export interface SyncLoop {
+interface SyncLoop {
   startLoop(): void;
   stopLoop(): void;
   /** Resolves after a run that began after this call, or at once while the loop is stopped. */

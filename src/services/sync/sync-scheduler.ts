@@ -14,7 +14,7 @@ const BASE_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
 
 /** Decides when the queue is uploaded and when changes are downloaded. */
-export interface SyncScheduler {
+interface SyncScheduler {
   startSync(): Unsubscribe;
   syncNow(): Promise<void>;
   /** Uploads at once, unless the queue is waiting out a backoff. */

@@ -15,7 +15,7 @@ export interface FixOption {
 }
 
 /** The proposed values that the user can adjust. Null where an option has none. */
-export interface FixValues {
+interface FixValues {
   at: string | null;
   absenceEndDate: string | null;
 }

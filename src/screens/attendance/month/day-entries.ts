@@ -2,7 +2,7 @@ import type { DayView, MonthView } from '@tapsheet/core/api/months';
 import type { Absence } from '@tapsheet/core/model/absence';
 import { isEmployedOnDate } from '@tapsheet/core/model/employee';
 
-export type DayEntry =
+type DayEntry =
   | { kind: 'day'; day: DayView }
   /** Consecutive days with no fund and nothing to show. */
   | { kind: 'daysOff'; startDate: string; endDate: string };

@@ -21,7 +21,7 @@ interface DayHeadline {
   stripeTone: Tone;
 }
 
-export interface DayAppearance extends DayHeadline {
+interface DayAppearance extends DayHeadline {
   /** The day's balance, or the time worked so far while it is running. */
   figure: TextPart | undefined;
   notes: TextPart[];

@@ -13,7 +13,7 @@ import { findTerminalId, saveTerminalId } from '../../../services/sync/terminal-
 
 export type SetupResult = 'phoneRegistered' | 'terminalStarted' | 'rightsRefused';
 
-export interface DeviceSetup {
+interface DeviceSetup {
   /** Undefined until Android has answered. */
   adminLevel: AdminLevel | undefined;
   requestAdminRights(): Promise<AdminLevel>;

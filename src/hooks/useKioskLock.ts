@@ -1,14 +1,11 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useSyncExternalStore } from 'react';
 import type { KioskLock, KioskLockState } from '../services/kiosk/kiosk-lock';
+import { useRequiredContext } from './useRequiredContext';
 
 export const KioskLockContext = createContext<KioskLock | null>(null);
 
 export function useKioskLock(): KioskLock {
-  const kioskLock = useContext(KioskLockContext);
-  if (!kioskLock) {
-    throw new Error('useKioskLock must be called below KioskLockProvider');
-  }
-  return kioskLock;
+  return useRequiredContext(KioskLockContext, 'KioskLockContext');
 }
 
 export function useKioskLockState(): KioskLockState {

@@ -1,15 +1,12 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { Runtime } from '../services/runtime';
 import type { Services } from '../services/services';
+import { useRequiredContext } from './useRequiredContext';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
 export function useRuntime(): Runtime {
-  const runtime = useContext(RuntimeContext);
-  if (!runtime) {
-    throw new Error('useRuntime must be called below RuntimeContext');
-  }
-  return runtime;
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
 }
 
 export function useServices(): Services {

@@ -1,5 +1,5 @@
 import type { SyncRecord } from '@tapsheet/core/api/sync';
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useSyncExternalStore } from 'react';
 import type {
   Catalogs,
   EmployeeAttendance,
@@ -8,16 +8,13 @@ import type {
   SyncStatus,
 } from '../services/sync/sync-engine';
 import { useNowMs } from './useNow';
+import { useRequiredContext } from './useRequiredContext';
 
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
 /** For event handlers. The component does not re-render when the engine's data changes. */
 export function useSyncEngine(): SyncEngine {
-  const engine = useContext(SyncEngineContext);
-  if (!engine) {
-    throw new Error('useSyncEngine must be called while a session exists');
-  }
-  return engine;
+  return useRequiredContext(SyncEngineContext, 'SyncEngineContext');
 }
 
 /** For reading during a render. The component re-renders when the engine's data changes. */

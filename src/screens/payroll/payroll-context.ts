@@ -1,5 +1,6 @@
 import type { MonthDayFinding, MonthScope, PayrollOverview } from '@tapsheet/core/api/payroll';
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 
 export type PayrollSheet =
   | {
@@ -27,9 +28,5 @@ interface PayrollContextValue {
 export const PayrollContext = createContext<PayrollContextValue | null>(null);
 
 export function usePayrollContext(): PayrollContextValue {
-  const value = useContext(PayrollContext);
-  if (!value) {
-    throw new Error('usePayrollContext must be called inside PayrollContext');
-  }
-  return value;
+  return useRequiredContext(PayrollContext, 'PayrollContext');
 }

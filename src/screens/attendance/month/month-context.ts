@@ -1,6 +1,7 @@
 import type { MonthView, RecordView } from '@tapsheet/core/api/months';
 import type { Absence } from '@tapsheet/core/model/absence';
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../../../hooks/useRequiredContext';
 
 export type MonthAction =
   | { kind: 'fixDay' | 'addRecord' | 'addAbsence'; date: string }
@@ -24,9 +25,5 @@ export interface MonthContextValue {
 export const MonthContext = createContext<MonthContextValue | null>(null);
 
 export function useMonthContext(): MonthContextValue {
-  const value = useContext(MonthContext);
-  if (!value) {
-    throw new Error('useMonthContext must be called below MonthContext');
-  }
-  return value;
+  return useRequiredContext(MonthContext, 'MonthContext');
 }

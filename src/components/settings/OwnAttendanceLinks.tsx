@@ -14,8 +14,7 @@ export function OwnAttendanceLinks(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role, employeeId } = useUser();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsentCount = pendingCount + failedCount;
+  const { unsentCount, failedCount } = useSyncStatus();
   const isManager = role !== 'employee';
   if (employeeId === null) {
     return null;

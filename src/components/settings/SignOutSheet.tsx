@@ -10,8 +10,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const count = pendingCount + failedCount;
+  const { unsentCount } = useSyncStatus();
   return (
     <ConfirmSheet
       title={t('settings.signOutTitle')}
@@ -21,11 +20,11 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       onConfirm={() => dispatch(signOut())}
       onClose={onClose}
     >
-      {count > 0 && (
+      {unsentCount > 0 && (
         <Notice
           tone="warning"
           icon={CloudUpload}
-          message={t('settings.signOutWarning', { count })}
+          message={t('settings.signOutWarning', { count: unsentCount })}
         />
       )}
     </ConfirmSheet>

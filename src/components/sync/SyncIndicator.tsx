@@ -15,7 +15,7 @@ export function SyncIndicator(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const { pendingCount, failedCount, unsentCount } = useSyncStatus();
 
   function describeStatus(): Appearance {
     if (failedCount > 0) {
@@ -32,7 +32,7 @@ export function SyncIndicator(): ReactElement {
   return (
     <IconButton
       {...describeStatus()}
-      badgeCount={pendingCount + failedCount}
+      badgeCount={unsentCount}
       onPress={() => navigation.navigate('SyncQueue')}
     />
   );

@@ -59,7 +59,7 @@ export function SyncQueueList(): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const engine = useSubscribedSyncEngine();
-  const { pendingCount, failedCount } = engine.getStatus();
+  const { unsentCount, failedCount } = engine.getStatus();
   const items = engine.listQueueItems();
   const lastSyncMs = engine.getLastSyncMs();
 
@@ -69,7 +69,7 @@ export function SyncQueueList(): ReactElement {
       getKey={item => item.record.id}
       renderRow={item => <QueueItemRow item={item} />}
       onRefresh={engine.syncNow}
-      header={pendingCount + failedCount > 0 && <QueueHeader items={items} />}
+      header={unsentCount > 0 && <QueueHeader items={items} />}
       footer={
         lastSyncMs !== null && (
           <Text variant="caption" tone="neutral" align="center">

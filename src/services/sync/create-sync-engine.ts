@@ -83,10 +83,13 @@ export function createSyncEngine(
 
   function buildStatus(): SyncStatus {
     const unreadableCount = queue.listUnreadableIds().length;
+    const pendingCount = queue.countEntries('pending');
+    const failedCount = queue.countEntries('failed') + unreadableCount;
     return {
       hasData: cache.getCompanyEntry() !== undefined,
-      pendingCount: queue.countEntries('pending'),
-      failedCount: queue.countEntries('failed') + unreadableCount,
+      pendingCount,
+      failedCount,
+      unsentCount: pendingCount + failedCount,
       unreadableCount,
       downloadFailureCode: scheduler.getDownloadFailureCode(),
     };

@@ -58,6 +58,8 @@ export interface SyncStatus {
   pendingCount: number;
   /** Includes `unreadableCount`. */
   failedCount: number;
+  /** `pendingCount` plus `failedCount`. */
+  unsentCount: number;
   /** Stored punches that are damaged and cannot be sent. */
   unreadableCount: number;
   /** Why the last download failed; null after a success. */

@@ -25,10 +25,9 @@ export function AdminMenuSheet({ onClose }: { onClose: () => void }): ReactEleme
   const { t } = useTranslation();
   const isDemo = useIsDemo();
   const kioskLock = useKioskLock();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const { unsentCount } = useSyncStatus();
   const [page, setPage] = useState<'menu' | 'queue' | ExitKind>('menu');
   const suspension = useAsyncAction(() => kioskLock.suspendLock().then(onClose));
-  const unsentCount = pendingCount + failedCount;
 
   useTimeout(onClose, MENU_TIMEOUT_MS);
 

@@ -18,17 +18,13 @@ const storedMonthSchema = z.object({
   fulfilledTimeStamp: z.number(),
 });
 
-interface OwnMonthQuery extends QueryState<MonthView> {
-  refetch(): PromiseLike<unknown>;
-}
-
 function removeOldestMonths(store: KeyValueStore, employeeId: string): void {
   const keys = store.getAllKeys().filter(key => key.startsWith(employeeId));
   keys.sort().slice(0, -MAX_STORED_MONTH_COUNT).forEach(store.removeKey);
 }
 
 /** Loads the signed-in employee's month, and keeps a copy that serves offline after a restart. */
-export function useOwnMonthQuery(month: string): OwnMonthQuery {
+export function useOwnMonthQuery(month: string): QueryState<MonthView> {
   const employeeId = requireOwnEmployeeId(useSession().caller);
   const store = useServices().storage.openStore('months');
   const query = useGetEmployeeMonthQuery({ employeeId, month });

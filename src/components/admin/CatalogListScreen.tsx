@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import type { Appearance } from '../attendance/record-appearance';
 import { QueryView, type QueryState } from '../feedback/QueryView';
 import { Screen } from '../layout/Screen';
-import type { RefreshHandler } from '../layout/usePullToRefresh';
 import { IconBadge } from '../lists/IconBadge';
 import { ListRow } from '../lists/ListRow';
 import { SearchableList } from './SearchableList';
@@ -23,7 +22,7 @@ interface ItemDescription extends Appearance {
 interface CatalogListScreenProps<Item> {
   catalogName: CatalogName;
   icon: LucideIcon;
-  query: QueryState<ItemList<Item>> & { refetch: RefreshHandler };
+  query: QueryState<ItemList<Item>>;
   describeItem?: (item: Item) => Partial<ItemDescription>;
   /** Gets no `item` for a new one. */
   onOpenForm: (item?: Item) => void;

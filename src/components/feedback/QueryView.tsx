@@ -18,7 +18,7 @@ export interface QueryState<Data> {
   error?: unknown;
   isFetching: boolean;
   fulfilledTimeStamp?: number;
-  refetch(): unknown;
+  refetch(): PromiseLike<unknown>;
 }
 
 interface QueryViewProps<Data> {

@@ -1,14 +1,10 @@
 import type { QueryState } from './QueryView';
 
-interface CombinedQuery<Data> extends QueryState<Data> {
-  refetch(): Promise<unknown>;
-}
-
 /** Gives a `QueryView` one state that has data once both queries have. */
 export function combineQueries<First, Second>(
   first: QueryState<First>,
   second: QueryState<Second>,
-): CombinedQuery<[First, Second]> {
+): QueryState<[First, Second]> {
   return {
     currentData:
       first.currentData === undefined || second.currentData === undefined

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useColors } from '../../themes/theme-context';
 
 export type RefreshHandler = () => PromiseLike<unknown>;
@@ -9,22 +10,12 @@ export function usePullToRefresh(
   onRefresh: RefreshHandler | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const colors = useColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    try {
-      await onRefresh?.();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
+  const refreshAction = useAsyncAction(async () => onRefresh?.());
   return (
     onRefresh && (
       <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        refreshing={refreshAction.isRunning}
+        onRefresh={refreshAction.runAction}
         colors={[colors.toneText.success]}
         progressBackgroundColor={colors.raisedSurface}
       />

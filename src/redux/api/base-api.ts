@@ -12,6 +12,7 @@ export const baseApi = createApi({
   // Attendance covers everything that is derived from records: months, presence and checks.
   tagTypes: [
     'Attendance',
+    'Attention',
     'Calendar',
     'Catalog',
     'Chip',

@@ -21,7 +21,7 @@ export const {
   useReviewAttentionItemsMutation,
   useGetCarriedBalanceQuery,
   useAdjustBalanceMutation,
-} = baseApi.enhanceEndpoints({ addTagTypes: ['Attention'] }).injectEndpoints({
+} = baseApi.injectEndpoints({
   endpoints: build => ({
     listPresence: build.query({
       queryFn: callApi(api => api.listPresence()),

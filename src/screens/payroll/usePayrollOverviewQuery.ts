@@ -8,12 +8,8 @@ import {
 
 const PROGRESS_INTERVAL_MS = 1_500;
 
-interface PayrollQuery extends QueryState<PayrollOverview> {
-  refetch(): PromiseLike<unknown>;
-}
-
 /** During an export, polls only its progress and reloads the month when that changes. */
-export function usePayrollOverviewQuery(scope: MonthScope): PayrollQuery {
+export function usePayrollOverviewQuery(scope: MonthScope): QueryState<PayrollOverview> {
   const query = useGetPayrollOverviewQuery(scope);
   const { refetch } = query;
   const pendingCount = query.currentData?.progress.pendingCount ?? 0;

@@ -5,6 +5,7 @@ import { requestLogin } from '../services/api/account-api';
 import type { DemoRole } from '../services/demo/demo-callers';
 import type { Runtime } from '../services/runtime';
 import { getCallerId, isDemoSession, type AppSession } from '../services/session/session';
+import { removeCachedMonths } from '../services/storage/month-cache';
 import { baseApi } from './api/base-api';
 import { sessionEnded, sessionStarted } from './reducers/session-reducer';
 import { settingsChanged } from './reducers/settings-reducer';
@@ -86,7 +87,7 @@ export function signOut(): AppThunk {
   return async (dispatch, getState, runtime) => {
     const session = getState().session.current;
     dispatch(sessionEnded());
-    runtime.services.storage.openStore('months').removeAllKeys();
+    removeCachedMonths(runtime.services.storage);
     if (session) {
       await discardTokens(runtime, session);
     }

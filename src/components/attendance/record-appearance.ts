@@ -3,7 +3,8 @@ import {
   DEFAULT_INTERRUPTION_TYPES,
   type DefaultInterruptionCode,
 } from '@tapsheet/core/model/default-interruption-types';
-import type { RecordType } from '@tapsheet/core/model/record';
+import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import type { PunchAction } from '@tapsheet/core/timesheet/next-actions';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
@@ -42,11 +43,19 @@ function findTranslatedCode(type: InterruptionType): DefaultInterruptionCode | u
   )?.code;
 }
 
-export function getInterruptionTone({ countsAsWork, paid }: InterruptionType): Tone {
-  if (countsAsWork) {
+export function findInterruptionType(
+  interruptionTypes: readonly InterruptionType[],
+  id: string | null | undefined,
+): InterruptionType | undefined {
+  return interruptionTypes.find(type => type.id === id);
+}
+
+/** Time without an interruption `type` is work. */
+export function getSegmentTone(type: InterruptionType | undefined): Tone {
+  if (!type || type.countsAsWork) {
     return 'success';
   }
-  return paid ? 'info' : 'warning';
+  return type.paid ? 'info' : 'warning';
 }
 
 export function describeInterruptionType(
@@ -60,7 +69,7 @@ export function describeInterruptionType(
   return {
     label: code ? t(`common.interruptionTypes.${code}.name`) : type.name,
     icon: ICON_BY_CODE.get(type.code) ?? CirclePause,
-    tone: getInterruptionTone(type),
+    tone: getSegmentTone(type),
   };
 }
 
@@ -75,10 +84,11 @@ function getEndLabel(t: TFunction, type: InterruptionType | undefined): string {
 /** The label, icon and colour of a record, or of the action that creates it. */
 export function describeRecord(
   t: TFunction,
-  recordType: RecordType,
-  interruptionType?: InterruptionType,
+  record: PunchAction,
+  interruptionTypes: readonly InterruptionType[],
 ): Appearance {
-  switch (recordType) {
+  const interruptionType = findInterruptionType(interruptionTypes, record.interruptionTypeId);
+  switch (record.type) {
     case 'arrival':
       return { label: t('common.recordTypes.arrival'), icon: LogIn, tone: 'success' };
     case 'departure':
@@ -91,7 +101,7 @@ export function describeRecord(
 }
 
 export function getBalanceTone(balanceH: number): Tone {
-  const minutes = Math.round(balanceH * 60);
+  const minutes = Math.round(balanceH * HOUR_MINUTES);
   if (minutes === 0) {
     return 'neutral';
   }

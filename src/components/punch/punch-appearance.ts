@@ -6,22 +6,12 @@ import type { TFunction } from 'i18next';
 import type { ThemeColors, Tone } from '../../themes/colors';
 import {
   describeInterruptionType,
-  describeRecord,
+  findInterruptionType,
   TONE_BY_PRESENCE,
-  type Appearance,
 } from '../attendance/record-appearance';
 
 export function getActionKey({ type, interruptionTypeId }: PunchAction): string {
   return `${type}/${interruptionTypeId}`;
-}
-
-export function describeAction(
-  t: TFunction,
-  action: PunchAction,
-  interruptionTypes: InterruptionType[],
-): Appearance {
-  const interruptionType = interruptionTypes.find(({ id }) => id === action.interruptionTypeId);
-  return describeRecord(t, action.type, interruptionType);
 }
 
 /** "At work since 07:58", "Break since 12:02" or "Not at work". */
@@ -32,7 +22,7 @@ export function describePunchState(
   interruptionTypes: InterruptionType[],
 ): { label: string; tone: Tone } {
   const tone = TONE_BY_PRESENCE[state.presence];
-  const interruptionType = interruptionTypes.find(({ id }) => id === state.interruptionTypeId);
+  const interruptionType = findInterruptionType(interruptionTypes, state.interruptionTypeId);
   const name = describeInterruptionType(t, interruptionType).label;
   const time = state.sinceMs === null ? '' : formatTime(state.sinceMs);
   return { label: t(`terminal.punch.${state.presence}`, { name, time }), tone };

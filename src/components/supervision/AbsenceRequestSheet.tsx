@@ -4,9 +4,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useToday } from '../../hooks/useNow';
-import { useListInterruptionTypesQuery } from '../../redux/api/catalog-endpoints';
-import { describeInterruptionType } from '../attendance/record-appearance';
+import { describeInterruptionType, findInterruptionType } from '../attendance/record-appearance';
 import { FormField, FormTextField } from '../forms/FormField';
 import { FormSheet } from '../forms/FormSheet';
 import { useZodForm } from '../forms/useZodForm';
@@ -41,7 +41,7 @@ export function AbsenceRequestSheet({
   const { t } = useTranslation();
   const today = useToday();
   const sendRequest = useSendRequest();
-  const { data: typeList } = useListInterruptionTypesQuery();
+  const interruptionTypes = useInterruptionTypes();
   const form = useZodForm(formSchema, {
     interruptionTypeId: initialValues.interruptionTypeId ?? null,
     startDate: initialValues.startDate ?? today,
@@ -53,7 +53,7 @@ export function AbsenceRequestSheet({
 
   // The edit log needs a reason, and the type's name is enough of one for a holiday.
   function submitRequest({ note, ...change }: z.output<typeof formSchema>): Promise<void> {
-    const type = typeList?.items.find(({ id }) => id === change.interruptionTypeId);
+    const type = findInterruptionType(interruptionTypes, change.interruptionTypeId);
     const reason = note ?? describeInterruptionType(t, type).label;
     return sendRequest({ ...change, kind: 'absence', reason });
   }

@@ -64,7 +64,7 @@ export function CorrectionRequestSheet({
     reason: t(`supervision.request.${recordId ? 'wrongRecordReason' : 'missingRecordReason'}`),
   });
   const values = form.watch();
-  const recordLabel = `${describeRecord(t, initialType).label} ${getLocalTime(initialMs, timezone)}`;
+  const recordLabel = `${t(`common.recordTypes.${initialType}`)} ${getLocalTime(initialMs, timezone)}`;
   const typeOptions = recordTypeSchema.options.map(value => ({
     value,
     label: t(`common.recordTypes.${value}`),
@@ -103,7 +103,7 @@ export function CorrectionRequestSheet({
             {field => (
               <SelectField
                 label={t('supervision.request.record')}
-                icon={describeRecord(t, field.value).icon}
+                icon={describeRecord(t, values, []).icon}
                 options={typeOptions}
                 {...field}
               />

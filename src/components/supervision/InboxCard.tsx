@@ -1,4 +1,5 @@
 import type { InboxItem } from '@tapsheet/core/api/approvals';
+import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import { getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,15 +19,14 @@ import { DecisionButtons } from './DecisionButtons';
 import { getRequestDates } from './request-dates';
 import { RequestEffectView } from './RequestEffectView';
 import { RequestSummary } from './RequestSummary';
-import type { InterruptionTypeLookup } from './useInterruptionTypeLookup';
 
 interface InboxCardProps {
   item: InboxItem;
-  findType: InterruptionTypeLookup;
+  interruptionTypes: InterruptionType[];
   onReject: () => void;
 }
 
-export function InboxCard({ item, findType, onReject }: InboxCardProps): ReactElement {
+export function InboxCard({ item, interruptionTypes, onReject }: InboxCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatDateTime } = useFormatters();
   const navigation = useAppNavigation();
@@ -47,15 +47,11 @@ export function InboxCard({ item, findType, onReject }: InboxCardProps): ReactEl
       />
       <Divider />
       <Card>
-        <RequestSummary request={request} findType={findType} />
+        <RequestSummary request={request} interruptionTypes={interruptionTypes} />
         {currentRecord && !isDeletion && (
           <Text variant="caption" tone="warning">
             {t('supervision.inbox.currentRecord', {
-              label: describeRecord(
-                t,
-                currentRecord.type,
-                findType(currentRecord.interruptionTypeId),
-              ).label,
+              label: describeRecord(t, currentRecord, interruptionTypes).label,
               time: formatDateTime(currentRecord.at),
             })}
           </Text>

@@ -1,4 +1,5 @@
 import type { ApprovalRequest, ApprovalState } from '@tapsheet/core/model/approval-request';
+import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -8,7 +9,6 @@ import { Card } from '../layout/Card';
 import { Badge } from '../lists/Badge';
 import { Text } from '../text/Text';
 import { RequestSummary } from './RequestSummary';
-import type { InterruptionTypeLookup } from './useInterruptionTypeLookup';
 
 const TONE_BY_STATE: Record<ApprovalState, Tone> = {
   open: 'warning',
@@ -19,11 +19,15 @@ const TONE_BY_STATE: Record<ApprovalState, Tone> = {
 
 interface OwnRequestCardProps {
   request: ApprovalRequest;
-  findType: InterruptionTypeLookup;
+  interruptionTypes: InterruptionType[];
   onCancel: () => void;
 }
 
-export function OwnRequestCard({ request, findType, onCancel }: OwnRequestCardProps): ReactElement {
+export function OwnRequestCard({
+  request,
+  interruptionTypes,
+  onCancel,
+}: OwnRequestCardProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { state, decisionNote } = request;
@@ -32,7 +36,7 @@ export function OwnRequestCard({ request, findType, onCancel }: OwnRequestCardPr
     <Card stripeTone={tone}>
       <RequestSummary
         request={request}
-        findType={findType}
+        interruptionTypes={interruptionTypes}
         badge={<Badge label={t(`supervision.request.states.${state}`)} tone={tone} />}
       />
       {decisionNote !== null && (

@@ -3,13 +3,13 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useToday } from '../../hooks/useNow';
 import { useColors } from '../../themes/theme-context';
 import { radius, sizes, spacing } from '../../themes/tokens';
 import { usePullToRefresh, type RefreshHandler } from '../layout/usePullToRefresh';
 import { Text } from '../text/Text';
 import { PresenceTile } from './PresenceTile';
-import { useInterruptionTypeLookup } from './useInterruptionTypeLookup';
 
 const MIN_TILE_WIDTH = 108;
 
@@ -44,7 +44,7 @@ export function PresenceGrid({
   const { t } = useTranslation();
   const colors = useColors();
   const today = useToday();
-  const findType = useInterruptionTypeLookup();
+  const interruptionTypes = useInterruptionTypes();
   const columnCount = useColumnCount();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
@@ -72,7 +72,7 @@ export function PresenceGrid({
         >
           {rowItems.map(item => (
             <View key={item.employeeId} style={{ width: `${100 / columnCount}%` }}>
-              <PresenceTile item={item} today={today} findType={findType} />
+              <PresenceTile item={item} today={today} interruptionTypes={interruptionTypes} />
             </View>
           ))}
         </View>

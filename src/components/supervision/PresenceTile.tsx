@@ -1,4 +1,5 @@
 import type { PresenceItem } from '@tapsheet/core/api/presence';
+import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import { getIsoWeekday, getLocalDate, getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -8,12 +9,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import { radius, spacing } from '../../themes/tokens';
-import { describeInterruptionType } from '../attendance/record-appearance';
+import { describeInterruptionType, findInterruptionType } from '../attendance/record-appearance';
 import { Touchable } from '../buttons/Touchable';
 import { Avatar } from '../lists/Avatar';
 import { Text } from '../text/Text';
 import { getPresenceStatus, TONE_BY_PRESENCE_STATUS } from './presence-status';
-import type { InterruptionTypeLookup } from './useInterruptionTypeLookup';
 
 /** How long an absence lasts, or since when any other status holds. */
 function useTimeText(item: PresenceItem, today: string): string | undefined {
@@ -42,10 +42,10 @@ function useTimeText(item: PresenceItem, today: string): string | undefined {
 interface PresenceTileProps {
   item: PresenceItem;
   today: string;
-  findType: InterruptionTypeLookup;
+  interruptionTypes: InterruptionType[];
 }
 
-export function PresenceTile({ item, today, findType }: PresenceTileProps): ReactElement {
+export function PresenceTile({ item, today, interruptionTypes }: PresenceTileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const timeText = useTimeText(item, today);
@@ -53,7 +53,7 @@ export function PresenceTile({ item, today, findType }: PresenceTileProps): Reac
   const status = getPresenceStatus(item);
   const tone = TONE_BY_PRESENCE_STATUS[status];
   const typeId = status === 'absent' ? item.absence?.interruptionTypeId : item.interruptionTypeId;
-  const type = findType(typeId ?? null);
+  const type = findInterruptionType(interruptionTypes, typeId);
   const statusText = type
     ? describeInterruptionType(t, type).label
     : t(`supervision.presence.statuses.${status}`);

@@ -1,4 +1,5 @@
 import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
+import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,11 +7,14 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../themes/tokens';
-import { describeInterruptionType, describeRecord } from '../attendance/record-appearance';
+import {
+  describeInterruptionType,
+  describeRecord,
+  findInterruptionType,
+} from '../attendance/record-appearance';
 import { IconBadge } from '../lists/IconBadge';
 import { Text } from '../text/Text';
 import { getRequestDates } from './request-dates';
-import type { InterruptionTypeLookup } from './useInterruptionTypeLookup';
 
 /** The request's day or days, with the year unless it is the current one. */
 function useDateText(request: ApprovalRequest): string {
@@ -26,20 +30,24 @@ function useDateText(request: ApprovalRequest): string {
 
 interface RequestSummaryProps {
   request: ApprovalRequest;
-  findType: InterruptionTypeLookup;
+  interruptionTypes: InterruptionType[];
   badge?: ReactNode;
 }
 
 /** What a request asks for, and why. Put it in a `Card`. */
-export function RequestSummary({ request, findType, badge }: RequestSummaryProps): ReactElement {
+export function RequestSummary({
+  request,
+  interruptionTypes,
+  badge,
+}: RequestSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const dateText = useDateText(request);
-  const type = findType(request.interruptionTypeId);
+  const type = findInterruptionType(interruptionTypes, request.interruptionTypeId);
   const { label, icon, tone } =
     request.kind === 'absence'
       ? describeInterruptionType(t, type)
-      : describeRecord(t, request.type, type);
+      : describeRecord(t, request, interruptionTypes);
 
   function getTitle(): string {
     if (request.kind === 'correction') {

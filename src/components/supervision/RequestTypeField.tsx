@@ -1,7 +1,7 @@
 import { BREAK_CODE } from '@tapsheet/core/model/catalog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListInterruptionTypesQuery } from '../../redux/api/catalog-endpoints';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { describeInterruptionType } from '../attendance/record-appearance';
 import { SelectField } from '../inputs/SelectField';
 import { IconBadge } from '../lists/IconBadge';
@@ -16,8 +16,7 @@ interface RequestTypeFieldProps {
 /** Chooses an active interruption type, or keeps the current one. */
 export function RequestTypeField({ hasBreak, ...field }: RequestTypeFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { data } = useListInterruptionTypesQuery();
-  const options = (data?.items ?? [])
+  const options = useInterruptionTypes()
     .filter(type => type.active || type.id === field.value)
     .filter(type => hasBreak || type.code !== BREAK_CODE)
     .map(type => {

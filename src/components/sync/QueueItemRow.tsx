@@ -48,8 +48,7 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactElement {
   const isTerminal = useSession().caller.kind === 'terminal';
   const { record, isUploaded, failureCode } = item;
   const { interruptionTypes } = engine.getCatalogs();
-  const interruptionType = interruptionTypes.find(({ id }) => id === record.interruptionTypeId);
-  const { label, icon, tone } = describeRecord(t, record.type, interruptionType);
+  const { label, icon, tone } = describeRecord(t, record, interruptionTypes);
   const time = formatDateTime(record.at);
   const name = engine.findEmployee(record.employeeId)?.name ?? t('sync.unknownEmployee');
   const pendingLabel = t(isUploaded ? 'sync.photoPending' : 'sync.pending');

@@ -33,8 +33,7 @@ export function RejectedRecordRow({
   const [applyRecord, { isLoading, error }] = useApplyRejectedRecordMutation();
   const [dismissRecord] = useDismissRejectedRecordMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const interruptionType = interruptionTypes.find(type => type.id === record.interruptionTypeId);
-  const { label, icon, tone } = describeRecord(t, record.type, interruptionType);
+  const { label, icon, tone } = describeRecord(t, record, interruptionTypes);
   const description = `${label} · ${formatDateTime(record.at)}`;
 
   return (

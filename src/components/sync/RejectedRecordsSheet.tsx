@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListInterruptionTypesQuery } from '../../redux/api/catalog-endpoints';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useListRejectedRecordsQuery } from '../../redux/api/rejected-record-endpoints';
 import { EmptyState } from '../feedback/EmptyState';
 import { QueryView } from '../feedback/QueryView';
@@ -23,7 +23,7 @@ export function RejectedRecordsSheet({
 }: RejectedRecordsSheetProps): ReactElement {
   const { t } = useTranslation();
   const query = useListRejectedRecordsQuery();
-  const interruptionTypes = useListInterruptionTypesQuery().data?.items ?? [];
+  const interruptionTypes = useInterruptionTypes();
   const rejections = (query.currentData?.items ?? []).filter(
     ({ id }) => recordIds?.includes(id) ?? true,
   );

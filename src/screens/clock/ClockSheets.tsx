@@ -3,10 +3,11 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeRecord } from '../../components/attendance/record-appearance';
 import { IconBadge } from '../../components/lists/IconBadge';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { describeAction, getActionKey } from '../../components/punch/punch-appearance';
+import { getActionKey } from '../../components/punch/punch-appearance';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { Sheet } from '../../components/sheets/Sheet';
@@ -29,7 +30,7 @@ function ActionSheet({ flow, actions }: { flow: ClockFlow; actions: PunchAction[
     <Sheet title={t('clock.moreTitle')} onClose={flow.closeSheet}>
       <RowGroup>
         {actions.map(action => {
-          const { label, icon, tone } = describeAction(t, action, interruptionTypes);
+          const { label, icon, tone } = describeRecord(t, action, interruptionTypes);
           return (
             <ListRow
               key={getActionKey(action)}
@@ -47,7 +48,7 @@ function ActionSheet({ flow, actions }: { flow: ClockFlow; actions: PunchAction[
 
 function HolidaySheet({ flow, action }: { flow: ClockFlow; action: PunchAction }): ReactElement {
   const { t } = useTranslation();
-  const { label, tone } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
+  const { label, tone } = describeRecord(t, action, useCachedCatalogs().interruptionTypes);
   return (
     <Sheet title={label} onClose={flow.closeSheet}>
       <RowGroup>
@@ -120,11 +121,11 @@ export function ClockSheets({ flow, attendance }: ClockSheetsProps): ReactElemen
       return (
         <ConfirmSheet
           title={t('terminal.punch.alreadySaved', {
-            action: describeAction(t, sheet.recentPunch, interruptionTypes).label,
+            action: describeRecord(t, sheet.recentPunch, interruptionTypes).label,
             time: formatTime(sheet.recentPunch.at),
           })}
           message={t('clock.repeatMessage')}
-          confirmLabel={describeAction(t, sheet.action, interruptionTypes).label}
+          confirmLabel={describeRecord(t, sheet.action, interruptionTypes).label}
           onConfirm={() => flow.startPunch(sheet.action)}
           onClose={closeSheet}
         />

@@ -3,8 +3,9 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { describeRecord } from '../../components/attendance/record-appearance';
 import { Touchable } from '../../components/buttons/Touchable';
-import { describeAction, getPrimaryActionColors } from '../../components/punch/punch-appearance';
+import { getPrimaryActionColors } from '../../components/punch/punch-appearance';
 import { Text } from '../../components/text/Text';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -24,7 +25,7 @@ interface PunchButtonProps {
 export function PunchButton({ action, onPress }: PunchButtonProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { label, icon: Icon } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
+  const { label, icon: Icon } = describeRecord(t, action, useCachedCatalogs().interruptionTypes);
   const { backgroundColor, color } = getPrimaryActionColors(useColors(), action);
   const isCompactHeight = useIsCompactHeight();
   const diameter =

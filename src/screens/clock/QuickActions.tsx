@@ -4,11 +4,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Appearance } from '../../components/attendance/record-appearance';
+import {
+  describeRecord,
+  findInterruptionType,
+  type Appearance,
+} from '../../components/attendance/record-appearance';
 import { Button } from '../../components/buttons/Button';
 import { Touchable } from '../../components/buttons/Touchable';
 import { IconBadge } from '../../components/lists/IconBadge';
-import { describeAction, getActionKey } from '../../components/punch/punch-appearance';
+import { getActionKey } from '../../components/punch/punch-appearance';
 import { Text } from '../../components/text/Text';
 import { useCachedCatalogs } from '../../hooks/useSync';
 import { useColors } from '../../themes/theme-context';
@@ -62,7 +66,7 @@ export function QuickActions({
   const { interruptionTypes } = useCachedCatalogs();
 
   function getSortKey({ interruptionTypeId }: PunchAction): number {
-    const code = interruptionTypes.find(({ id }) => id === interruptionTypeId)?.code;
+    const code = findInterruptionType(interruptionTypes, interruptionTypeId)?.code;
     return code === undefined || PREFERRED_CODES.includes(code) ? 0 : 1;
   }
 
@@ -83,7 +87,7 @@ export function QuickActions({
       {sortedActions.slice(0, QUICK_ACTION_COUNT).map(action => (
         <QuickTile
           key={getActionKey(action)}
-          {...describeAction(t, action, interruptionTypes)}
+          {...describeRecord(t, action, interruptionTypes)}
           onPress={() => onSelect(action)}
         />
       ))}

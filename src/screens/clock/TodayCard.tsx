@@ -1,11 +1,13 @@
 import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
-import { indexTypesById } from '@tapsheet/core/timesheet/segment-types';
 import { getDurationMinutes } from '@tapsheet/core/timesheet/shift-segments';
 import type { TodayFigures } from '@tapsheet/core/timesheet/today';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeInterruptionType } from '../../components/attendance/record-appearance';
+import {
+  findInterruptionType,
+  getSegmentTone,
+} from '../../components/attendance/record-appearance';
 import { SegmentBar, stackSegments } from '../../components/attendance/SegmentBar';
 import { Card } from '../../components/layout/Card';
 import { Badge } from '../../components/lists/Badge';
@@ -19,14 +21,12 @@ import { spacing } from '../../themes/tokens';
 
 /** The day's segments end to end, followed by an empty track for the rest of the fund. */
 function ProgressBar({ today }: { today: TodayFigures }): ReactElement {
-  const { t } = useTranslation();
-  const typesById = indexTypesById(useCachedCatalogs().interruptionTypes);
+  const { interruptionTypes } = useCachedCatalogs();
   const segments = stackSegments(
-    today.segments.map(segment => {
-      const type = typesById.get(segment.interruptionTypeId);
-      const tone = type ? describeInterruptionType(t, type).tone : 'success';
-      return { length: getDurationMinutes(segment), tone };
-    }),
+    today.segments.map(segment => ({
+      length: getDurationMinutes(segment),
+      tone: getSegmentTone(findInterruptionType(interruptionTypes, segment.interruptionTypeId)),
+    })),
   );
   const totalMinutes = (segments.at(-1)?.end ?? 0) + Math.max(0, -today.balanceMinutes);
   return <SegmentBar segments={segments} max={Math.max(1, totalMinutes)} />;

@@ -10,11 +10,10 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Appearance } from '../../components/attendance/record-appearance';
+import { describeRecord, type Appearance } from '../../components/attendance/record-appearance';
 import { IconBadge } from '../../components/lists/IconBadge';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { describeAction } from '../../components/punch/punch-appearance';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCachedCatalogs } from '../../hooks/useSync';
@@ -39,7 +38,7 @@ function RecordRow({ record, changesJob }: RecordRowProps): ReactElement {
   const job = jobs.find(({ id }) => id === record.jobId);
   const { label, icon, tone }: Appearance = changesJob
     ? { label: t('clock.jobChange'), icon: ClipboardList, tone: 'success' }
-    : describeAction(t, record, interruptionTypes);
+    : describeRecord(t, record, interruptionTypes);
   const { icon: SyncIcon, tone: syncTone } = APPEARANCE_BY_SYNC_STATE[record.syncState];
   const syncLabel = t(`clock.syncStates.${record.syncState}`);
   return (

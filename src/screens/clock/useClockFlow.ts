@@ -2,8 +2,11 @@ import type { SyncRecord } from '@tapsheet/core/api/sync';
 import { startsWork, type PunchAction } from '@tapsheet/core/timesheet/next-actions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  describeRecord,
+  findInterruptionType,
+} from '../../components/attendance/record-appearance';
 import { showErrorToast, showSuccessToast } from '../../components/feedback/toasts';
-import { describeAction } from '../../components/punch/punch-appearance';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useRuntime';
@@ -51,7 +54,7 @@ export function useClockFlow(employeeId: string, permissions: PunchPermissions):
     const action =
       request.action === 'changeJob'
         ? t('clock.jobChange')
-        : describeAction(t, record, interruptionTypes).label;
+        : describeRecord(t, record, interruptionTypes).label;
     const key = status === 'saved' ? 'clock.saved' : 'terminal.punch.alreadySaved';
     haptics.playPattern('success');
     showSuccessToast(t(key, { action, time: formatTime(record.at) }));
@@ -92,7 +95,7 @@ export function useClockFlow(employeeId: string, permissions: PunchPermissions):
   }
 
   function selectAction(action: PunchAction): void {
-    const interruptionType = interruptionTypes.find(({ id }) => id === action.interruptionTypeId);
+    const interruptionType = findInterruptionType(interruptionTypes, action.interruptionTypeId);
     if (action.type === 'interruptionStart' && interruptionType?.code === 'HOLIDAY') {
       showSheet({ kind: 'holiday', action });
     } else {

@@ -9,14 +9,14 @@ import { Screen } from '../../components/layout/Screen';
 import { CardGrid } from '../../components/lists/CardGrid';
 import { InboxCard } from '../../components/supervision/InboxCard';
 import { RejectionSheet } from '../../components/supervision/RejectionSheet';
-import { useInterruptionTypeLookup } from '../../components/supervision/useInterruptionTypeLookup';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useListInboxItemsQuery } from '../../redux/api/supervision-endpoints';
 
 export function ApprovalInboxScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useListInboxItemsQuery(undefined, useFocusedPolling());
-  const findType = useInterruptionTypeLookup();
+  const interruptionTypes = useInterruptionTypes();
   const [itemToReject, setItemToReject] = useState<InboxItem>();
   return (
     <Screen title={t('supervision.inbox.title')} isWide>
@@ -29,7 +29,11 @@ export function ApprovalInboxScreen(): ReactElement {
             items={items}
             getKey={item => item.request.id}
             renderCard={item => (
-              <InboxCard item={item} findType={findType} onReject={() => setItemToReject(item)} />
+              <InboxCard
+                item={item}
+                interruptionTypes={interruptionTypes}
+                onReject={() => setItemToReject(item)}
+              />
             )}
             emptyState={
               <EmptyState

@@ -7,12 +7,12 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { CardGrid } from '../../components/lists/CardGrid';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { NewRequestSheet } from '../../components/supervision/NewRequestSheet';
 import { OwnRequestCard } from '../../components/supervision/OwnRequestCard';
-import { useInterruptionTypeLookup } from '../../components/supervision/useInterruptionTypeLookup';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useSession } from '../../hooks/useSession';
 import {
   useCancelRequestMutation,
@@ -23,7 +23,7 @@ export function MyRequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const employeeId = requireOwnEmployeeId(useSession().caller);
   const query = useListRequestsQuery({ employeeId }, useFocusedPolling());
-  const findType = useInterruptionTypeLookup();
+  const interruptionTypes = useInterruptionTypes();
   const [cancelRequest] = useCancelRequestMutation();
   const [isCreating, setIsCreating] = useState(false);
   const [requestIdToCancel, setRequestIdToCancel] = useState<string>();
@@ -39,7 +39,7 @@ export function MyRequestsScreen(): ReactElement {
               renderCard={request => (
                 <OwnRequestCard
                   request={request}
-                  findType={findType}
+                  interruptionTypes={interruptionTypes}
                   onCancel={() => setRequestIdToCancel(request.id)}
                 />
               )}

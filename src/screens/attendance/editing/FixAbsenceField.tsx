@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeInterruptionType } from '../../../components/attendance/record-appearance';
+import {
+  describeInterruptionType,
+  findInterruptionType,
+} from '../../../components/attendance/record-appearance';
 import { DateField } from '../../../components/inputs/DateField';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMonthContext } from '../month/month-context';
-import { findInterruptionType } from '../month/month-figures';
 import type { FixOption } from './fix-steps';
 
 interface FixAbsenceFieldProps {
@@ -24,14 +26,14 @@ export function FixAbsenceField({
 }: FixAbsenceFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { view } = useMonthContext();
+  const { interruptionTypes } = useMonthContext().view.calculationInput;
   const { fix, absence } = option;
   if (!absence) {
     return null;
   }
   const { label } = describeInterruptionType(
     t,
-    findInterruptionType(view, absence.interruptionTypeId),
+    findInterruptionType(interruptionTypes, absence.interruptionTypeId),
   );
   return (
     <>

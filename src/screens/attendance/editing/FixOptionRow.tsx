@@ -8,7 +8,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useColors } from '../../../themes/theme-context';
 import { sizes } from '../../../themes/tokens';
 import { useMonthContext } from '../month/month-context';
-import { findInterruptionType } from '../month/month-figures';
 import type { FixOption } from './fix-steps';
 
 interface FixOptionRowProps {
@@ -21,14 +20,13 @@ export function FixOptionRow({ option, isSelected, onSelect }: FixOptionRowProps
   const { t } = useTranslation();
   const { formatDateTime, formatDate } = useFormatters();
   const colors = useColors();
-  const { view } = useMonthContext();
+  const { interruptionTypes } = useMonthContext().view.calculationInput;
   const { fix, record } = option;
   const Icon = isSelected ? CircleCheck : Circle;
 
   function getSubtitle(): string {
     if (record) {
-      const type = findInterruptionType(view, record.interruptionTypeId);
-      return `${describeRecord(t, record.type, type).label} · ${formatDateTime(record.at)}`;
+      return `${describeRecord(t, record, interruptionTypes).label} · ${formatDateTime(record.at)}`;
     }
     return fix.kind === 'enableOvernightShifts'
       ? t('attendance.fix.overnightHint', { date: formatDate(fix.validFrom) })

@@ -5,7 +5,6 @@ import { describeRecord } from '../../../components/attendance/record-appearance
 import { SelectField } from '../../../components/inputs/SelectField';
 import { IconBadge } from '../../../components/lists/IconBadge';
 import { useMonthContext } from '../month/month-context';
-import { findInterruptionType } from '../month/month-figures';
 import type { RecordValues } from './record-defaults';
 
 export type RecordKind = Pick<RecordValues, 'type' | 'interruptionTypeId'>;
@@ -22,9 +21,9 @@ function getKindKey({ type, interruptionTypeId }: RecordKind): string | null {
 /** Chooses an arrival, a departure, the start of one type of interruption, or an end. */
 export function RecordKindField({ value, onChange }: RecordKindFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { view } = useMonthContext();
+  const { interruptionTypes } = useMonthContext().view.calculationInput;
   const selectedKey = getKindKey(value);
-  const startKinds = sortByName(view.calculationInput.interruptionTypes)
+  const startKinds = sortByName(interruptionTypes)
     .filter(({ id, active }) => active || id === selectedKey)
     .map(({ id }): RecordKind => ({ type: 'interruptionStart', interruptionTypeId: id }));
   const kinds: RecordKind[] = [
@@ -34,8 +33,7 @@ export function RecordKindField({ value, onChange }: RecordKindFieldProps): Reac
     { type: 'interruptionEnd', interruptionTypeId: null },
   ];
   const options = kinds.map(kind => {
-    const type = findInterruptionType(view, kind.interruptionTypeId);
-    const { label, icon, tone } = describeRecord(t, kind.type, type);
+    const { label, icon, tone } = describeRecord(t, kind, interruptionTypes);
     return { value: getKindKey(kind), label, icon, leading: <IconBadge icon={icon} tone={tone} /> };
   });
 

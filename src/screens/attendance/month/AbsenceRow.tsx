@@ -2,19 +2,24 @@ import type { Absence } from '@tapsheet/core/model/absence';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeInterruptionType } from '../../../components/attendance/record-appearance';
+import {
+  describeInterruptionType,
+  findInterruptionType,
+} from '../../../components/attendance/record-appearance';
 import { IconBadge } from '../../../components/lists/IconBadge';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { EntryRow } from './EntryRow';
 import { HistoryButton } from './HistoryButton';
 import { useMonthContext } from './month-context';
-import { findInterruptionType } from './month-figures';
 
 export function AbsenceRow({ absence }: { absence: Absence }): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const { view, mode, onAction } = useMonthContext();
-  const type = findInterruptionType(view, absence.interruptionTypeId);
+  const type = findInterruptionType(
+    view.calculationInput.interruptionTypes,
+    absence.interruptionTypeId,
+  );
   const { label, icon, tone } = describeInterruptionType(t, type);
   const details = compact([
     formatDateRange(absence.startDate, absence.endDate),

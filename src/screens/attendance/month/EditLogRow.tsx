@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   describeInterruptionType,
   describeRecord,
+  findInterruptionType,
 } from '../../../components/attendance/record-appearance';
 import { Avatar } from '../../../components/lists/Avatar';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -14,7 +15,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useListJobsQuery } from '../../../redux/api/catalog-endpoints';
 import { spacing } from '../../../themes/tokens';
 import { useMonthContext } from './month-context';
-import { findInterruptionType } from './month-figures';
 
 const TONE_BY_EDIT_KIND = {
   added: 'success',
@@ -37,18 +37,18 @@ function getEditKind({ before, after }: EditLogView): keyof typeof TONE_BY_EDIT_
 export function EditLogRow({ log }: { log: EditLogView }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatDateRange } = useFormatters();
-  const { view } = useMonthContext();
+  const { interruptionTypes } = useMonthContext().view.calculationInput;
   const { data: jobList } = useListJobsQuery();
   const { before, after } = log;
   const kind = getEditKind(log);
 
   function describeSnapshot(snapshot: EditLogView['after']): string {
-    const type = findInterruptionType(view, snapshot.interruptionTypeId);
     if ('at' in snapshot) {
       const job = jobList?.items.find(({ id }) => id === snapshot.jobId);
-      const { label } = describeRecord(t, snapshot.type, type);
+      const { label } = describeRecord(t, snapshot, interruptionTypes);
       return compact([label, formatDateTime(snapshot.at), job?.code]).join(' · ');
     }
+    const type = findInterruptionType(interruptionTypes, snapshot.interruptionTypeId);
     return compact([
       describeInterruptionType(t, type).label,
       formatDateRange(snapshot.startDate, snapshot.endDate),

@@ -10,7 +10,6 @@ import type { TextPart } from '../TextParts';
 import { EntryRow } from './EntryRow';
 import { HistoryButton } from './HistoryButton';
 import { useMonthContext } from './month-context';
-import { findInterruptionType } from './month-figures';
 import { PhotoButton } from './PhotoButton';
 import { PositionButton } from './PositionButton';
 
@@ -36,10 +35,11 @@ export function RecordRow({ record, dayDate, previousRecord }: RecordRowProps): 
   const { t } = useTranslation();
   const { formatTime, formatDateTime, formatDayMonth } = useFormatters();
   const { view, mode, onAction } = useMonthContext();
-  const { lat, lon, accuracyM, photoRef } = record;
+  const { interruptionTypes, timezone } = view.calculationInput;
+  const { type, lat, lon, accuracyM, photoRef } = record;
   const startRecord = previousRecord?.type === 'interruptionStart' ? previousRecord : undefined;
-  const typeId = record.interruptionTypeId ?? startRecord?.interruptionTypeId ?? null;
-  const { label } = describeRecord(t, record.type, findInterruptionType(view, typeId));
+  const interruptionTypeId = record.interruptionTypeId ?? startRecord?.interruptionTypeId ?? null;
+  const { label } = describeRecord(t, { type, interruptionTypeId }, interruptionTypes);
   const sheetTitle = `${label} ${formatDateTime(record.at)}`;
   const job = view.jobs.find(({ id }) => id === record.jobId);
   const isPending = record.syncState === 'pending';
@@ -47,7 +47,7 @@ export function RecordRow({ record, dayDate, previousRecord }: RecordRowProps): 
     ...record.flags.map(flag => t(`common.findings.${flag}`)),
     isPending && t('attendance.record.pending'),
   ]);
-  const date = getLocalDate(Date.parse(record.at), view.calculationInput.timezone);
+  const date = getLocalDate(Date.parse(record.at), timezone);
   const facts = compact([
     date !== dayDate && formatDayMonth(date),
     job && `${job.code} ${job.name}`,

@@ -5,10 +5,12 @@ import { HOUR_MINUTES, toEpochMinute, toEpochMs } from '@tapsheet/core/timesheet
 import { indexTypesById, isWorkSegment } from '@tapsheet/core/timesheet/segment-types';
 import { getDurationMinutes } from '@tapsheet/core/timesheet/shift-segments';
 import { sumBy, uniq } from 'es-toolkit';
-import { getInterruptionTone } from '../../../components/attendance/record-appearance';
+import {
+  findInterruptionType,
+  getSegmentTone,
+} from '../../../components/attendance/record-appearance';
 import { stackSegments, type BarSegment } from '../../../components/attendance/SegmentBar';
 import type { Tone } from '../../../themes/colors';
-import { findInterruptionType } from './month-figures';
 
 // A timeline is measured in minutes since the day's midnight.
 const MIN_AXIS = { min: 6 * HOUR_MINUTES, max: 18 * HOUR_MINUTES };
@@ -22,8 +24,7 @@ export interface TimelineAxis {
 }
 
 export function getTypeTone(view: MonthView, typeId: string | null): Tone {
-  const type = findInterruptionType(view, typeId);
-  return type ? getInterruptionTone(type) : 'success';
+  return getSegmentTone(findInterruptionType(view.calculationInput.interruptionTypes, typeId));
 }
 
 /** Returns the minutes that `day` gets from absences of a type, apart from its punched time. */

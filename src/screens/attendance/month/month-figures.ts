@@ -1,5 +1,4 @@
 import type { MonthView, SummaryView } from '@tapsheet/core/api/months';
-import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import type { DaySegment } from '@tapsheet/core/model/month';
 import { proposeDayFixes, type DayFix } from '@tapsheet/core/timesheet/day-fixes';
 import {
@@ -18,13 +17,6 @@ export interface RunningDay {
   startMinute: number;
   workedH: number;
   segments: DaySegment[];
-}
-
-export function findInterruptionType(
-  view: MonthView,
-  id: string | null,
-): InterruptionType | undefined {
-  return view.calculationInput.interruptionTypes.find(type => type.id === id);
 }
 
 /** Until a month ends, its whole-month balance counts the coming days as debt. */

@@ -4,6 +4,7 @@ import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import {
   describeInterruptionType,
+  findInterruptionType,
   getBalanceTone,
 } from '../../../components/attendance/record-appearance';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -14,7 +15,7 @@ import { listDayAbsences } from './day-entries';
 import { getTypeTone } from './day-timeline';
 import { getHolidayName } from './holiday-name';
 import { useMonthContext } from './month-context';
-import { findInterruptionType, type RunningDay } from './month-figures';
+import type { RunningDay } from './month-figures';
 
 interface DayHeadline {
   title: TextPart;
@@ -31,6 +32,7 @@ export function useDayAppearance(day: DayView, runningDay: RunningDay | undefine
   const { t } = useTranslation();
   const { formatTime, formatDuration, formatBalance } = useFormatters();
   const { view, requestedDates } = useMonthContext();
+  const { interruptionTypes } = view.calculationInput;
   const isPast = day.date < useToday();
   const [flag, ...otherFlags] = day.flags;
   const firstSegment = day.segments[0];
@@ -38,7 +40,7 @@ export function useDayAppearance(day: DayView, runningDay: RunningDay | undefine
   const absences = listDayAbsences(view, day.date)
     .filter(absence => !absence.deleted)
     .map(({ interruptionTypeId: id }) =>
-      describeInterruptionType(t, findInterruptionType(view, id)),
+      describeInterruptionType(t, findInterruptionType(interruptionTypes, id)),
     );
   const absenceText = uniq(absences.map(absence => absence.label)).join(', ');
   const holidayName = day.isHoliday && getHolidayName(t, view, day.date);

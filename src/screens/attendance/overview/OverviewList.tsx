@@ -10,10 +10,10 @@ import { CardList } from '../../../components/lists/CardList';
 import { AttentionNotice } from '../../../components/supervision/AttentionNotice';
 import { PresenceSummaryCard } from '../../../components/supervision/PresenceSummaryCard';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useInterruptionTypes } from '../../../hooks/useInterruptionTypes';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useToday } from '../../../hooks/useNow';
 import { useUser } from '../../../hooks/useSession';
-import { useListInterruptionTypesQuery } from '../../../redux/api/catalog-endpoints';
 import { OverviewColumnHeadings, OverviewRow } from './OverviewRow';
 import { useOverviewRows } from './useOverviewRows';
 
@@ -54,7 +54,7 @@ export function OverviewList({
   const isTablet = useIsTablet();
   const today = useToday();
   const rows = useOverviewRows(items, searchText);
-  const { data: typeList } = useListInterruptionTypesQuery();
+  const interruptionTypes = useInterruptionTypes();
   return (
     <CardList
       items={rows}
@@ -63,7 +63,7 @@ export function OverviewList({
         <OverviewRow
           row={row}
           today={today}
-          interruptionTypes={typeList?.items ?? []}
+          interruptionTypes={interruptionTypes}
           onPress={() =>
             navigation.navigate('EmployeeMonth', {
               employeeId: row.person.employeeId,

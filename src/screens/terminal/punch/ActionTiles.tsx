@@ -2,9 +2,10 @@ import type { PunchAction } from '@tapsheet/core/timesheet/next-actions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { describeRecord } from '../../../components/attendance/record-appearance';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { IconBadge } from '../../../components/lists/IconBadge';
-import { describeAction, getPrimaryActionColors } from '../../../components/punch/punch-appearance';
+import { getPrimaryActionColors } from '../../../components/punch/punch-appearance';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useCachedCatalogs } from '../../../hooks/useSync';
 import { useColors } from '../../../themes/theme-context';
@@ -21,7 +22,7 @@ export function PrimaryActionTile({ action, onPress }: TileProps): ReactElement 
   const { t } = useTranslation();
   const { scaleSize } = useTerminalLayout();
   const isCompactHeight = useIsCompactHeight();
-  const { label, icon: Icon } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
+  const { label, icon: Icon } = describeRecord(t, action, useCachedCatalogs().interruptionTypes);
   const { backgroundColor, color } = getPrimaryActionColors(useColors(), action);
   return (
     <Touchable
@@ -46,7 +47,7 @@ export function ActionTile({
   const { t } = useTranslation();
   const colors = useColors();
   const { scaleSize } = useTerminalLayout();
-  const { label, icon, tone } = describeAction(t, action, useCachedCatalogs().interruptionTypes);
+  const { label, icon, tone } = describeRecord(t, action, useCachedCatalogs().interruptionTypes);
   return (
     <Touchable
       label={label}

@@ -5,10 +5,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getBalanceTone } from '../../../components/attendance/record-appearance';
+import { describeRecord, getBalanceTone } from '../../../components/attendance/record-appearance';
 import { Card } from '../../../components/layout/Card';
 import type { Stat } from '../../../components/layout/StatRow';
-import { describeAction } from '../../../components/punch/punch-appearance';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCachedCatalogs } from '../../../hooks/useSync';
 import type { EmployeeAttendance, PunchOutcome } from '../../../services/sync/sync-engine';
@@ -72,7 +71,7 @@ export function SavedView({
   onDone,
 }: SavedViewProps): ReactElement {
   const { t } = useTranslation();
-  const action = describeAction(t, record, useCachedCatalogs().interruptionTypes).label;
+  const action = describeRecord(t, record, useCachedCatalogs().interruptionTypes).label;
   const time = useFormatters().formatTime(record.at);
 
   if (status === 'duplicate') {

@@ -1,18 +1,12 @@
 import { filterByQuery } from '@tapsheet/core/text';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColors } from '../../themes/theme-context';
-import { sizes } from '../../themes/tokens';
 import { Button } from '../buttons/Button';
 import { NoSearchResult } from '../feedback/NoSearchResult';
 import { Notice } from '../feedback/Notice';
 import { SearchField } from '../inputs/SearchField';
 import { CardList } from '../lists/CardList';
-import { ListRow } from '../lists/ListRow';
+import { OptionRow } from '../lists/OptionRow';
 import { Sheet } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
@@ -43,9 +37,7 @@ export function OptionSheet<Value>({
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const [query, setQuery] = useState('');
-  const [SelectedIcon, UnselectedIcon] = isMultiple ? [SquareCheck, Square] : [CircleCheck, Circle];
 
   function selectValue(value: Value): void {
     onSelect(value);
@@ -55,18 +47,13 @@ export function OptionSheet<Value>({
   }
 
   function renderOption({ value, label, description, leading }: Option<Value>): ReactElement {
-    const isSelected = selectedValues.includes(value);
-    const Icon = isSelected ? SelectedIcon : UnselectedIcon;
     return (
-      <ListRow
-        role={isMultiple ? 'checkbox' : 'radio'}
-        aria-checked={isSelected}
+      <OptionRow
         title={label}
         subtitle={description}
         leading={leading}
-        trailing={
-          <Icon size={sizes.icon} color={colors.toneText[isSelected ? 'success' : 'neutral']} />
-        }
+        isSelected={selectedValues.includes(value)}
+        isMultiple={isMultiple}
         onPress={() => selectValue(value)}
       />
     );

@@ -1,12 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRecord } from '../../../components/attendance/record-appearance';
-import { ListRow } from '../../../components/lists/ListRow';
+import { OptionRow } from '../../../components/lists/OptionRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useColors } from '../../../themes/theme-context';
-import { sizes } from '../../../themes/tokens';
 import { useMonthContext } from '../month/month-context';
 import type { FixOption } from './fix-steps';
 
@@ -19,10 +15,8 @@ interface FixOptionRowProps {
 export function FixOptionRow({ option, isSelected, onSelect }: FixOptionRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatDate } = useFormatters();
-  const colors = useColors();
   const { interruptionTypes } = useMonthContext().view.calculationInput;
   const { fix, record } = option;
-  const Icon = isSelected ? CircleCheck : Circle;
 
   function getSubtitle(): string {
     if (record) {
@@ -34,14 +28,10 @@ export function FixOptionRow({ option, isSelected, onSelect }: FixOptionRowProps
   }
 
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
+    <OptionRow
       title={t(`attendance.fix.titles.${fix.kind}`)}
       subtitle={getSubtitle()}
-      trailing={
-        <Icon size={sizes.icon} color={colors.toneText[isSelected ? 'success' : 'neutral']} />
-      }
+      isSelected={isSelected}
       onPress={onSelect}
     />
   );

@@ -10,12 +10,16 @@ export interface Stat {
   tone?: Tone;
 }
 
+export function formatStat({ label, value }: Stat): string {
+  return `${label} ${value}`;
+}
+
 /** Labelled figures in a row that wraps when they do not fit. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, tone }) => (
-        <View key={label} accessible aria-label={`${label} ${value}`} style={styles.stat}>
+        <View key={label} accessible aria-label={formatStat({ label, value })} style={styles.stat}>
           <Text variant="caption" tone="neutral">
             {label}
           </Text>

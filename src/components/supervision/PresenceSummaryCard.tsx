@@ -9,7 +9,7 @@ import { useColors } from '../../themes/theme-context';
 import { spacing } from '../../themes/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { Card } from '../layout/Card';
-import { StatRow } from '../layout/StatRow';
+import { formatStat, StatRow } from '../layout/StatRow';
 import { countPresenceStatus, PRESENCE_STATUSES, TONE_BY_PRESENCE_STATUS } from './presence-status';
 
 /** The live counts of one centre, or with null of all the user's centres. Opens the board. */
@@ -26,11 +26,10 @@ export function PresenceSummaryCard({ centreId }: { centreId: string | null }): 
     value: items ? String(countPresenceStatus(items, status)) : '–',
     tone: status === 'out' ? undefined : TONE_BY_PRESENCE_STATUS[status],
   }));
-  const statTexts = stats.map(({ label, value }) => `${label} ${value}`);
   return (
     <Card isFlush>
       <Touchable
-        label={[t('supervision.presence.title'), ...statTexts].join(', ')}
+        label={[t('supervision.presence.title'), ...stats.map(formatStat)].join(', ')}
         onPress={() => navigation.navigate('Presence', { centreId })}
         style={styles.row}
       >

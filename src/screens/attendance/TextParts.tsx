@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Stat } from '../../components/layout/StatRow';
+import { formatStat, type Stat } from '../../components/layout/StatRow';
 import { Text } from '../../components/text/Text';
 import type { Tone } from '../../themes/colors';
 
@@ -11,8 +11,8 @@ export interface TextPart {
   tone?: Tone;
 }
 
-export function toTextPart({ label, value, tone }: Stat): TextPart {
-  return { text: `${label} ${value}`, tone };
+export function toTextPart(stat: Stat): TextPart {
+  return { text: formatStat(stat), tone: stat.tone };
 }
 
 /** A caption of several parts, each in its own colour. Renders nothing without parts. */

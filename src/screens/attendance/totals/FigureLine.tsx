@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Stat } from '../../../components/layout/StatRow';
+import { formatStat, type Stat } from '../../../components/layout/StatRow';
 import { Text } from '../../../components/text/Text';
 import { spacing } from '../../../themes/tokens';
 
@@ -12,7 +12,7 @@ export function FigureLine({
 }: Stat & { isTotal?: boolean }): ReactElement {
   const variant = isTotal ? 'subtitle' : 'body';
   return (
-    <View accessible aria-label={`${label} ${value}`} style={styles.line}>
+    <View accessible aria-label={formatStat({ label, value })} style={styles.line}>
       <Text variant={variant} tone={isTotal ? undefined : 'neutral'} style={styles.label}>
         {label}
       </Text>

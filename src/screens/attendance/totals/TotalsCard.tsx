@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
-import type { Stat } from '../../../components/layout/StatRow';
+import { formatStat, type Stat } from '../../../components/layout/StatRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { CarriedBalanceRow } from '../../../components/supervision/CarriedBalanceRow';
 import { spacing } from '../../../themes/tokens';
@@ -22,11 +22,10 @@ interface TotalsCardProps extends TotalsProps {
 export function TotalsCard({ stats, onShowCalculation, children }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
   const { view } = useMonthContext();
-  const figures = stats.map(({ label, value }) => `${label} ${value}`);
   return (
     <RowGroup>
       <Touchable
-        label={[t('attendance.totals.calculation'), ...figures].join(', ')}
+        label={[t('attendance.totals.calculation'), ...stats.map(formatStat)].join(', ')}
         onPress={() => onShowCalculation()}
         style={styles.figures}
       >

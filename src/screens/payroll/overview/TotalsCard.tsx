@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { MainFigure } from '../../../components/layout/MainFigure';
-import { StatRow } from '../../../components/layout/StatRow';
+import { formatStat, StatRow } from '../../../components/layout/StatRow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { radius } from '../../../themes/tokens';
@@ -38,10 +38,9 @@ export function TotalsCard(): ReactElement {
       value: formatDuration(sumBy(rows, row => row.paidAbsenceH)),
     },
   ];
-  const statTexts = stats.map(({ label, value }) => `${label} ${value}`);
   return (
     <Touchable
-      label={[t('payroll.totalWages'), wages, ...statTexts].join(', ')}
+      label={[t('payroll.totalWages'), wages, ...stats.map(formatStat)].join(', ')}
       onPress={openTotals}
       style={styles.card}
     >

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeRecord, getBalanceTone } from '../../../components/attendance/record-appearance';
 import { Card } from '../../../components/layout/Card';
-import type { Stat } from '../../../components/layout/StatRow';
+import { formatStat, type Stat } from '../../../components/layout/StatRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCachedCatalogs } from '../../../hooks/useSync';
 import type { EmployeeAttendance, PunchOutcome } from '../../../services/sync/sync-engine';
@@ -19,7 +19,7 @@ import { ResultFrame } from './ResultFrame';
 
 function Figure({ label, value, tone }: Stat): ReactElement {
   return (
-    <View accessible aria-label={`${label} ${value}`} style={styles.figure}>
+    <View accessible aria-label={formatStat({ label, value })} style={styles.figure}>
       <TerminalText variant="caption" tone="neutral" align="center">
         {label}
       </TerminalText>

@@ -1,5 +1,6 @@
 import { filterByQuery } from '@tapsheet/core/text';
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { MAX_ITEM_COUNT_WITHOUT_SEARCH } from '../../hooks/useSearch';
 import type { ButtonProps } from '../buttons/Button';
 import { FloatingButton } from '../buttons/FloatingButton';
 import { EmptyState } from '../feedback/EmptyState';
@@ -7,8 +8,6 @@ import { NoSearchResult } from '../feedback/NoSearchResult';
 import { SearchField } from '../inputs/SearchField';
 import type { RefreshHandler } from '../layout/usePullToRefresh';
 import { ResponsiveList } from './ResponsiveList';
-
-const MAX_ITEMS_WITHOUT_SEARCH = 8;
 
 interface SearchableListProps<Item> {
   items: Item[];
@@ -30,7 +29,7 @@ export function SearchableList<Item>({
   ...listProps
 }: SearchableListProps<Item>): ReactElement {
   const [query, setQuery] = useState('');
-  const hasSearch = items.length > MAX_ITEMS_WITHOUT_SEARCH || query !== '';
+  const hasSearch = items.length > MAX_ITEM_COUNT_WITHOUT_SEARCH || query !== '';
   return (
     <>
       <ResponsiveList

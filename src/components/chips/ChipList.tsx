@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChipListener } from '../../hooks/useNfc';
-import { useSearch } from '../../hooks/useSearch';
+import { getEmployeeSearchText, useSearch } from '../../hooks/useSearch';
 import { ResponsiveList } from '../admin/ResponsiveList';
 import { FloatingButton } from '../buttons/FloatingButton';
 import { EmptyState } from '../feedback/EmptyState';
@@ -20,7 +20,7 @@ import { ChipSheet } from './ChipSheet';
 import { ReissueChipSheet } from './ReissueChipSheet';
 
 function getSearchText({ employee, chip }: ChipEntry): string {
-  return `${employee.name} ${employee.personalNo} ${chip?.uid ?? ''}`;
+  return `${getEmployeeSearchText(employee)} ${chip?.uid ?? ''}`;
 }
 
 function EmptyChipList({ filter }: { filter: ChipFilter }): ReactElement {

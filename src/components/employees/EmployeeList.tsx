@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useSearch } from '../../hooks/useSearch';
+import { getEmployeeSearchText, useSearch } from '../../hooks/useSearch';
 import { useListChipsQuery } from '../../redux/api/chip-endpoints';
 import { CentreFilter } from '../attendance/CentreFilter';
 import { NoSearchResult } from '../feedback/NoSearchResult';
@@ -21,10 +21,6 @@ interface EmployeeListProps {
   isArchive?: boolean;
   emptyState: ReactElement;
   onRefresh: RefreshHandler;
-}
-
-function getSearchText({ name, personalNo }: EmployeeView): string {
-  return `${name} ${personalNo}`;
 }
 
 function useChipUidByEmployeeId(): Map<string, string> | undefined {
@@ -57,7 +53,7 @@ export function EmployeeList({
       ),
     [employees, isArchive, centreId],
   );
-  const { query, setQuery, matches } = useSearch(filteredEmployees, getSearchText);
+  const { query, setQuery, matches } = useSearch(filteredEmployees, getEmployeeSearchText);
   return (
     <CardList
       items={matches}

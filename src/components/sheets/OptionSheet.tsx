@@ -1,6 +1,7 @@
 import { filterByQuery } from '@tapsheet/core/text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_ITEM_COUNT_WITHOUT_SEARCH } from '../../hooks/useSearch';
 import { Button } from '../buttons/Button';
 import { NoSearchResult } from '../feedback/NoSearchResult';
 import { Notice } from '../feedback/Notice';
@@ -8,8 +9,6 @@ import { SearchField } from '../inputs/SearchField';
 import { CardList } from '../lists/CardList';
 import { OptionRow } from '../lists/OptionRow';
 import { Sheet } from './Sheet';
-
-const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
 export interface Option<Value> {
   value: Value;
@@ -75,7 +74,7 @@ export function OptionSheet<Value>({
         getKey={option => String(option.value)}
         renderRow={renderOption}
         header={
-          options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+          options.length > MAX_ITEM_COUNT_WITHOUT_SEARCH && (
             <SearchField query={query} onChange={setQuery} />
           )
         }

@@ -6,6 +6,7 @@ import {
   getPresenceStatus,
   type PresenceStatus,
 } from '../../../components/supervision/presence-status';
+import { getEmployeeSearchText } from '../../../hooks/useSearch';
 import { useUser } from '../../../hooks/useSession';
 import { useListCentresQuery } from '../../../redux/api/catalog-endpoints';
 import { useListEmployeesQuery } from '../../../redux/api/employee-endpoints';
@@ -57,5 +58,5 @@ export function useOverviewRows(items: MonthOverviewItem[], searchText = ''): Ov
       ...colleagues.map(colleague => buildRow(colleague, undefined)),
     ];
   }, [items, employeeList, presenceList, centreList, user]);
-  return filterByQuery(rows, searchText, ({ person }) => `${person.name} ${person.personalNo}`);
+  return filterByQuery(rows, searchText, row => getEmployeeSearchText(row.person));
 }

@@ -10,7 +10,7 @@ import { Avatar } from '../../../components/lists/Avatar';
 import { CardList } from '../../../components/lists/CardList';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useSearch } from '../../../hooks/useSearch';
+import { getEmployeeSearchText, useSearch } from '../../../hooks/useSearch';
 import { usePayrollContext } from '../payroll-context';
 import { translateExportError } from '../translate-export-error';
 
@@ -23,10 +23,6 @@ const TONE_BY_STATE = {
   exported: 'success',
   exportFailed: 'danger',
 } as const;
-
-function getSearchText({ name, personalNo }: PayrollRow): string {
-  return `${name} ${personalNo}`;
-}
 
 function EmployeeStateRow({ row }: { row: PayrollRow }): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +51,7 @@ export function PayrollRowList({ header }: { header?: ReactNode }): ReactElement
     () => partition(payroll.rows, row => row.state === 'exportFailed').flat(),
     [payroll.rows],
   );
-  const { query, setQuery, matches } = useSearch(rows, getSearchText);
+  const { query, setQuery, matches } = useSearch(rows, getEmployeeSearchText);
   const hasSearch = rows.length >= MIN_ROW_COUNT_FOR_SEARCH;
   return (
     <CardList

@@ -1,42 +1,35 @@
 import type { CorrectionChange } from '@tapsheet/core/api/approvals';
 import { correctionRequestSchema } from '@tapsheet/core/model/approval-request';
-import { dateSchema, toInstant } from '@tapsheet/core/model/primitives';
+import { toInstant } from '@tapsheet/core/model/primitives';
 import { recordTypeSchema } from '@tapsheet/core/model/record';
-import { getLocalDate, getLocalTime, toEpochMs } from '@tapsheet/core/timesheet/local-time';
+import { MINUTE_MS, toEpochMinute } from '@tapsheet/core/timesheet/local-time';
+import { omit } from 'es-toolkit';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { useToday } from '../../hooks/useNow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useSession } from '../../hooks/useSession';
 import { describeRecord } from '../attendance/record-appearance';
 import { FormField, FormTextField } from '../forms/FormField';
 import { FormSheet } from '../forms/FormSheet';
 import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
+import { InstantField } from '../inputs/InstantField';
 import { SelectField } from '../inputs/SelectField';
 import { SwitchRow } from '../inputs/SwitchRow';
-import { TimeField } from '../inputs/TimeField';
-import { EqualWidthRow } from '../layout/EqualWidthRow';
 import { RowGroup } from '../lists/RowGroup';
 import { RequestPreview } from './RequestPreview';
 import { RequestTypeField } from './RequestTypeField';
 import { useSendRequest } from './useSendRequest';
 
 const formSchema = correctionRequestSchema
-  .pick({ type: true, interruptionTypeId: true, deleted: true, reason: true })
-  .extend({ date: dateSchema, time: z.string() })
+  .pick({ type: true, interruptionTypeId: true, at: true, deleted: true, reason: true })
   .refine(values => values.type !== 'interruptionStart' || values.interruptionTypeId !== null, {
     path: ['interruptionTypeId'],
     error: 'common.validation.required',
   });
-type FormValues = z.input<typeof formSchema>;
 
-export interface CorrectionInitialValues extends Partial<Omit<CorrectionChange, 'kind'>> {
-  /** The day to start with when there is no proposed `at`. */
-  date?: string;
-}
+export type CorrectionInitialValues = Partial<Omit<CorrectionChange, 'kind'>>;
 
 interface CorrectionRequestSheetProps {
   initialValues?: CorrectionInitialValues;
@@ -50,38 +43,36 @@ export function CorrectionRequestSheet({
 }: CorrectionRequestSheetProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useRuntime();
-  const { timezone } = useSession().company;
-  const today = useToday();
+  const { formatTime } = useFormatters();
+  const interruptionTypes = useInterruptionTypes();
   const sendRequest = useSendRequest();
-  const { recordId = null, deleted = false, type: initialType = 'departure' } = initialValues;
-  const initialMs = initialValues.at ? Date.parse(initialValues.at) : clock.getNowMs();
+  const initialChange: CorrectionChange = {
+    kind: 'correction',
+    recordId: null,
+    type: 'departure',
+    interruptionTypeId: null,
+    at: toInstant(toEpochMinute(clock.getNowMs()) * MINUTE_MS),
+    deleted: false,
+    ...initialValues,
+  };
+  const { recordId } = initialChange;
   const form = useZodForm(formSchema, {
-    type: initialType,
-    interruptionTypeId: initialValues.interruptionTypeId ?? null,
-    date: (!initialValues.at && initialValues.date) || getLocalDate(initialMs, timezone),
-    time: getLocalTime(initialMs, timezone),
-    deleted,
+    ...initialChange,
     reason: t(`supervision.request.${recordId ? 'wrongRecordReason' : 'missingRecordReason'}`),
   });
-  const values = form.watch();
-  const recordLabel = `${t(`common.recordTypes.${initialType}`)} ${getLocalTime(initialMs, timezone)}`;
+  const change = { ...initialChange, ...omit(form.watch(), ['reason']) };
+  const recordLabel = describeRecord(t, initialChange, interruptionTypes).label;
   const typeOptions = recordTypeSchema.options.map(value => ({
     value,
     label: t(`common.recordTypes.${value}`),
   }));
-
-  function buildChange(fields: FormValues): CorrectionChange {
-    const { type, interruptionTypeId, date, time } = fields;
-    const at = toInstant(toEpochMs(date, time, timezone));
-    return { kind: 'correction', recordId, type, interruptionTypeId, at, deleted: fields.deleted };
-  }
 
   return (
     <FormSheet
       title={t('supervision.request.correctionTitle')}
       form={form}
       submitLabel={t('supervision.request.send')}
-      onSubmit={output => sendRequest({ ...buildChange(output), reason: output.reason })}
+      onSubmit={values => sendRequest({ ...initialChange, ...values })}
       onClose={onClose}
     >
       {recordId !== null && (
@@ -90,45 +81,33 @@ export function CorrectionRequestSheet({
             {field => (
               <SwitchRow
                 label={t('supervision.request.deleteRecord')}
-                hint={recordLabel}
+                hint={`${recordLabel} ${formatTime(initialChange.at)}`}
                 {...field}
               />
             )}
           </FormField>
         </RowGroup>
       )}
-      {!values.deleted && (
+      {!change.deleted && (
         <>
           <FormField form={form} name="type">
             {field => (
               <SelectField
                 label={t('supervision.request.record')}
-                icon={describeRecord(t, values, []).icon}
+                icon={describeRecord(t, change, interruptionTypes).icon}
                 options={typeOptions}
                 {...field}
               />
             )}
           </FormField>
-          {values.type === 'interruptionStart' && (
+          {change.type === 'interruptionStart' && (
             <FormField form={form} name="interruptionTypeId">
               {field => <RequestTypeField hasBreak {...field} />}
             </FormField>
           )}
-          <EqualWidthRow>
-            <FormField form={form} name="date">
-              {field => (
-                <DateField
-                  label={t('supervision.request.date')}
-                  icon={undefined}
-                  maxDate={today}
-                  {...field}
-                />
-              )}
-            </FormField>
-            <FormField form={form} name="time">
-              {field => <TimeField label={t('supervision.request.time')} {...field} />}
-            </FormField>
-          </EqualWidthRow>
+          <FormField form={form} name="at">
+            {field => <InstantField initialValue={initialChange.at} {...field} />}
+          </FormField>
         </>
       )}
       <FormTextField
@@ -138,7 +117,7 @@ export function CorrectionRequestSheet({
         label={t('common.reason')}
         selectTextOnFocus
       />
-      <RequestPreview change={buildChange(values)} />
+      <RequestPreview change={change} />
     </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { showSuccessToast } from '../../../components/feedback/toasts';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useZodForm } from '../../../components/forms/useZodForm';
+import { InstantField } from '../../../components/inputs/InstantField';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -20,7 +21,6 @@ import { DayRecordsCaption } from './DayRecordsCaption';
 import { buildFixSteps, getProposedValues, listFixOptions, type FixOption } from './fix-steps';
 import { FixAbsenceField } from './FixAbsenceField';
 import { FixOptionRow } from './FixOptionRow';
-import { InstantField } from './InstantField';
 import { OpenRequestNotice } from './OpenRequestNotice';
 import { ReasonField } from './ReasonField';
 

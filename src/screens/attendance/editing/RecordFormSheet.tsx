@@ -9,6 +9,7 @@ import { showSuccessToast } from '../../../components/feedback/toasts';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useZodForm } from '../../../components/forms/useZodForm';
+import { InstantField } from '../../../components/inputs/InstantField';
 import { useServices } from '../../../hooks/useRuntime';
 import {
   useAddManualRecordMutation,
@@ -17,7 +18,6 @@ import {
 import { useMonthContext } from '../month/month-context';
 import { ChangePreview } from './ChangePreview';
 import { DeleteButton } from './DeleteButton';
-import { InstantField } from './InstantField';
 import { JobField } from './JobField';
 import { ReasonField } from './ReasonField';
 import type { RecordValues } from './record-defaults';

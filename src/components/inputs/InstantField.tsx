@@ -2,11 +2,11 @@ import { toInstant } from '@tapsheet/core/model/primitives';
 import { getLocalDate, getLocalTime, toEpochMs } from '@tapsheet/core/timesheet/local-time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../../../components/inputs/DateField';
-import { TimeField } from '../../../components/inputs/TimeField';
-import { EqualWidthRow } from '../../../components/layout/EqualWidthRow';
-import { useToday } from '../../../hooks/useNow';
-import { useSession } from '../../../hooks/useSession';
+import { useToday } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { EqualWidthRow } from '../layout/EqualWidthRow';
+import { DateField } from './DateField';
+import { TimeField } from './TimeField';
 
 interface InstantFieldProps {
   value: string;

@@ -28,10 +28,10 @@ const ICON_BY_FORMAT = {
 
 interface ShareReportSheetProps {
   month: string;
-  /** Absent for the whole company. */
-  centreId?: string | null;
-  /** Awaited after Android's share sheet closes. When it rejects, this sheet shows the error. */
-  onShared?: (format: ReportFormat) => unknown;
+  /** Null for the whole company. */
+  centreId: string | null;
+  /** Called after Android's share sheet closes. */
+  onShared: () => void;
   onClose: () => void;
 }
 
@@ -52,7 +52,7 @@ export function ShareReportSheet({
     setSelectedFormat(format);
     const query = { format, language, centre: centreId ?? undefined };
     if (await shareFile(await api.downloadMonthReport(month, query))) {
-      await onShared?.(format);
+      onShared();
       onClose();
     }
   });

@@ -14,7 +14,6 @@ import { FieldFrame, getFieldBoxStyle, type FieldFrameProps } from './FieldFrame
 export interface PickerBaseProps extends FieldFrameProps {
   icon?: LucideIcon;
   placeholder?: string;
-  isDisabled?: boolean;
 }
 
 interface PickerFieldProps extends PickerBaseProps {
@@ -32,7 +31,6 @@ export function PickerField({
   error,
   icon: Icon,
   placeholder,
-  isDisabled,
   valueText,
   onPress,
   hasChevron,
@@ -53,7 +51,6 @@ export function PickerField({
         <Touchable
           label={`${label}, ${text}`}
           onPress={handlePress}
-          disabled={isDisabled}
           style={[getFieldBoxStyle(colors, error !== undefined), onClear && styles.clearable]}
         >
           {Icon && <Icon size={20} color={colors.toneText.neutral} />}
@@ -74,7 +71,6 @@ export function PickerField({
               icon={X}
               label={`${t('common.clear')}: ${label}`}
               tone="neutral"
-              isDisabled={isDisabled}
               onPress={onClear}
             />
           </View>

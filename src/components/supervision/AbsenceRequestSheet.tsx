@@ -26,10 +26,8 @@ const formSchema = absenceRequestSchema
     error: 'errors.invalidDateRange',
   });
 
-export type AbsenceInitialValues = Partial<Omit<AbsenceChange, 'kind'>>;
-
 interface AbsenceRequestSheetProps {
-  initialValues?: AbsenceInitialValues;
+  initialValues?: Partial<Pick<AbsenceChange, 'interruptionTypeId' | 'startDate'>>;
   onClose: () => void;
 }
 
@@ -45,8 +43,8 @@ export function AbsenceRequestSheet({
   const form = useZodForm(formSchema, {
     interruptionTypeId: initialValues.interruptionTypeId ?? null,
     startDate: initialValues.startDate ?? today,
-    endDate: initialValues.endDate ?? initialValues.startDate ?? today,
-    isHalfDay: initialValues.isHalfDay ?? false,
+    endDate: initialValues.startDate ?? today,
+    isHalfDay: false,
     note: '',
   });
   const { interruptionTypeId, startDate, endDate, isHalfDay } = form.watch();

@@ -110,7 +110,7 @@ export function PresenceScreen({ navigation, route }: ScreenProps<'Presence'>): 
           items.length > 0 ? (
             <PresenceBoard
               items={items}
-              initialCentreId={route.params?.centreId ?? null}
+              initialCentreId={route.params.centreId}
               onRefresh={query.refetch}
             />
           ) : (

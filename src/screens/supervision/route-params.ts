@@ -1,5 +1,5 @@
 export type SupervisionRouteParams = {
-  Presence: { centreId: string | null } | undefined;
+  Presence: { centreId: string | null };
   ApprovalInbox: undefined;
   MyRequests: undefined;
   NeedsAttention: { month: string; centreId: string | null };

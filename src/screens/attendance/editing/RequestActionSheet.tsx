@@ -43,12 +43,7 @@ export function RequestActionSheet({ action, onClose }: ActionSheetProps): React
     case 'editRecord':
       return renderCorrectionSheet(toRecordCorrection(action.record));
     case 'addAbsence':
-      return (
-        <AbsenceRequestSheet
-          initialValues={{ startDate: action.date, endDate: action.date }}
-          onClose={onClose}
-        />
-      );
+      return <AbsenceRequestSheet initialValues={{ startDate: action.date }} onClose={onClose} />;
     case 'editAbsence':
       // No request changes a stored absence.
       return null;

@@ -9,14 +9,14 @@ import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { getActionKey } from '../../components/punch/punch-appearance';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { AbsenceRequestSheet } from '../../components/supervision/AbsenceRequestSheet';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useCachedCatalogs, useSubscribedSyncEngine } from '../../hooks/useSync';
+import { useCachedCatalogs } from '../../hooks/useSync';
 import type { EmployeeAttendance } from '../../services/sync/sync-engine';
+import { JobSheet } from './JobSheet';
 import { PhotoSheet } from './PhotoSheet';
-import type { ClockFlow, ClockRequest } from './useClockFlow';
+import type { ClockFlow } from './useClockFlow';
 
 interface ClockSheetsProps {
   flow: ClockFlow;
@@ -67,31 +67,6 @@ function HolidaySheet({ flow, action }: { flow: ClockFlow; action: PunchAction }
         />
       </RowGroup>
     </Sheet>
-  );
-}
-
-function JobSheet({
-  flow,
-  attendance: { employee, state },
-  action,
-}: ClockSheetsProps & { action?: ClockRequest['action'] }): ReactElement {
-  const { t } = useTranslation();
-  const engine = useSubscribedSyncEngine();
-  const jobOptions = engine
-    .listJobChoices(employee.id)
-    .map(job => ({ value: job.id, label: job.name, description: job.code }));
-  // A job holds until the next job or the departure, so a running one cannot be cleared.
-  const canHaveNoJob = !action && !state.jobId && !engine.getPunchSettings().jobRequired;
-  return (
-    <OptionSheet<string | null>
-      title={t('terminal.punch.chooseJob')}
-      options={
-        canHaveNoJob ? [{ value: null, label: t('common.noJob') }, ...jobOptions] : jobOptions
-      }
-      selectedValues={[flow.nextJobId ?? state.jobId]}
-      onSelect={jobId => flow.selectJob(jobId, action)}
-      onClose={flow.closeSheet}
-    />
   );
 }
 

@@ -1,8 +1,8 @@
 import type { PresenceItem } from '@tapsheet/core/api/presence';
 import type { Centre } from '@tapsheet/core/model/catalog';
 import { groupBy, sortBy } from 'es-toolkit';
-import { countPresenceStatus } from '../../components/supervision/presence-status';
-import type { PresenceSection } from '../../components/supervision/PresenceGrid';
+import { countPresenceStatus } from './presence-status';
+import type { PresenceSection } from './PresenceGrid';
 
 /**
  * Groups `visibleItems` by centre: the user's own centres first, then in the order of `centres`.

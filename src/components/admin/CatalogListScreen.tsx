@@ -10,7 +10,7 @@ import { QueryView, type QueryState } from '../feedback/QueryView';
 import { Screen } from '../layout/Screen';
 import { IconBadge } from '../lists/IconBadge';
 import { ListRow } from '../lists/ListRow';
-import { SearchableList } from './SearchableList';
+import { SearchableList } from '../lists/SearchableList';
 
 export type CatalogName = 'centres' | 'jobs' | 'interruptionTypes';
 

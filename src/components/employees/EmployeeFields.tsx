@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField, FormTextField } from '../forms/FormField';
+import { FormSection } from '../forms/FormSection';
 import { DateField } from '../inputs/DateField';
 import { Columns } from '../layout/Columns';
 import type { EmployeeFormInput } from './employee-form-schema';
-import { FormSection } from './FormSection';
 import { TermFields } from './TermFields';
 
 function EmploymentDateField({ name }: { name: 'employedFrom' | 'employedUntil' }): ReactElement {

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
+import { FormSection } from '../forms/FormSection';
 import { ListRow } from '../lists/ListRow';
 import { RowGroup } from '../lists/RowGroup';
-import { FormSection } from './FormSection';
 
 /** Lists the terms, newest first. */
 export function TermHistory({ terms }: Pick<Employee, 'terms'>): ReactElement | null {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useToday } from '../../hooks/useNow';
+import { InterruptionTypeField } from '../attendance/InterruptionTypeField';
 import { describeInterruptionType, findInterruptionType } from '../attendance/record-appearance';
 import { FormField, FormTextField } from '../forms/FormField';
 import { FormSheet } from '../forms/FormSheet';
@@ -15,7 +16,6 @@ import { SwitchRow } from '../inputs/SwitchRow';
 import { RowGroup } from '../lists/RowGroup';
 import { optionalNoteSchema } from './optional-note-schema';
 import { RequestPreview } from './RequestPreview';
-import { RequestTypeField } from './RequestTypeField';
 import { useSendRequest } from './useSendRequest';
 
 const formSchema = absenceRequestSchema
@@ -65,7 +65,7 @@ export function AbsenceRequestSheet({
       onClose={onClose}
     >
       <FormField form={form} name="interruptionTypeId">
-        {field => <RequestTypeField {...field} />}
+        {field => <InterruptionTypeField {...field} />}
       </FormField>
       <FormField form={form} name="endDate">
         {({ error }) => (

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useRuntime } from '../../hooks/useRuntime';
+import { InterruptionTypeField } from '../attendance/InterruptionTypeField';
 import { describeRecord } from '../attendance/record-appearance';
 import { FormField, FormTextField } from '../forms/FormField';
 import { FormSheet } from '../forms/FormSheet';
@@ -19,7 +20,6 @@ import { SelectField } from '../inputs/SelectField';
 import { SwitchRow } from '../inputs/SwitchRow';
 import { RowGroup } from '../lists/RowGroup';
 import { RequestPreview } from './RequestPreview';
-import { RequestTypeField } from './RequestTypeField';
 import { useSendRequest } from './useSendRequest';
 
 const formSchema = correctionRequestSchema
@@ -102,7 +102,7 @@ export function CorrectionRequestSheet({
           </FormField>
           {change.type === 'interruptionStart' && (
             <FormField form={form} name="interruptionTypeId">
-              {field => <RequestTypeField hasBreak {...field} />}
+              {field => <InterruptionTypeField includesBreak {...field} />}
             </FormField>
           )}
           <FormField form={form} name="at">

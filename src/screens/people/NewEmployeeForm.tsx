@@ -10,9 +10,9 @@ import { getEmptyAccountValues } from '../../components/accounts/account-form-sc
 import { AccountFields } from '../../components/accounts/AccountFields';
 import { newEmployeeFormSchema } from '../../components/employees/employee-form-schema';
 import { EmployeeFields } from '../../components/employees/EmployeeFields';
-import { FormSection } from '../../components/employees/FormSection';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { FormSection } from '../../components/forms/FormSection';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { useToday } from '../../hooks/useNow';
 import { useIsDemo, useSession } from '../../hooks/useSession';

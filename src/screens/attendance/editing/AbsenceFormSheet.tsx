@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { InterruptionTypeField } from '../../../components/attendance/InterruptionTypeField';
 import { showSuccessToast } from '../../../components/feedback/toasts';
 import { FormField } from '../../../components/forms/FormField';
 import { FormSheet } from '../../../components/forms/FormSheet';
@@ -13,7 +14,6 @@ import { useZodForm } from '../../../components/forms/useZodForm';
 import { DateRangeFields } from '../../../components/inputs/DateRangeFields';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import { RequestTypeField } from '../../../components/supervision/RequestTypeField';
 import {
   useCreateAbsenceMutation,
   useEditAbsenceMutation,
@@ -85,7 +85,7 @@ export function AbsenceFormSheet({
       onClose={onClose}
     >
       <FormField form={form} name="interruptionTypeId">
-        {field => <RequestTypeField {...field} />}
+        {field => <InterruptionTypeField {...field} />}
       </FormField>
       <DateRangeFields
         startDate={startDate}

@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
+import { FigureLine } from '../../../components/layout/FigureLine';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -10,7 +11,6 @@ import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useToday } from '../../../hooks/useNow';
 import { useMonthContext } from '../month/month-context';
 import { isMonthInProgress } from '../month/month-figures';
-import { FigureLine } from './FigureLine';
 import { MonthBreakdown } from './MonthBreakdown';
 import { useMonthStats } from './useMonthStats';
 

@@ -2,12 +2,12 @@ import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
+import { FigureLine } from '../../../components/layout/FigureLine';
 import { Section } from '../../../components/layout/Section';
 import type { Stat } from '../../../components/layout/StatRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { listAbsenceStats } from '../absence-hours';
 import { useMonthContext } from '../month/month-context';
-import { FigureLine } from './FigureLine';
 
 const HOUR_FIELDS = ['nightH', 'weekendH', 'publicHolidayH'] as const;
 

@@ -3,11 +3,11 @@ import { orderBy, sumBy } from 'es-toolkit';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
+import { FigureLine } from '../../../components/layout/FigureLine';
 import { Section } from '../../../components/layout/Section';
 import { CardList } from '../../../components/lists/CardList';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { FigureLine } from '../../attendance/totals/FigureLine';
 import { usePayrollContext } from '../payroll-context';
 
 const PREMIUM_FIELDS = ['nightH', 'weekendH', 'publicHolidayH', 'holidayFundH'] as const;

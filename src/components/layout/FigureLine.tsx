@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatStat, type Stat } from '../../../components/layout/StatRow';
-import { Text } from '../../../components/text/Text';
-import { spacing } from '../../../themes/tokens';
+import { spacing } from '../../themes/tokens';
+import { Text } from '../text/Text';
+import { formatStat, type Stat } from './StatRow';
 
 export function FigureLine({
   label,

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Card } from '../layout/Card';
 import type { RefreshHandler } from '../layout/usePullToRefresh';
-import { CardList, type CardListProps } from '../lists/CardList';
-import { CardGrid } from '../lists/CardGrid';
+import { CardGrid } from './CardGrid';
+import { CardList, type CardListProps } from './CardList';
 
 /** Rows in one card on a phone, and a card for each row in two columns on a tablet. */
 export function ResponsiveList<Item>({

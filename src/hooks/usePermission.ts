@@ -26,12 +26,12 @@ export function usePermission(name: PermissionName): PermissionState {
       }
     }
 
-    function checkPermission(): void {
+    function refreshStatus(): void {
       permissions.hasPermission(name).then(applyCheckResult, crashReporter.reportError);
     }
 
-    checkPermission();
-    return appLifecycle.subscribeToForeground(checkPermission);
+    refreshStatus();
+    return appLifecycle.subscribeToForeground(refreshStatus);
   }, [name, permissions, appLifecycle, crashReporter]);
 
   function requestPermission(): Promise<void> {

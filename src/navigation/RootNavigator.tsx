@@ -26,7 +26,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       key={audiences.join()}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      initialState={{ routes: hasExpired ? [homeRoute, { name: 'Login' }] : [homeRoute] }}
+      initialState={{ routes: hasExpired ? [homeRoute, { name: 'CompanyLogin' }] : [homeRoute] }}
     >
       <Stack.Navigator
         screenOptions={{

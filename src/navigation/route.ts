@@ -50,5 +50,5 @@ export function getHomeRouteName(caller: Caller | undefined): RouteName {
   if (caller.kind === 'terminal') {
     return 'Kiosk';
   }
-  return caller.user.mustChangePassword ? 'ChangePassword' : HOME_ROUTE_BY_ROLE[caller.user.role];
+  return caller.user.mustChangePassword ? 'PasswordChange' : HOME_ROUTE_BY_ROLE[caller.user.role];
 }

@@ -22,7 +22,7 @@ function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () => void
   const [updateUser] = useUpdateUserMutation();
   const form = useZodForm(formSchema, { password: '' });
 
-  async function resetPassword({ password }: { password: string }): Promise<void> {
+  async function submitTemporaryPassword({ password }: { password: string }): Promise<void> {
     await updateUser({ id: user.id, password }).unwrap();
     showSuccessToast(t('people.accounts.passwordReset'));
   }
@@ -32,7 +32,7 @@ function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () => void
       title={t('people.accounts.resetPassword')}
       form={form}
       submitLabel={t('people.accounts.resetPassword')}
-      onSubmit={resetPassword}
+      onSubmit={submitTemporaryPassword}
       onClose={onClose}
     >
       <Text tone="neutral">{t('people.accounts.resetPasswordMessage', { email: user.email })}</Text>
@@ -58,7 +58,7 @@ export function PasswordRow({ user }: { user: User }): ReactElement {
           subtitle={user.mustChangePassword ? t('people.accounts.hasTemporaryPassword') : undefined}
           subtitleTone="warning"
           onPress={() =>
-            isOwnAccount ? navigation.navigate('ChangePassword') : setIsResetting(true)
+            isOwnAccount ? navigation.navigate('PasswordChange') : setIsResetting(true)
           }
         />
       </RowGroup>

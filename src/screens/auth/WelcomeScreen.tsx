@@ -23,7 +23,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       footer={
         <>
           <ErrorNotice error={demoStart.error} />
-          <Button label={t('auth.signIn')} onPress={() => navigation.navigate('Login')} />
+          <Button label={t('auth.signIn')} onPress={() => navigation.navigate('CompanyLogin')} />
           <Button
             label={t('auth.tryDemo')}
             variant="secondary"

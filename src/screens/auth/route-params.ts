@@ -1,4 +1,4 @@
 export type AuthRouteParams = {
   Welcome: undefined;
-  Login: undefined;
+  CompanyLogin: undefined;
 };

@@ -1,8 +1,8 @@
 import type { Route } from '../../navigation/route';
-import { LoginScreen } from './LoginScreen';
+import { CompanyLoginScreen } from './CompanyLoginScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export const authRoutes: Route[] = [
   { name: 'Welcome', component: WelcomeScreen, audiences: ['signedOut'] },
-  { name: 'Login', component: LoginScreen, audiences: ['signedOut'] },
+  { name: 'CompanyLogin', component: CompanyLoginScreen, audiences: ['signedOut'] },
 ];

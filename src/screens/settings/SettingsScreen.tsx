@@ -50,7 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
                 <ListRow
                   icon={KeyRound}
                   title={t('settings.password.title')}
-                  onPress={() => navigation.navigate('ChangePassword')}
+                  onPress={() => navigation.navigate('PasswordChange')}
                 />
               )}
               <ListRow

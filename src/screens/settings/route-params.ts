@@ -1,4 +1,4 @@
 export type SettingsRouteParams = {
   Settings: undefined;
-  ChangePassword: undefined;
+  PasswordChange: undefined;
 };

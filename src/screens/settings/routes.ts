@@ -1,12 +1,12 @@
 import type { Route } from '../../navigation/route';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { PasswordChangeScreen } from './PasswordChangeScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsRoutes: Route[] = [
   { name: 'Settings', component: SettingsScreen, audiences: ['user'] },
   {
-    name: 'ChangePassword',
-    component: ChangePasswordScreen,
+    name: 'PasswordChange',
+    component: PasswordChangeScreen,
     audiences: ['user', 'temporaryPassword'],
   },
 ];

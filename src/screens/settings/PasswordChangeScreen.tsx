@@ -23,7 +23,7 @@ const formSchema = passwordChangeSchema
     error: 'settings.password.mismatch',
   });
 
-export function ChangePasswordScreen(): ReactElement {
+export function PasswordChangeScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const session = useSession();

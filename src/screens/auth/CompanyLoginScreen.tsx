@@ -18,7 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { signIn } from '../../redux/session-thunks';
 import { loginFormSchema } from './login-form-schema';
 
-export function LoginScreen(): ReactElement {
+export function CompanyLoginScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { config } = useServices();

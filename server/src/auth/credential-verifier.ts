@@ -20,7 +20,7 @@ export function createCredentialVerifier(
   { auth }: Database,
   host: HostServices,
 ): CredentialVerifier {
-  const getDecoyHash = once(() => host.passwordHasher.hashPassword(host.createId()));
+  const getDummyHash = once(() => host.passwordHasher.hashPassword(host.createId()));
 
   async function countAttempt(key: string, maxAttempts: number): Promise<void> {
     const nowMs = host.clock.getNowMs();
@@ -40,7 +40,7 @@ export function createCredentialVerifier(
 
     const credentials = await auth.findCredentials(email);
     // An unknown e-mail costs one verification too, so response time does not reveal accounts.
-    const passwordHash = credentials?.passwordHash ?? (await getDecoyHash());
+    const passwordHash = credentials?.passwordHash ?? (await getDummyHash());
     const isPasswordValid = await host.passwordHasher.verifyPassword(password, passwordHash);
     if (!credentials || !isPasswordValid) {
       throw new DomainError('invalidCredentials', 'email or password is incorrect');

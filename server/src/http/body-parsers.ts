@@ -7,7 +7,7 @@ const MAX_JSON_DEPTH = 16;
 const MAX_JSON_VALUE_COUNT = 25_000;
 
 /** Bounds the cost of validation, which reports every invalid element and quotes its value. */
-function checkJsonSize(json: unknown): void {
+function validateJsonSize(json: unknown): void {
   let values = [json];
   let valueCount = 0;
   for (let depth = 0; values.length > 0; depth += 1) {
@@ -25,14 +25,14 @@ function checkJsonSize(json: unknown): void {
 }
 
 /** A JSON route would take any other body for an absent one, and apply its defaults. */
-function checkBody(request: FastifyRequest): void {
+function validateBody(request: FastifyRequest): void {
   if (request.routeOptions.config.uploadField !== undefined) {
     return;
   }
   if (request.isMultipart() || Buffer.isBuffer(request.body)) {
     throw new DomainError('invalidInput', 'content-type must be application/json');
   }
-  checkJsonSize(request.body);
+  validateJsonSize(request.body);
 }
 
 /** An empty body counts as absent, because many clients send a content type with every request. */
@@ -48,5 +48,5 @@ export function registerBodyParsers(app: HttpApp): void {
   app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes.length === 0 ? undefined : bytes),
   );
-  app.addHook('preValidation', async request => checkBody(request));
+  app.addHook('preValidation', async request => validateBody(request));
 }

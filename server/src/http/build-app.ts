@@ -8,7 +8,6 @@ import type { HostServices } from '@tapsheet/core/use-cases/context';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import { createCredentialVerifier } from '../auth/credential-verifier';
 import { createSessionService } from '../auth/session-service';
 import type { ServerConfig } from '../config';
 import { registerAuthentication } from './authentication';
@@ -17,16 +16,7 @@ import { drainConnections } from './drain-connections';
 import { handleError } from './error-handler';
 import type { HttpApp } from './http-app';
 import { registerOpenApi } from './openapi';
-import { registerAdministrationRoutes } from './routes/administration-routes';
-import { registerAttendanceRoutes } from './routes/attendance-routes';
-import { registerAuthRoutes } from './routes/auth-routes';
-import { registerCatalogRoutes } from './routes/catalog-routes';
-import { registerFileRoutes } from './routes/file-routes';
-import { registerPayrollRoutes } from './routes/payroll-routes';
-import { registerPeopleRoutes } from './routes/people-routes';
-import { registerSupervisionRoutes } from './routes/supervision-routes';
-import { registerSyncRoutes } from './routes/sync-routes';
-import { registerSystemRoutes } from './routes/system-routes';
+import { registerRoutes } from './register-routes';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 /** The time in which a client must send its whole request. */
@@ -89,15 +79,6 @@ export async function buildApp({
 
   const sessions = createSessionService(database, host, app.jwt);
   registerAuthentication(app, database, host, sessions);
-  registerSystemRoutes(app, database);
-  registerAuthRoutes(app, database, sessions, createCredentialVerifier(database, host));
-  registerCatalogRoutes(app);
-  registerAdministrationRoutes(app, sessions);
-  registerPeopleRoutes(app);
-  registerSyncRoutes(app);
-  registerAttendanceRoutes(app);
-  registerSupervisionRoutes(app);
-  registerPayrollRoutes(app);
-  registerFileRoutes(app);
+  registerRoutes(app, database, host, sessions);
   return app;
 }

@@ -14,7 +14,6 @@ import { listMonthOverview } from '@tapsheet/core/use-cases/months/month-overvie
 import { listRecordEdits } from '@tapsheet/core/use-cases/records/edit-history';
 import { editRecord } from '@tapsheet/core/use-cases/records/record-edits';
 import type { HttpApp } from '../http-app';
-import { registerAbsenceRoutes } from './absence-routes';
 
 export function registerAttendanceRoutes(app: HttpApp): void {
   app.get(
@@ -63,6 +62,4 @@ export function registerAttendanceRoutes(app: HttpApp): void {
     { schema: { params: idParamsSchema, response: { 200: createListSchema(editLogViewSchema) } } },
     ({ context, params }) => listRecordEdits(context, params.id),
   );
-
-  registerAbsenceRoutes(app);
 }

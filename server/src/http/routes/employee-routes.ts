@@ -60,7 +60,7 @@ export function registerEmployeeRoutes(app: HttpApp): void {
 
   const uploadOptions = { config: { uploadField: 'photo' }, schema: writeSchema };
   app.post('/employees/:id/photo', uploadOptions, async request => {
-    const content = await readUploadedFile(request, 'photo', MAX_PHOTO_BYTES);
+    const content = await readUploadedFile(request, MAX_PHOTO_BYTES);
     return setProfilePhoto(request.context, request.params.id, content);
   });
 

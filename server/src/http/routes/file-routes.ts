@@ -39,7 +39,7 @@ export function registerFileRoutes(app: HttpApp): void {
     async request => {
       // The use case checks this too, but only after the costly parsing.
       requireAdmin(request.context.caller);
-      const bytes = await readUploadedFile(request, 'file', MAX_IMPORT_BYTES);
+      const bytes = await readUploadedFile(request, MAX_IMPORT_BYTES);
       const file = await runFileTask('parseEmployeeFile', bytes);
       return importEmployees(request.context, file, request.query);
     },

@@ -22,7 +22,7 @@ export function registerPhotoRoutes(app: HttpApp): void {
       },
     },
     async request => {
-      const content = await readUploadedFile(request, 'photo', MAX_PHOTO_BYTES);
+      const content = await readUploadedFile(request, MAX_PHOTO_BYTES);
       return saveRecordPhoto(request.context, request.params.id, content);
     },
   );

@@ -18,11 +18,8 @@ import {
 } from '@tapsheet/core/use-cases/balances/carried-balance';
 import { listPresence } from '@tapsheet/core/use-cases/presence/presence-board';
 import type { HttpApp } from '../http-app';
-import { registerApprovalRoutes } from './approval-routes';
 
 export function registerSupervisionRoutes(app: HttpApp): void {
-  registerApprovalRoutes(app);
-
   app.get(
     '/presence',
     { schema: { response: { 200: createListSchema(presenceItemSchema) } } },

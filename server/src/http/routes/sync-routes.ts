@@ -8,13 +8,8 @@ import { deviceSchema } from '@tapsheet/core/model/device';
 import { getBootstrap, getChanges } from '@tapsheet/core/use-cases/sync/sync-data';
 import { registerPhone } from '@tapsheet/core/use-cases/sync/sync-devices';
 import type { HttpApp } from '../http-app';
-import { registerPhotoRoutes } from './photo-routes';
-import { registerPunchRoutes } from './punch-routes';
 
 export function registerSyncRoutes(app: HttpApp): void {
-  registerPunchRoutes(app);
-  registerPhotoRoutes(app);
-
   app.get(
     '/sync/bootstrap',
     { schema: { querystring: deviceReportSchema, response: { 200: syncDataSchema } } },

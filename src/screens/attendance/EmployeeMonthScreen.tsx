@@ -9,7 +9,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { ShareSheetButton } from '../../components/files/ShareSheetButton';
+import { ShareAttendanceSheetButton } from '../../components/files/ShareAttendanceSheetButton';
 import { Screen } from '../../components/layout/Screen';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/route-params';
@@ -79,7 +79,9 @@ export function EmployeeMonthScreen({
               onPress={() => setChosenAction({ kind: 'addAbsence', date: defaultDate })}
             />
           )}
-          {query.currentData?.summary && <ShareSheetButton employeeId={employeeId} month={month} />}
+          {query.currentData?.summary && (
+            <ShareAttendanceSheetButton employeeId={employeeId} month={month} />
+          )}
         </>
       }
     >

@@ -8,7 +8,7 @@ import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { ShareSheetButton } from '../../components/files/ShareSheetButton';
+import { ShareAttendanceSheetButton } from '../../components/files/ShareAttendanceSheetButton';
 import { Screen } from '../../components/layout/Screen';
 import type { RefreshHandler } from '../../components/layout/usePullToRefresh';
 import { useNowMs, useToday } from '../../hooks/useNow';
@@ -67,7 +67,9 @@ export function MyMonthScreen({ navigation, route }: ScreenProps<'MyMonth'>): Re
             label={t('supervision.myRequests.title')}
             onPress={() => navigation.navigate('MyRequests')}
           />
-          {employeeId !== undefined && <ShareSheetButton employeeId={employeeId} month={month} />}
+          {employeeId !== undefined && (
+            <ShareAttendanceSheetButton employeeId={employeeId} month={month} />
+          )}
         </>
       }
     >

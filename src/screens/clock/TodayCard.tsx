@@ -20,7 +20,7 @@ import type { EmployeeAttendance } from '../../services/sync/sync-engine';
 import { spacing } from '../../themes/tokens';
 
 /** The day's segments end to end, followed by an empty track for the rest of the fund. */
-function ProgressBar({ today }: { today: TodayFigures }): ReactElement {
+function FundProgressBar({ today }: { today: TodayFigures }): ReactElement {
   const { interruptionTypes } = useCachedCatalogs();
   const segments = stackSegments(
     today.segments.map(segment => ({
@@ -68,7 +68,7 @@ export function TodayCard({
         </View>
         <Badge {...status} />
       </View>
-      <ProgressBar today={today} />
+      <FundProgressBar today={today} />
       <View style={styles.row}>
         <Text variant="caption" tone="neutral" style={styles.progressText}>
           {getProgressText()}

@@ -25,12 +25,12 @@ const APPEARANCE_BY_SYNC_STATE = {
   failed: { icon: CloudAlert, tone: 'danger' },
 } as const;
 
-interface RecordRowProps {
+interface TodayRecordRowProps {
   record: SyncRecord;
   changesJob: boolean;
 }
 
-function RecordRow({ record, changesJob }: RecordRowProps): ReactElement {
+function TodayRecordRow({ record, changesJob }: TodayRecordRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { interruptionTypes, jobs } = useCachedCatalogs();
@@ -72,7 +72,7 @@ export function TodayRecords({ records }: { records: SyncRecord[] }): ReactEleme
   return (
     <RowGroup>
       {rows.map(row => (
-        <RecordRow key={row.record.id} {...row} />
+        <TodayRecordRow key={row.record.id} {...row} />
       ))}
       {rows.length === 0 && (
         <ListRow

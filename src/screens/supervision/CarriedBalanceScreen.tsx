@@ -11,16 +11,16 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
+import { CardGrid } from '../../components/lists/CardGrid';
 import { BalanceAdjustmentSheet } from '../../components/supervision/BalanceAdjustmentSheet';
 import { BalanceMonthCard } from '../../components/supervision/BalanceMonthCard';
-import { CardGrid } from '../../components/lists/CardGrid';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useGetCarriedBalanceQuery } from '../../redux/api/supervision-endpoints';
 
-function TotalCard({ balance }: { balance: CarriedBalance }): ReactElement {
+function CarriedTotalCard({ balance }: { balance: CarriedBalance }): ReactElement {
   const { t } = useTranslation();
   const { formatBalance } = useFormatters();
   return (
@@ -53,7 +53,7 @@ export function CarriedBalanceScreen({ route }: ScreenProps<'CarriedBalance'>): 
               items={balance.months}
               getKey={balanceMonth => balanceMonth.month}
               renderCard={balanceMonth => <BalanceMonthCard balanceMonth={balanceMonth} />}
-              header={<TotalCard balance={balance} />}
+              header={<CarriedTotalCard balance={balance} />}
               emptyState={
                 <EmptyState
                   icon={Scale}

@@ -40,7 +40,13 @@ function describeExport(t: TFunction, payroll: PayrollOverview): StepRowProps {
   };
 }
 
-function ProgressBar({ doneCount, total }: { doneCount: number; total: number }): ReactElement {
+function ExportProgressBar({
+  doneCount,
+  total,
+}: {
+  doneCount: number;
+  total: number;
+}): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -78,7 +84,7 @@ export function ExportStep(): ReactElement {
         subtitle={isDemo ? t('payroll.export.demoHint') : step.subtitle}
         action={canResend ? resendAction : undefined}
       />
-      {pendingCount > 0 && <ProgressBar doneCount={total - pendingCount} total={total} />}
+      {pendingCount > 0 && <ExportProgressBar doneCount={total - pendingCount} total={total} />}
     </>
   );
 }

@@ -12,14 +12,14 @@ import { usePayrollContext } from '../payroll-context';
 import { PayrollButtons } from './PayrollButtons';
 import { PayrollRowList } from './PayrollRowList';
 import { StepsCard } from './StepsCard';
-import { TotalsCard } from './TotalsCard';
 import { useOpenFindingFix } from './useOpenFindingFix';
+import { WageTotalsCard } from './WageTotalsCard';
 
 function OverviewCards(): ReactElement {
   const openFindingFix = useOpenFindingFix();
   return (
     <>
-      <TotalsCard />
+      <WageTotalsCard />
       <StepsCard />
       <FindingsCard onSelect={openFindingFix} />
     </>

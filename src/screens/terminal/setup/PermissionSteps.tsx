@@ -13,7 +13,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../hooks/useRuntime';
 import type { PermissionName } from '../../../services/permissions/permissions';
 
-interface StepRowProps {
+interface SetupStepRowProps {
   name: 'nfc' | 'rights' | PermissionName;
   icon: LucideIcon;
   isComplete: boolean;
@@ -21,7 +21,13 @@ interface StepRowProps {
   onPress: () => Promise<unknown>;
 }
 
-function StepRow({ name, icon, isComplete, actionLabel, onPress }: StepRowProps): ReactElement {
+function SetupStepRow({
+  name,
+  icon,
+  isComplete,
+  actionLabel,
+  onPress,
+}: SetupStepRowProps): ReactElement {
   const { t } = useTranslation();
   const { runAction } = useAsyncAction(onPress);
   return (
@@ -43,7 +49,7 @@ function PermissionRow({ name, icon }: { name: PermissionName; icon: LucideIcon 
   const { t } = useTranslation();
   const { status, resolveDenial } = usePermission(name);
   return (
-    <StepRow
+    <SetupStepRow
       name={name}
       icon={icon}
       isComplete={status === 'granted'}
@@ -74,14 +80,14 @@ export function PermissionSteps({
   return (
     <Section title={t('terminal.setup.steps')}>
       <RowGroup>
-        <StepRow
+        <SetupStepRow
           name="nfc"
           icon={Nfc}
           isComplete={isNfcEnabled}
           actionLabel={t('terminal.setup.turnOn')}
           onPress={nfc.openSettings}
         />
-        <StepRow
+        <SetupStepRow
           name="rights"
           icon={ShieldCheck}
           isComplete={hasAdminRights}

@@ -12,7 +12,7 @@ import { radius } from '../../../themes/tokens';
 import { usePayrollContext } from '../payroll-context';
 import { useIsShortWindow } from './useIsShortWindow';
 
-export function TotalsCard(): ReactElement {
+export function WageTotalsCard(): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatMoney } = useFormatters();
   const isShortWindow = useIsShortWindow();

@@ -68,7 +68,7 @@ test('shares nothing when the sheet is closed during the download', async () => 
   expect(app.device.sharedFiles).toEqual([]);
 });
 
-describe('ShareSheetButton', () => {
+describe('ShareAttendanceSheetButton', () => {
   test("shares the employee's own sheet from My month", async () => {
     const { id: employeeId } = await app.company.addEmployee({ personalNo: '0142' });
     await app.launchAsUser(await app.company.addUser({ employeeId }));

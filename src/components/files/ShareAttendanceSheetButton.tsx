@@ -12,13 +12,16 @@ import { showErrorToast } from '../feedback/toasts';
 import { DownloadSpinner } from './DownloadSpinner';
 import { useShareFile } from './useShareFile';
 
-interface ShareSheetButtonProps {
+interface ShareAttendanceSheetButtonProps {
   employeeId: string;
   month: string;
 }
 
 /** A header button that shares one employee's attendance sheet as a PDF. */
-export function ShareSheetButton({ employeeId, month }: ShareSheetButtonProps): ReactElement {
+export function ShareAttendanceSheetButton({
+  employeeId,
+  month,
+}: ShareAttendanceSheetButtonProps): ReactElement {
   const { t } = useTranslation();
   const api = useApiClient();
   const language = useLanguage();

@@ -8,7 +8,7 @@ export const {
   useSetCalendarDayMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    // Admin home stays mounted under every other screen. It refetches on focus, not on each write.
+    // Admin home is always mounted, so it refetches on focus instead of after each write.
     getCompanyOverview: build.query({
       queryFn: callApi(api => api.getCompanyOverview()),
       providesTags: ['Company'],

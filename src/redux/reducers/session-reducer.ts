@@ -22,7 +22,7 @@ export const sessionSlice = createSlice({
       current: action.payload,
       hasExpired: false,
     }),
-    /** Applies the caller's current rights or settings. A late answer for another caller is ignored. */
+    /** Applies the caller's current rights or settings. Ignores a payload for another caller. */
     sessionRefreshed: (state, { payload }: PayloadAction<Omit<AppSession, 'serverUrl'>>) => {
       if (state.current && isCurrentCaller(state, getCallerId(payload.caller))) {
         const refreshedSession = { ...payload, serverUrl: state.current.serverUrl };

@@ -7,10 +7,10 @@ import {
 import { AxiosError, isAxiosError } from 'axios';
 import { isPlainObject } from 'es-toolkit';
 
-/** The statuses with which a proxy refuses a body. Its others mean that the API is out of reach. */
+/** The statuses with which a proxy refuses a body. Any other means that the API is unreachable. */
 const PROXY_REFUSAL_STATUSES = [400, 413, 422];
 
-/** `unexpectedResponse` is an answer from something other than the API, such as a proxy. */
+/** `unexpectedResponse` is a response from something other than the API, such as a proxy. */
 export type FailureCode = ErrorCode | 'offline' | 'timeout' | 'unexpectedResponse' | 'appError';
 
 /** A serializable description of a failed call. */
@@ -29,7 +29,7 @@ function isApiFailure(error: unknown): error is ApiFailure {
   return isPlainObject(error) && 'code' in error && 'status' in error;
 }
 
-function describeAxiosError({
+function convertAxiosError({
   code,
   response,
 }: AxiosError<{ error?: Partial<ApiFailure> } | undefined>): ApiFailure {
@@ -53,7 +53,7 @@ export function toApiFailure(error: unknown): ApiFailure {
     };
   }
   if (isAxiosError(error)) {
-    return describeAxiosError(error);
+    return convertAxiosError(error);
   }
   return isApiFailure(error) ? error : { code: 'appError', status: null };
 }

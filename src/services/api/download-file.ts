@@ -5,7 +5,7 @@ import type { HttpClient } from './http-client';
 // Expo's runtime installs TextDecoder, but React Native's types do not declare it.
 declare const TextDecoder: new () => { decode(bytes: Uint8Array): string };
 
-/** A PDF of thousands of pages, or an upload over mobile data, outlasts the default timeout. */
+/** A PDF of thousands of pages, or an upload over mobile data, exceeds the default timeout. */
 export const FILE_TIMEOUT_MS = 180_000;
 
 const FILE_NAME_PATTERN = /filename="([^"]+)"/;

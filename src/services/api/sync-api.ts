@@ -40,7 +40,7 @@ const syncEnvelopeSchema = syncDataSchema.pick({
   serverTime: true,
 });
 
-/** A captive portal answers any request with 200, which must not count as the server's answer. */
+/** A captive portal can also answer with JSON, which must not count as the server's response. */
 async function requireBody<Body>(schema: ZodType, response: Promise<Body>): Promise<Body> {
   const body = await response;
   if (!schema.safeParse(body).success) {

@@ -4,7 +4,7 @@ import type { NetworkMonitor } from './network-monitor';
 
 export function createNativeNetworkMonitor(): NetworkMonitor {
   const connectionChanges = createEmitter<boolean>();
-  // An unknown state counts as connected, so that it never holds back an upload.
+  // An unknown state counts as connected, so that it never blocks an upload.
   let isConnected = true;
 
   // The default reachability probe would contact a Google host.

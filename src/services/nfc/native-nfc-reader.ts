@@ -63,7 +63,7 @@ export function createNativeNfcReader(
     return lastRestart;
   }
 
-  /** Leaves a running reader alone, because a restart reads a chip that is still held again. */
+  /** Does not restart a running reader, because it would read a held chip again. */
   function scheduleRestartIfIdle(): void {
     if (chipListeners.size === 0) {
       void restartReading();

@@ -26,7 +26,7 @@ export function createTokenStore(secureStorage: SecureStorage): TokenStore {
     },
     setTokens: async (callerId, { accessToken, refreshToken }) => {
       const tokens = { accessToken, refreshToken };
-      // A new access token alone is not worth a Keystore write: a stale one is refreshed.
+      // Only a new `refreshToken` needs a Keystore write, because a stale `accessToken` is refreshed.
       if (tokensByCallerId.get(callerId)?.refreshToken !== refreshToken) {
         await secureStorage.setSecret(getSecretName(callerId), JSON.stringify(tokens));
       }

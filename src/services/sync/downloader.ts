@@ -12,7 +12,7 @@ import type { PunchQueue } from './punch-queue';
 import { buildPendingEntry, type QueuedPunch } from './queue-entry';
 import type { SyncContext } from './sync-context';
 
-function describeQueue(queue: PunchQueue): Pick<DeviceReport, 'pendingCount' | 'rejectedIds'> {
+function buildQueueReport(queue: PunchQueue): Pick<DeviceReport, 'pendingCount' | 'rejectedIds'> {
   const [keptEntries, refusedEntries] = partition(
     queue.listEntries('failed').filter(entry => !entry.isUploaded),
     entry => isKeptRejectionCode(entry.failureCode),
@@ -32,7 +32,7 @@ async function requestSyncData(context: SyncContext, fields: DeviceReport): Prom
   const { config, systemClock } = context.services;
   const report = {
     ...fields,
-    ...describeQueue(queue),
+    ...buildQueueReport(queue),
     lastStoredId: sentLog.getLastStoredId(),
     appVersion: config.appVersion,
   };

@@ -28,7 +28,7 @@ const syncTimeSchema = z.number();
 
 /** The last downloaded data, under one key per employee and chip, so no read scans the store. */
 export interface OfflineCache {
-  /** Undefined before the caller's first download. Between snapshots, the same object until it changes. */
+  /** Undefined before the caller's first download. A snapshot or a change replaces the object. */
   getCompanyEntry(): CompanyEntry | undefined;
   findEmployeeEntry(employeeId: string): EmployeeEntry | undefined;
   findChipHolder(normalizedUid: string): EmployeeEntry | undefined;
@@ -91,9 +91,13 @@ export function openOfflineCache(store: KeyValueStore, callerId: string): Offlin
 
   async function writeEmployees(data: SyncData, signal: AbortSignal): Promise<void> {
     const employeesById = keyBy(data.employees, employee => employee.id);
-    const recordsById = groupBy(data.records, record => record.employeeId);
-    const absencesById = groupBy(data.absences, absence => absence.employeeId);
-    const employeeIds = Object.keys({ ...employeesById, ...recordsById, ...absencesById });
+    const recordsByEmployeeId = groupBy(data.records, record => record.employeeId);
+    const absencesByEmployeeId = groupBy(data.absences, absence => absence.employeeId);
+    const employeeIds = Object.keys({
+      ...employeesById,
+      ...recordsByEmployeeId,
+      ...absencesByEmployeeId,
+    });
 
     function writeEmployee(id: string): void {
       const previous = data.isSnapshot ? undefined : findEmployeeEntry(id);
@@ -104,8 +108,8 @@ export function openOfflineCache(store: KeyValueStore, callerId: string): Offlin
       }
       const changes = {
         employee,
-        records: recordsById[id] ?? [],
-        absences: absencesById[id] ?? [],
+        records: recordsByEmployeeId[id] ?? [],
+        absences: absencesByEmployeeId[id] ?? [],
       };
       const entry = mergeEmployeeEntry(previous, changes, data.recordsFrom);
       writeValue(getEmployeeKey(id), entry);

@@ -8,7 +8,7 @@ function getDeviceKey(ownerId: string): string {
   return `phone-device/${ownerId}`;
 }
 
-function findDeviceKey(storage: Storage, { id, companyId }: User): string {
+function selectDeviceKey(storage: Storage, { id, companyId }: User): string {
   const isManaged = storage.openStore('settings').getString(getDeviceKey(companyId)) !== undefined;
   return getDeviceKey(isManaged ? companyId : id);
 }
@@ -21,7 +21,7 @@ export function saveManagedPhone(storage: Storage, companyId: string, device: De
 /** Generates the id on first use, before the server knows it. */
 export function getPhoneDeviceId({ storage, createId }: Services, user: User): string {
   const store = storage.openStore('settings');
-  const key = findDeviceKey(storage, user);
+  const key = selectDeviceKey(storage, user);
   const storedId = store.getString(key);
   if (storedId !== undefined) {
     return storedId;
@@ -33,5 +33,5 @@ export function getPhoneDeviceId({ storage, createId }: Services, user: User): s
 
 /** The phone then registers itself again under a new id. */
 export function removePhoneDeviceId(storage: Storage, user: User): void {
-  storage.openStore('settings').removeKey(findDeviceKey(storage, user));
+  storage.openStore('settings').removeKey(selectDeviceKey(storage, user));
 }

@@ -5,7 +5,7 @@ import type { FailureCode } from '../api/api-failure';
 
 /**
  * The stored format of a queued punch. Entries outlive app upgrades, so a new field needs a
- * default. Only the shape is checked here; the server judges the values.
+ * default. Only the shape is checked here; the server validates the values.
  */
 export const queueEntrySchema = z.object({
   punch: z.object({

@@ -12,7 +12,7 @@ interface SyncLoop {
   stopLoop(): void;
   /** Resolves after a run that began after this call, or at once while the loop is stopped. */
   runNow(): Promise<void>;
-  /** Like `runNow`, but does not cut short the delay that follows a failure. */
+  /** Like `runNow`, but does not skip the delay that follows a failure. */
   runUnlessFailing(): void;
 }
 

@@ -17,12 +17,12 @@ const MAX_BACKOFF_MS = 60_000;
 interface SyncScheduler {
   startSync(): Unsubscribe;
   syncNow(): Promise<void>;
-  /** Uploads at once, unless the queue is waiting out a backoff. */
+  /** Uploads at once, except during a backoff. */
   requestUpload(): void;
   getDownloadFailureCode(): FailureCode | null;
 }
 
-// The jitter keeps the devices of a company from returning to a restarted server all at once.
+// The jitter keeps the devices of a company from retrying simultaneously after a server restart.
 function getBackoffMs(failureCount: number): number | undefined {
   const backoffMs = Math.min(BASE_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
   return failureCount === 0 ? undefined : backoffMs * random(0.75, 1);

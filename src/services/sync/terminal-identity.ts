@@ -4,7 +4,7 @@ function getTerminalKey(companyId: string): string {
   return `terminal-device/${companyId}`;
 }
 
-/** The id under which this device was last a terminal of the company. It outlasts a sign-out. */
+/** The id under which this device was last a terminal of the company. It survives a sign-out. */
 export function findTerminalId(storage: Storage, companyId: string): string | undefined {
   return storage.openStore('settings').getString(getTerminalKey(companyId));
 }

@@ -33,8 +33,8 @@ export function AutomaticBreakSheet({ onClose }: { onClose: () => void }): React
   });
   const isForEveryone = useWatch({ control: form.control, name: 'isForEveryone' });
 
-  // Saving an unchanged answer must not overwrite the settings of individual employees.
-  function changeAnswer(isEnabled: boolean): void {
+  // Saving an unchanged `isEnabled` must not overwrite the settings of individual employees.
+  function changeIsEnabled(isEnabled: boolean): void {
     form.setValue('isEnabled', isEnabled, { shouldDirty: true });
     form.setValue('isForEveryone', isEnabled !== wasEnabled);
   }
@@ -58,7 +58,7 @@ export function AutomaticBreakSheet({ onClose }: { onClose: () => void }): React
             <SwitchRow
               label={t('admin.automaticBreak.enable')}
               value={field.value}
-              onChange={changeAnswer}
+              onChange={changeIsEnabled}
             />
           )}
         </FormField>

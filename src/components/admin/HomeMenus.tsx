@@ -59,7 +59,7 @@ export function PeopleMenu({ overview }: MenuProps): ReactElement {
   const { t } = useTranslation();
   // A company that punches only on phones needs no chips.
   const usesChips = overview && (overview.terminalCount > 0 || overview.chipCount > 0);
-  const count = usesChips ? overview.employeeWithoutChipCount : 0;
+  const missingChipCount = usesChips ? overview.employeeWithoutChipCount : 0;
   return (
     <Section title={t('admin.home.people')}>
       <RowGroup>
@@ -68,8 +68,8 @@ export function PeopleMenu({ overview }: MenuProps): ReactElement {
           link="chips"
           count={overview?.chipCount}
           badge={
-            count > 0
-              ? { label: t('admin.home.withoutChip', { count }), tone: 'warning' }
+            missingChipCount > 0
+              ? { label: t('admin.home.withoutChip', { count: missingChipCount }), tone: 'warning' }
               : undefined
           }
         />
@@ -82,7 +82,7 @@ export function PeopleMenu({ overview }: MenuProps): ReactElement {
 
 export function SetupMenu({ overview }: MenuProps): ReactElement {
   const { t } = useTranslation();
-  const count = overview?.offlineTerminalCount ?? 0;
+  const offlineCount = overview?.offlineTerminalCount ?? 0;
   return (
     <Section title={t('admin.home.setup')}>
       <RowGroup>
@@ -92,7 +92,9 @@ export function SetupMenu({ overview }: MenuProps): ReactElement {
           link="devices"
           count={overview?.deviceCount}
           badge={
-            count > 0 ? { label: t('admin.home.offline', { count }), tone: 'danger' } : undefined
+            offlineCount > 0
+              ? { label: t('admin.home.offline', { count: offlineCount }), tone: 'danger' }
+              : undefined
           }
         />
         <MenuRow link="calendar" />

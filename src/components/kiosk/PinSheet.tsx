@@ -61,6 +61,7 @@ export function PinSheet({ onAccept, onClose }: PinSheetProps): ReactElement {
       await onAccept();
     }
   });
+  // Re-renders the lockout countdown.
   useNowMs(SECOND_MS);
   const remainingLockoutMs = kioskLock.getRemainingLockoutMs();
   const isLockedOut = remainingLockoutMs > 0;

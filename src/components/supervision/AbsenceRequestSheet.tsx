@@ -49,7 +49,7 @@ export function AbsenceRequestSheet({
   });
   const { interruptionTypeId, startDate, endDate, isHalfDay } = form.watch();
 
-  // The edit log needs a reason, and the type's name is enough of one for a holiday.
+  // The edit log needs a reason, so the type's name replaces a blank note.
   function submitRequest({ note, ...change }: z.output<typeof formSchema>): Promise<void> {
     const type = findInterruptionType(interruptionTypes, change.interruptionTypeId);
     const reason = note ?? describeInterruptionType(t, type).label;

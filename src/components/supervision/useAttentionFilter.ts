@@ -23,12 +23,12 @@ function filterItems(items: AttentionItem[], value: FilterValue): AttentionItem[
 /** Offers the filters that have items. When the chosen one empties, all open items are shown. */
 export function useAttentionFilter({ items }: AttentionList): AttentionFilter {
   const { t } = useTranslation();
-  const [chosenValue, setChosenValue] = useState<FilterValue>('open');
+  const [selectedValue, setSelectedValue] = useState<FilterValue>('open');
   const values = uniq<FilterValue>([
     'open',
     ...items.map(item => (item.isReviewed ? 'reviewed' : item.kind)),
   ]);
-  const currentValue = values.includes(chosenValue) ? chosenValue : 'open';
+  const currentValue = values.includes(selectedValue) ? selectedValue : 'open';
 
   function getLabel(value: FilterValue): string {
     const name =
@@ -41,7 +41,7 @@ export function useAttentionFilter({ items }: AttentionList): AttentionFilter {
   return {
     options: values.map(value => ({ value, label: getLabel(value) })),
     value: currentValue,
-    onChange: setChosenValue,
+    onChange: setSelectedValue,
     visibleItems: filterItems(items, currentValue),
   };
 }

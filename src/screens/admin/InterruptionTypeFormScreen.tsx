@@ -39,10 +39,10 @@ export function InterruptionTypeFormScreen({
   const [saveType] = useSaveInterruptionTypeMutation();
   const [deleteType] = useDeleteInterruptionTypeMutation();
   const initialValues = type ?? { ...UNPAID_TYPE, code: '', name: '' };
-  const shownName = type ? describeInterruptionType(t, type).label : '';
+  const displayName = type ? describeInterruptionType(t, type).label : '';
   const form = useZodForm(formSchema, {
     ...initialValues,
-    name: shownName,
+    name: displayName,
     flexiCode: initialValues.flexiCode ?? '',
   });
   const isToil = initialValues.code === TOIL_CODE;
@@ -53,14 +53,14 @@ export function InterruptionTypeFormScreen({
 
   // Storing the translation of a default name would show it to users of every language.
   function submitType(input: z.output<typeof formSchema>): Promise<unknown> {
-    const name = input.name === shownName ? initialValues.name : input.name;
+    const name = input.name === displayName ? initialValues.name : input.name;
     return saveType({ ...input, name, id: type?.id }).unwrap();
   }
 
   return (
     <CatalogFormScreen
       catalogName="interruptionTypes"
-      item={type && { ...type, name: shownName }}
+      item={type && { ...type, name: displayName }}
       form={form}
       isBuiltIn={isReservedCode(initialValues.code)}
       onSave={submitType}

@@ -36,18 +36,18 @@ export function EmployeeMonthScreen({
   const { t } = useTranslation();
   const defaultDate = getDefaultDate(month, useToday());
   const query = useGetEmployeeMonthQuery({ employeeId, month });
-  const [chosenAction, setChosenAction] = useState<MonthAction>();
+  const [selectedAction, setSelectedAction] = useState<MonthAction>();
   const hasLinkedFix = isFixOpen && date !== undefined && query.currentData?.canEdit;
-  const action = chosenAction ?? (hasLinkedFix ? { kind: 'fixDay', date } : undefined);
+  const action = selectedAction ?? (hasLinkedFix ? { kind: 'fixDay', date } : undefined);
 
   function closeAction(): void {
-    setChosenAction(undefined);
+    setSelectedAction(undefined);
     navigation.setParams({ isFixOpen: false });
   }
 
   function renderMonth(view: MonthView): ReactElement {
     return (
-      <MonthProvider view={view} mode={view.canEdit ? 'edit' : 'read'} onAction={setChosenAction}>
+      <MonthProvider view={view} mode={view.canEdit ? 'edit' : 'read'} onAction={setSelectedAction}>
         <MonthContent
           key={`${month}/${date}`}
           Totals={EmployeeTotals}
@@ -57,7 +57,7 @@ export function EmployeeMonthScreen({
         {canAddEntries(view) && (
           <FloatingButton
             label={t('attendance.record.add')}
-            onPress={() => setChosenAction({ kind: 'addRecord', date: defaultDate })}
+            onPress={() => setSelectedAction({ kind: 'addRecord', date: defaultDate })}
           />
         )}
         {action && <EditActionSheet action={action} onClose={closeAction} />}
@@ -76,7 +76,7 @@ export function EmployeeMonthScreen({
             <IconButton
               icon={CalendarPlus}
               label={t('attendance.absence.add')}
-              onPress={() => setChosenAction({ kind: 'addAbsence', date: defaultDate })}
+              onPress={() => setSelectedAction({ kind: 'addAbsence', date: defaultDate })}
             />
           )}
           {query.currentData?.summary && (

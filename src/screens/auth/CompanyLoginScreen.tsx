@@ -23,10 +23,14 @@ export function CompanyLoginScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { config } = useServices();
   const hasExpired = useAppSelector(state => state.session.hasExpired);
-  const knownServerUrl =
+  const initialServerUrl =
     useAppSelector(state => state.settings.serverUrl) ?? config.defaultServerUrl;
-  const [isEditingServerUrl, setIsEditingServerUrl] = useState(knownServerUrl === '');
-  const form = useZodForm(loginFormSchema, { email: '', password: '', serverUrl: knownServerUrl });
+  const [isEditingServerUrl, setIsEditingServerUrl] = useState(initialServerUrl === '');
+  const form = useZodForm(loginFormSchema, {
+    email: '',
+    password: '',
+    serverUrl: initialServerUrl,
+  });
   const { runAction, isRunning, error } = useFormSubmit({
     form,
     onSubmit: ({ serverUrl, ...credentials }) => dispatch(signIn(serverUrl, credentials)),
@@ -84,7 +88,7 @@ export function CompanyLoginScreen(): ReactElement {
             <ListRow
               icon={Server}
               title={t('auth.serverUrl')}
-              subtitle={knownServerUrl}
+              subtitle={initialServerUrl}
               value={t('auth.change')}
               trailing={null}
               onPress={() => setIsEditingServerUrl(true)}

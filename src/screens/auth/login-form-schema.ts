@@ -1,9 +1,9 @@
 import { loginInputSchema } from '@tapsheet/core/api/auth';
 import { z } from 'zod';
 
-function normalizeServerUrl(typedUrl: string): string {
-  const url = typedUrl.replace(/\/+$/, '');
-  return typedUrl.includes('://') ? url : `https://${url}`;
+function normalizeServerUrl(inputUrl: string): string {
+  const url = inputUrl.replace(/\/+$/, '');
+  return inputUrl.includes('://') ? url : `https://${url}`;
 }
 
 export const loginFormSchema = loginInputSchema.extend({

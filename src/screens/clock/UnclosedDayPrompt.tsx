@@ -28,7 +28,7 @@ export function UnclosedDayPrompt({
   }
   const { date, fix } = unclosedDay;
   const canReportDeparture = fix.kind === 'addDeparture';
-  const problem = t(
+  const findingText = t(
     fix.flag === 'openInterruption'
       ? 'terminal.punch.openInterruption'
       : 'terminal.punch.missingDeparture',
@@ -39,7 +39,7 @@ export function UnclosedDayPrompt({
       <Notice
         tone="danger"
         icon={TriangleAlert}
-        message={`${problem} ${t(canReportDeparture ? 'clock.reportDeparture' : 'clock.askToFix')}`}
+        message={`${findingText} ${t(canReportDeparture ? 'clock.reportDeparture' : 'clock.askToFix')}`}
         onPress={() =>
           canReportDeparture ? setOpenDate(date) : navigation.navigate('MyMonth', { date })
         }

@@ -50,7 +50,7 @@ export function useClockFlow(employeeId: string, permissions: PunchPermissions):
   const [sheet, showSheet] = useState<ClockSheet>();
   const [nextJobId, setNextJobId] = useState<string | null>(null);
 
-  function confirmPunch(request: ClockRequest, { status, record }: PunchOutcome): void {
+  function showPunchConfirmation(request: ClockRequest, { status, record }: PunchOutcome): void {
     const action =
       request.action === 'changeJob'
         ? t('clock.jobChange')
@@ -66,7 +66,7 @@ export function useClockFlow(employeeId: string, permissions: PunchPermissions):
   const { runAction: savePunch, isRunning: isSaving } = useAsyncAction(
     async (request: ClockRequest) => {
       try {
-        confirmPunch(request, await engine.savePunch({ ...request, employeeId }));
+        showPunchConfirmation(request, await engine.savePunch({ ...request, employeeId }));
         void permissions.requestMissingPermissions();
       } catch (error) {
         crashReporter.reportError(error);

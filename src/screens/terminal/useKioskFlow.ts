@@ -14,7 +14,7 @@ import type {
 
 export type RefusalReason = 'unknownChip' | 'notLoaded' | 'storageFailure';
 
-/** `attendance` is a snapshot, so that a sync cannot move the actions under a finger. */
+/** `attendance` is a snapshot, so that a sync cannot reorder the actions during a press. */
 type KioskView =
   | { kind: 'idle' }
   | { kind: 'punch'; attendance: EmployeeAttendance }
@@ -83,7 +83,10 @@ export function useKioskFlow(): KioskFlow {
   }
 
   // The next person's chip can replace the view while the photo is being taken.
-  const savePunch: KioskFlow['savePunch'] = async ({ id: employeeId, name }, request) => {
+  async function savePunch(
+    { id: employeeId, name }: SyncEmployee,
+    request: Omit<PunchRequest, 'employeeId'>,
+  ): Promise<void> {
     try {
       const outcome = await engine.savePunch({ ...request, employeeId });
       const attendance = engine.getAttendance(employeeId);
@@ -100,7 +103,7 @@ export function useKioskFlow(): KioskFlow {
         showErrorToast(t('terminal.storageFailure.named', { name }));
       }
     }
-  };
+  }
 
   useChipListener(handleChip);
 

@@ -58,8 +58,8 @@ export function DayCard({
   const { mode, requestedDates, onAction } = useMonthContext();
   const { title, stripeTone, figure, notes } = useDayAppearance(day, runningDay);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const canAskToFix = mode === 'request' && !requestedDates.includes(day.date);
-  const hasFixButton = day.flags.length > 0 && (mode === 'edit' || canAskToFix);
+  const canRequestFix = mode === 'request' && !requestedDates.includes(day.date);
+  const hasFixButton = day.flags.length > 0 && (mode === 'edit' || canRequestFix);
   const fixLabel = t(mode === 'edit' ? 'attendance.day.fix' : 'attendance.day.askToFix');
   const fixBadge = <Badge label={fixLabel} tone="danger" />;
 

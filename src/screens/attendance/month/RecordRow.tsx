@@ -48,13 +48,13 @@ export function RecordRow({ record, dayDate, previousRecord }: RecordRowProps): 
     isPending && t('attendance.record.pending'),
   ]);
   const date = getLocalDate(Date.parse(record.at), timezone);
-  const facts = compact([
+  const detailTexts = compact([
     date !== dayDate && formatDayMonth(date),
     job && `${job.code} ${job.name}`,
     ...listOriginTexts(t, record),
   ]);
   const details = [
-    ...facts.map(text => ({ text })),
+    ...detailTexts.map(text => ({ text })),
     ...warnings.map((text): TextPart => ({ text, tone: 'warning' })),
   ];
   const isPressable = mode === 'edit' || (mode === 'request' && !record.deleted && !isPending);

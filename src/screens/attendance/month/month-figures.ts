@@ -19,12 +19,12 @@ export interface RunningDay {
   segments: DaySegment[];
 }
 
-/** Until a month ends, its whole-month balance counts the coming days as debt. */
+/** Until a month ends, its whole-month balance includes the fund of future days. */
 export function isMonthInProgress({ month, state }: SummaryView, today: string): boolean {
   return state === 'open' && month >= getMonthOfDate(today);
 }
 
-export function getLeadingBalanceH(summary: SummaryView, today: string): number {
+export function getDisplayedBalanceH(summary: SummaryView, today: string): number {
   return isMonthInProgress(summary, today) ? summary.balanceToDateH : summary.balanceH;
 }
 

@@ -13,7 +13,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { spacing } from '../../../themes/tokens';
 import { listAbsenceStats, sumAbsenceHours } from '../absence-hours';
-import { getLeadingBalanceH } from '../month/month-figures';
+import { getDisplayedBalanceH } from '../month/month-figures';
 import { TextParts, toTextPart, type TextPart } from '../TextParts';
 import type { OverviewRowData } from './useOverviewRows';
 
@@ -67,7 +67,7 @@ export function OverviewRow({
     return <ListRow leading={avatar} title={person.name} subtitle={subtitle} onPress={onPress} />;
   }
 
-  const balanceH = getLeadingBalanceH(summary, today);
+  const balanceH = getDisplayedBalanceH(summary, today);
   const values = {
     worked: formatDuration(summary.workedH),
     absence: formatDuration(sumAbsenceHours(summary.absenceH)),

@@ -5,7 +5,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useNow';
 import { sumAbsenceHours } from '../absence-hours';
 import { useMonthContext } from '../month/month-context';
-import { getLeadingBalanceH, isMonthInProgress } from '../month/month-figures';
+import { getDisplayedBalanceH, isMonthInProgress } from '../month/month-figures';
 
 interface MonthStats extends Record<'worked' | 'absence' | 'fund' | 'toil' | 'balance', Stat> {
   /** Undefined for a user who may not see it. */
@@ -18,7 +18,7 @@ export function useMonthStats(): MonthStats {
   const { summary } = useMonthContext().view;
   const today = useToday();
   const isInProgress = isMonthInProgress(summary, today);
-  const balanceH = getLeadingBalanceH(summary, today);
+  const balanceH = getDisplayedBalanceH(summary, today);
   const wageLabel = t(isInProgress ? 'attendance.totals.wageSoFar' : 'common.figures.wage');
   return {
     worked: { label: t('common.figures.worked'), value: formatDuration(summary.workedH) },

@@ -22,12 +22,14 @@ export function MonthActionSheet({ action, onClose }: MonthActionSheetProps): Re
   const [reopenMonth] = useReopenMonthMutation();
   const [exportMonth] = useExportMonthMutation();
   const [completeFileExport] = useCompleteFileExportMutation();
-  const runMutation = { reopen: reopenMonth, resend: exportMonth, fileExport: completeFileExport }[
-    action
-  ];
+  const mutationByAction = {
+    reopen: reopenMonth,
+    resend: exportMonth,
+    fileExport: completeFileExport,
+  };
 
   async function confirmAction(): Promise<void> {
-    await runMutation(scope).unwrap();
+    await mutationByAction[action](scope).unwrap();
     showSuccessToast(t(`payroll.log.actions.${action === 'resend' ? 'export' : action}`));
   }
 

@@ -18,7 +18,7 @@ import { useSyncStatus } from '../../../hooks/useSync';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { ExitSheet, type ExitKind } from './ExitSheet';
 
-// An administrator who walks away must not leave the exits open to the next person.
+// An unattended menu would let the next person unlock the device.
 const MENU_TIMEOUT_MS = 120_000;
 
 export function AdminMenuSheet({ onClose }: { onClose: () => void }): ReactElement {

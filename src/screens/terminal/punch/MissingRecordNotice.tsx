@@ -14,14 +14,14 @@ export function MissingRecordNotice({ state }: { state: PunchState }): ReactElem
   if (!state.missing) {
     return null;
   }
-  const problem = t(`terminal.punch.${state.missing.flag}`, {
+  const findingText = t(`terminal.punch.${state.missing.flag}`, {
     date: formatDayMonth(state.missing.date),
   });
   return (
     <Notice
       tone="danger"
       icon={TriangleAlert}
-      message={`${problem} ${t('terminal.punch.tellSupervisor')}`}
+      message={`${findingText} ${t('terminal.punch.tellSupervisor')}`}
     />
   );
 }

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { SAMPLE_NAMES } from '@tapsheet/core/sample/sample-people';
 import { buildRecord } from '@tapsheet/core/testing/entity-builders';
+import { randomUUID } from 'node:crypto';
 import { TEST_LOGINS } from '../../../dev/dev-settings';
 import { SAMPLE_PHOTO } from '../../../dev/fakes/sample-photo';
 
@@ -101,9 +101,9 @@ export async function captureEmployeeMonth(app) {
   await captureSheet(t('attendance.record.showPosition'), 'record-position');
   await captureScreen('employee-month-flagged-day');
   await pressControl(new RegExp(`^${t('common.recordTypes.departure')} `));
-  await pickValue(t('attendance.fields.time'), '17:00');
+  await pickValue(t('common.fields.time'), '17:00');
   await captureScreen('record-form');
-  await pressControl(t('attendance.fields.type'));
+  await pressControl(t('common.fields.type'));
   await captureScreen('record-form-types');
 }
 

@@ -41,10 +41,10 @@ export async function captureRequests(app) {
   await pressControl(t('supervision.myRequests.new'));
   await captureScreen('request-kind');
   await pressControl(t('supervision.myRequests.absence'));
-  await pressControl(t('supervision.request.type'));
+  await pressControl(t('common.fields.type'));
   await pressControl(t('common.interruptionTypes.HOLIDAY.name'));
-  await pickValue(t('supervision.request.startDate'), '2026-12-21');
-  await pickValue(t('supervision.request.endDate'), '2026-12-31');
+  await pickValue(t('common.fields.startDate'), '2026-12-21');
+  await pickValue(t('common.fields.endDate'), '2026-12-31');
   await getText(t('supervision.effect.dayCount')).waitFor();
   await captureScreen('request-absence');
   await pressControl(t('supervision.request.send'));
@@ -53,8 +53,8 @@ export async function captureRequests(app) {
   await pressControl(t('supervision.myRequests.cancel'));
   await pressControl(t('supervision.myRequests.new'));
   await pressControl(t('supervision.myRequests.correction'));
-  await pickValue(t('supervision.request.date'), '2026-06-16');
-  await pickValue(t('supervision.request.time'), '15:45');
+  await pickValue(t('common.fields.date'), '2026-06-16');
+  await pickValue(t('common.fields.time'), '15:45');
   await captureScreen('request-correction');
   await pressControl(t('supervision.request.send'));
   await getText(t('supervision.request.states.open')).waitFor();

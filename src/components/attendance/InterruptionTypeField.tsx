@@ -28,7 +28,7 @@ export function InterruptionTypeField({
     });
   return (
     <SelectField
-      label={t('supervision.request.type')}
+      label={t('common.fields.type')}
       icon={options.find(option => option.value === field.value)?.icon}
       options={options}
       {...field}

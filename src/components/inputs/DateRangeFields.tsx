@@ -28,13 +28,13 @@ export function DateRangeFields({
   return (
     <EqualWidthRow>
       <DateField
-        label={t('supervision.request.startDate')}
+        label={t('common.fields.startDate')}
         icon={undefined}
         value={startDate}
         onChange={changeStartDate}
       />
       <DateField
-        label={t('supervision.request.endDate')}
+        label={t('common.fields.endDate')}
         icon={undefined}
         value={endDate}
         minDate={startDate}

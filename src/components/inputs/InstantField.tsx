@@ -37,14 +37,14 @@ export function InstantField({
   return (
     <EqualWidthRow>
       <DateField
-        label={t('attendance.fields.date')}
+        label={t('common.fields.date')}
         value={getDate(value)}
         icon={undefined}
         maxDate={today}
         onChange={date => changeInstant(date, getTime(value))}
       />
       <TimeField
-        label={t('attendance.fields.time')}
+        label={t('common.fields.time')}
         value={getTime(value)}
         error={error}
         onChange={time => changeInstant(getDate(value), time)}

@@ -81,7 +81,7 @@ export function AbsenceRequestSheet({
       </FormField>
       <RowGroup>
         <FormField form={form} name="isHalfDay">
-          {field => <SwitchRow label={t('supervision.request.halfDay')} {...field} />}
+          {field => <SwitchRow label={t('common.fields.halfDay')} {...field} />}
         </FormField>
       </RowGroup>
       <FormTextField

@@ -94,7 +94,7 @@ export function AbsenceFormSheet({
       />
       <RowGroup>
         <FormField form={form} name="isHalfDay">
-          {field => <SwitchRow label={t('attendance.absence.halfDay')} {...field} />}
+          {field => <SwitchRow label={t('common.fields.halfDay')} {...field} />}
         </FormField>
       </RowGroup>
       <ReasonField form={form} name="reason" />

@@ -44,7 +44,7 @@ export function RecordKindField({ value, onChange }: RecordKindFieldProps): Reac
 
   return (
     <SelectField
-      label={t('attendance.fields.type')}
+      label={t('common.fields.type')}
       icon={options.find(option => option.value === selectedKey)?.icon}
       options={options}
       value={selectedKey}

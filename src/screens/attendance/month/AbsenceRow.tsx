@@ -23,7 +23,7 @@ export function AbsenceRow({ absence }: { absence: Absence }): ReactElement {
   const { label, icon, tone } = describeInterruptionType(t, type);
   const details = compact([
     formatDateRange(absence.startDate, absence.endDate),
-    absence.isHalfDay && t('attendance.absence.halfDay'),
+    absence.isHalfDay && t('common.fields.halfDay'),
     absence.deleted && t('attendance.history.deleted'),
   ]);
   return (

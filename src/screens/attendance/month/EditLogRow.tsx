@@ -52,7 +52,7 @@ export function EditLogRow({ log }: { log: EditLogView }): ReactElement {
     return compact([
       describeInterruptionType(t, type).label,
       formatDateRange(snapshot.startDate, snapshot.endDate),
-      snapshot.isHalfDay && t('attendance.absence.halfDay'),
+      snapshot.isHalfDay && t('common.fields.halfDay'),
     ]).join(' · ');
   }
 

@@ -1,5 +1,3 @@
-import { createTestHost, TEST_NOW } from '@tapsheet/core/testing/test-host';
-import { createTestServer } from '@tapsheet/server/testing/test-server';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createFakeDevice } from '../../dev/fakes/fake-device';
@@ -8,9 +6,9 @@ import { sessionStarted } from '../redux/reducers/session-reducer';
 import { createAppStore } from '../redux/store';
 import { createRuntime } from '../services/runtime';
 import { getCallerId } from '../services/session/session';
+import { createFakeTimerServer, SERVER_URL } from './fake-timer-server';
 import { createInjectAdapter } from './inject-adapter';
-
-const SERVER_URL = 'https://tapsheet.test';
+import { pressControl } from './user-actions';
 
 async function storeSession(services, session, tokens) {
   const runtime = createRuntime(services);
@@ -25,18 +23,13 @@ async function storeSession(services, session, tokens) {
  * Connects a fake device to an in-memory server with an empty company, under fake timers that
  * start at `now`. Arrange data through `company`, then start the real App with a `launch` function.
  */
-export async function createTestApp({ now = TEST_NOW, deviceState = {}, settings = {} } = {}) {
-  jest.useFakeTimers({
-    now: Date.parse(now),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
-  });
+export async function createTestApp({ now, deviceState = {}, settings = {} } = {}) {
   const faultSwitch = { fault: 'none' };
-  const server = await createTestServer({
-    host: { ...createTestHost(), clock: { getNowMs: () => Date.now() } },
+  const server = await createFakeTimerServer({
+    now,
     settings,
     registerPlugins: app => registerDevPlugins(app, faultSwitch),
   });
-  await server.app.ready();
   const { company } = server;
   const httpAdapter = jest.fn(createInjectAdapter(server.app));
   const device = createFakeDevice({
@@ -58,6 +51,15 @@ export async function createTestApp({ now = TEST_NOW, deviceState = {}, settings
     await launchApp();
   }
 
+  function updateDevice(changes) {
+    return act(async () => device.updateState(changes));
+  }
+
+  async function pickValue(label, changes) {
+    await updateDevice(changes);
+    await pressControl(label);
+  }
+
   return {
     server,
     company,
@@ -66,6 +68,11 @@ export async function createTestApp({ now = TEST_NOW, deviceState = {}, settings
     /** A Jest mock that records the requests that left the device. */
     httpAdapter,
     launchApp,
+    /** The demo starts as its administrator. */
+    launchDemo: async () => {
+      await launchApp();
+      await pressControl('Try demo');
+    },
     launchAsUser: async user =>
       launchAsCaller({ kind: 'user', user }, await server.createUserClient(user)),
     launchAsTerminal: async terminal =>
@@ -83,6 +90,8 @@ export async function createTestApp({ now = TEST_NOW, deviceState = {}, settings
     waitForResponses: () =>
       act(() => Promise.allSettled(httpAdapter.mock.results.map(result => result.value))),
     tapChip: uid => act(async () => device.tapChip(uid)),
-    updateDevice: changes => act(async () => device.updateState(changes)),
+    updateDevice,
+    pickDate: (label, pickedDate) => pickValue(label, { pickedDate }),
+    pickTime: (label, pickedTime) => pickValue(label, { pickedTime }),
   };
 }

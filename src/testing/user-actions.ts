@@ -21,6 +21,16 @@ export async function pressControl(label, eventName = 'press') {
   await act(async () => void fireEvent(control, eventName));
 }
 
+export async function pressControls(labels) {
+  for (const label of labels) {
+    await pressControl(label);
+  }
+}
+
+export function pressDemoMenuItem(label) {
+  return pressControls(['Demo: switch role or exit', label]);
+}
+
 export async function fillField(label, text) {
   const control = await findControl(label);
   await act(async () => void fireEvent.changeText(control, text));

@@ -1,17 +1,17 @@
+import { DAY_MS } from '@tapsheet/core/timesheet/local-time';
 import { revokeDevice } from '@tapsheet/core/use-cases/devices/devices';
 import {
   applyRejectedRecord,
   dismissRejectedRecord,
 } from '@tapsheet/core/use-cases/punches/rejected-records';
-import { DAY_MS } from '@tapsheet/core/timesheet/local-time';
 import { range } from 'es-toolkit';
-import { saveManagedPhone } from './phone-identity';
 import {
   dropResponse,
   respondAsCaptivePortal,
   respondWithError,
   timeOut,
-} from './testing/http-faults';
+} from '../../testing/http-faults';
+import { saveManagedPhone } from './phone-identity';
 import { ARRIVAL, createSyncHarness } from './testing/sync-harness';
 
 let harness;

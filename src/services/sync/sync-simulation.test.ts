@@ -5,7 +5,7 @@ import {
   respondAsCaptivePortal,
   respondWithError,
   timeOut,
-} from './testing/http-faults';
+} from '../../testing/http-faults';
 import { ARRIVAL, createSyncHarness, DEPARTURE } from './testing/sync-harness';
 
 const SEED = 20260615;

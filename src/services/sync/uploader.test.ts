@@ -5,7 +5,7 @@ import {
   respondWith,
   respondWithError,
   timeOut,
-} from './testing/http-faults';
+} from '../../testing/http-faults';
 import { ARRIVAL, createSyncHarness, DEPARTURE } from './testing/sync-harness';
 
 let harness;

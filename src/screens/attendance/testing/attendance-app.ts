@@ -1,5 +1,5 @@
 import { addTestTeam } from '@tapsheet/core/testing/test-team';
-import { AxiosError } from 'axios';
+import { dropResponse } from '../../../testing/http-faults';
 import { createTestApp } from '../../../testing/test-app';
 import { pressControl } from '../../../testing/user-actions';
 
@@ -8,21 +8,15 @@ export async function createAttendanceApp() {
   const app = await createTestApp();
   const team = await addTestTeam(app.company);
 
-  async function pickValue(label, deviceState) {
-    await app.updateDevice(deviceState);
-    await pressControl(label);
-  }
-
   /** The server handles the next request to `url`, but the device times out. */
   function dropNextResponse(url) {
     const sendRequest = app.httpAdapter.getMockImplementation();
     app.httpAdapter.mockImplementation(async config => {
-      const response = await sendRequest(config);
       if (config.url !== url) {
-        return response;
+        return sendRequest(config);
       }
       app.httpAdapter.mockImplementation(sendRequest);
-      throw new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT, config);
+      return dropResponse(config, sendRequest);
     });
   }
 
@@ -37,7 +31,5 @@ export async function createAttendanceApp() {
       }
       await pressControl(team.employee.name);
     },
-    pickTime: (label, pickedTime) => pickValue(label, { pickedTime }),
-    pickDate: (label, pickedDate) => pickValue(label, { pickedDate }),
   };
 }

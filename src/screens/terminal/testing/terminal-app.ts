@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../testing/test-app';
-import { pressControl } from '../../../testing/user-actions';
+import { pressControl, pressControls } from '../../../testing/user-actions';
 
 export const CHIP_UID = '04A1B2';
 
@@ -26,9 +26,6 @@ export function openPinPad() {
   return pressControl(/^\d\d:\d\d, /, 'longPress');
 }
 
-export async function enterPin(pin) {
-  for (const digit of pin) {
-    await pressControl(digit);
-  }
-  await pressControl('Confirm PIN');
+export function enterPin(pin) {
+  return pressControls([...pin, 'Confirm PIN']);
 }

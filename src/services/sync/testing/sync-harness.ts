@@ -1,16 +1,13 @@
 import { createInMemoryDatabase } from '@tapsheet/core/repositories/in-memory/database';
-import { createTestHost, TEST_NOW } from '@tapsheet/core/testing/test-host';
 import { addPunchTeam } from '@tapsheet/core/use-cases/punches/testing/punch-team';
-import { createTestServer } from '@tapsheet/server/testing/test-server';
 import { noop } from 'es-toolkit';
 import { createFakeDevice } from '../../../../dev/fakes/fake-device';
 import { SAMPLE_PHOTO } from '../../../../dev/fakes/sample-photo';
+import { createFakeTimerServer, SERVER_URL } from '../../../testing/fake-timer-server';
 import { createInjectAdapter } from '../../../testing/inject-adapter';
 import { createRuntime } from '../../runtime';
 import { getCallerId } from '../../session/session';
 import { createSyncEngine } from '../create-sync-engine';
-
-const SERVER_URL = 'https://tapsheet.test';
 
 export const ARRIVAL = { type: 'arrival', interruptionTypeId: null };
 export const DEPARTURE = { type: 'departure', interruptionTypeId: null };
@@ -89,15 +86,9 @@ function createSyncDevice({ server, team, sendRequest, waitUntilIdle }) {
 
 /** Starts an in-memory server with a punch team, under fake timers that both sides share. */
 export async function createSyncHarness(settings = {}) {
-  jest.useFakeTimers({
-    now: Date.parse(TEST_NOW),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
-  });
-  const host = { ...createTestHost(), clock: { getNowMs: () => Date.now() } };
   const rowsByCompanyId = new Map();
   const database = createInMemoryDatabase({ rowsByCompanyId });
-  const server = await createTestServer({ host, settings, database });
-  await server.app.ready();
+  const server = await createFakeTimerServer({ settings, database });
   const team = await addPunchTeam(server.company);
   const injectRequest = createInjectAdapter(server.app);
   let activeRequestCount = 0;

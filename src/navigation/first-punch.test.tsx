@@ -1,7 +1,8 @@
 import { TEST_PASSWORD } from '@tapsheet/core/testing/test-company';
 import { screen } from '@testing-library/react-native';
+import { enterPin, openPinPad } from '../screens/terminal/testing/terminal-app';
 import { createTestApp } from '../testing/test-app';
-import { advanceTime, fillField, pressControl } from '../testing/user-actions';
+import { advanceTime, fillField, pressControl, pressControls } from '../testing/user-actions';
 
 async function addEmployeeWithChip(app) {
   await pressControl('Employees');
@@ -30,22 +31,19 @@ async function startTerminal() {
 
 async function leaveTerminal() {
   await advanceTime(5_000);
-  await pressControl(/^\d\d:\d\d, /, 'longPress');
-  for (const label of [...'2580', 'Confirm PIN', 'Leave terminal mode', 'Leave terminal mode']) {
-    await pressControl(label);
-  }
+  await openPinPad();
+  await enterPin('2580');
+  await pressControls(['Leave terminal mode', 'Leave terminal mode']);
 }
 
 async function openEmployeeMonth(app) {
   await pressControl('Sign in');
   await fillField('E-mail', app.company.admin.email);
   await fillField('Password', TEST_PASSWORD);
-  for (const label of ['Sign in', 'Attendance', 'Jana Nováková', 'Monday 15 June']) {
-    await pressControl(label);
-  }
+  await pressControls(['Sign in', 'Attendance', 'Jana Nováková', 'Monday 15 June']);
 }
 
-test('acceptance 1: a chip punch in a new company appears in Employee month', async () => {
+test("shows a new company's first chip punch in Employee month", async () => {
   const app = await createTestApp({ now: '2026-06-15T07:58:00+02:00' });
   await app.company.addCentre();
   await app.launchAsUser(app.company.admin);

@@ -16,9 +16,14 @@ async function startTerminal() {
   await pressControl('Start terminal');
 }
 
-test('asks for device-administrator rights and starts a pinned terminal', async () => {
-  const app = await openDeviceSetup({ adminLevel: 'none', adminLevelAfterRequest: 'admin' });
+test('warns that a device without owner rights will only be pinned', async () => {
+  await openDeviceSetup({ adminLevel: 'none' });
+
   expect(screen.getByText('The screen will only be pinned')).toBeOnTheScreen();
+});
+
+test('starts a pinned terminal when device-administrator rights are granted', async () => {
+  const app = await openDeviceSetup({ adminLevel: 'none', adminLevelAfterRequest: 'admin' });
 
   await startTerminal();
 
@@ -46,9 +51,14 @@ test('registers no terminal when device-administrator rights are refused', async
   expect(await app.company.repositories.devices.list()).toEqual([]);
 });
 
-test('allows only mobile mode on a device without NFC', async () => {
-  const app = await openDeviceSetup({ nfcStatus: 'unsupported' });
+test('disables terminal mode on a device without NFC', async () => {
+  await openDeviceSetup({ nfcStatus: 'unsupported' });
+
   expect(screen.getByLabelText(/^Terminal, On the wall/)).toBeDisabled();
+});
+
+test('registers a device without NFC in mobile mode', async () => {
+  const app = await openDeviceSetup({ nfcStatus: 'unsupported' });
 
   await pressControl('Register device');
 

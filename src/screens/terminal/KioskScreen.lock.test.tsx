@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { BackHandler } from 'react-native';
 import { createTestApp } from '../../testing/test-app';
-import { advanceTime, pressControl, pressHardwareBack } from '../../testing/user-actions';
+import {
+  advanceTime,
+  pressControl,
+  pressDemoMenuItem,
+  pressHardwareBack,
+} from '../../testing/user-actions';
 import { CHIP_UID, createTerminalApp, enterPin, openPinPad } from './testing/terminal-app';
 
 async function launchTerminal() {
@@ -23,14 +28,19 @@ async function changeDeviceOnServer(app, changes) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('stays on Kiosk idle when Back is pressed, and locks the task against Home', async () => {
-  const app = await launchTerminal();
+test('stays on Kiosk idle when Back is pressed', async () => {
+  await launchTerminal();
   const exitApp = jest.spyOn(BackHandler, 'exitApp');
 
   await pressHardwareBack();
 
   expect(screen.getByText('Tap your chip')).toBeOnTheScreen();
   expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('locks the task against Home when the terminal starts', async () => {
+  const app = await launchTerminal();
+
   expect(app.device.state.lockLevel).toBe('locked');
 });
 
@@ -126,16 +136,23 @@ test('reports a crash and returns to idle by itself', async () => {
   expect(app.device.reportedErrors).toEqual([error]);
 });
 
-test('punches with a sample chip and never locks in the demo', async () => {
+test('punches with a sample chip in the demo on a device without NFC', async () => {
   const app = await createTestApp({ deviceState: { nfcStatus: 'unsupported' } });
-  await app.launchApp();
-  await pressControl('Try demo');
-  await pressControl('Demo: switch role or exit');
-  await pressControl('Terminal');
+  await app.launchDemo();
+  await pressDemoMenuItem('Terminal');
 
   await pressControl('Pavel Kučera');
   await pressControl('Arrival');
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('does not lock the device in the demo', async () => {
+  const app = await createTestApp();
+  await app.launchDemo();
+
+  await pressDemoMenuItem('Terminal');
+
+  await screen.findByText('Tap your chip');
   expect(app.device.state.lockLevel).toBe('none');
 });

@@ -1,7 +1,7 @@
 import { addPayrollActions } from '@tapsheet/core/use-cases/payroll/testing/payroll-company';
 import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../testing/test-app';
-import { pressControl, pressHardwareBack } from '../../testing/user-actions';
+import { pressControl, pressDemoMenuItem, pressHardwareBack } from '../../testing/user-actions';
 
 let app;
 
@@ -83,10 +83,8 @@ describe('ShareAttendanceSheetButton', () => {
   });
 
   test('says in the demo that it needs a server', async () => {
-    await app.launchApp();
-    await pressControl('Try demo');
-    await pressControl('Demo: switch role or exit');
-    await pressControl('Employee');
+    await app.launchDemo();
+    await pressDemoMenuItem('Employee');
     await pressControl('My month');
 
     await pressControl('Share the attendance sheet as PDF');

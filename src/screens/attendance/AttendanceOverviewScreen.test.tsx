@@ -66,8 +66,7 @@ test('opens the fix of a day that needs attention', async () => {
 });
 
 test("opens an employee's month in the demo", async () => {
-  await app.launchApp();
-  await pressControl('Try demo');
+  await app.launchDemo();
   await pressControl('Attendance');
 
   await pressControl('Martin Beneš');

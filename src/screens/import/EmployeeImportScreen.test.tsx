@@ -66,10 +66,7 @@ test('says why a file cannot be read', async () => {
 });
 
 test('says in the demo that the import needs a server', async () => {
-  await app.launchApp();
-  await pressControl('Try demo');
-  await pressControl('Demo: switch role or exit');
-  await pressControl('Administrator');
+  await app.launchDemo();
 
   await pressControl('Employees');
   await pressControl('Import employees');

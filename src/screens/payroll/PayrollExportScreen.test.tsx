@@ -156,10 +156,7 @@ test('disables closing while offline', async () => {
 
 test('simulates the export in the demo and says so', async () => {
   const app = await createTestApp();
-  await app.launchApp();
-  await pressControl('Try demo');
-  await pressControl('Demo: switch role or exit');
-  await pressControl('Administrator');
+  await app.launchDemo();
   await pressControl('Payroll export');
   await pressControl('Close month');
   await pressControl('Close month');

@@ -76,8 +76,7 @@ test('says why the last administrator cannot be removed', async () => {
 });
 
 test('creates an account without a password in the demo', async () => {
-  await app.launchApp();
-  await pressControl('Try demo');
+  await app.launchDemo();
   await pressControl('Accounts');
   await pressControl('Add account');
   await pressControl('Role');

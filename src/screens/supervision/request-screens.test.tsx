@@ -4,9 +4,15 @@ import { rejectRequest } from '@tapsheet/core/use-cases/approvals/request-decisi
 import { buildCorrectionInput } from '@tapsheet/core/use-cases/approvals/testing/request-builders';
 import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../testing/test-app';
-import { fillField, pressControl } from '../../testing/user-actions';
+import {
+  fillField,
+  pressControl,
+  pressControls,
+  pressDemoMenuItem,
+} from '../../testing/user-actions';
 
-let app, team;
+let app;
+let team;
 
 beforeEach(async () => {
   app = await createTestApp({ now: '2026-06-02T07:00:00+02:00' });
@@ -14,14 +20,12 @@ beforeEach(async () => {
   await team.addPunch('06-01 07:30', 'arrival');
 });
 
-const openRequest = () => createRequest(team.employeeContext, buildCorrectionInput());
+const addOpenRequest = () => createRequest(team.employeeContext, buildCorrectionInput());
 const listRequests = () => team.repositories.approvalRequests.list({});
 
 async function launchAndPress(user, labels) {
   await app.launchAsUser(user);
-  for (const label of labels) {
-    await pressControl(label);
-  }
+  await pressControls(labels);
 }
 
 describe('an employee', () => {
@@ -71,7 +75,7 @@ describe('an employee', () => {
   });
 
   test('cancels an open request after a confirmation', async () => {
-    await openRequest();
+    await addOpenRequest();
 
     await launchAndPress(team.employeeUser, ['My requests', 'Cancel request', 'Cancel request']);
 
@@ -79,7 +83,7 @@ describe('an employee', () => {
   });
 
   test('reads the note of a rejection', async () => {
-    await rejectRequest(team.supervisorContext, (await openRequest()).id, { note: 'Too late' });
+    await rejectRequest(team.supervisorContext, (await addOpenRequest()).id, { note: 'Too late' });
 
     await launchAndPress(team.employeeUser, ['My requests']);
 
@@ -88,7 +92,7 @@ describe('an employee', () => {
 });
 
 describe('a supervisor', () => {
-  beforeEach(openRequest);
+  beforeEach(addOpenRequest);
 
   test('approves with two presses from the overview', async () => {
     await launchAndPress(team.supervisor, ['Requests, 1', 'Approve']);
@@ -124,18 +128,13 @@ describe('a supervisor', () => {
 });
 
 test('the demo shows the request of its employee to its supervisor', async () => {
-  const switchRole = async role => {
-    await pressControl('Demo: switch role or exit');
-    await pressControl(role);
-  };
-  await app.launchApp();
-  await pressControl('Try demo');
-  await switchRole('Employee');
+  await app.launchDemo();
+  await pressDemoMenuItem('Employee');
 
   await pressControl(/Report when you left/);
   await pressControl('Send request');
   await screen.findByText('Request sent');
-  await switchRole('Supervisor');
+  await pressDemoMenuItem('Supervisor');
   await pressControl('Requests');
 
   expect(await screen.findByText('“Forgot to punch”')).toBeOnTheScreen();

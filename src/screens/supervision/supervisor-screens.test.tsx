@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../testing/test-app';
 import { advanceTime, fillField, pressControl } from '../../testing/user-actions';
 
-let app, team;
+let app;
+let team;
 
 beforeEach(async () => {
   app = await createTestApp({ settings: { trackingStartDate: '2026-06-15' } });

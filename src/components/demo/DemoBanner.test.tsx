@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pickBy } from 'es-toolkit';
 import { createTestApp } from '../../testing/test-app';
-import { advanceTime, fillField, pressControl } from '../../testing/user-actions';
+import {
+  advanceTime,
+  fillField,
+  pressControl,
+  pressDemoMenuItem,
+} from '../../testing/user-actions';
 
 // A Saturday, when nobody in the sample company is at work.
 const NOW = '2026-06-20T10:00:00+02:00';
@@ -9,18 +14,12 @@ const NOW = '2026-06-20T10:00:00+02:00';
 async function openDemo(storedValues = {}) {
   const app = await createTestApp({ now: NOW });
   Object.assign(app.device.storedValues, storedValues);
-  await app.launchApp();
-  await pressControl('Try demo');
+  await app.launchDemo();
   return app;
 }
 
-async function chooseFromBanner(label) {
-  await pressControl('Demo: switch role or exit');
-  await pressControl(label);
-}
-
 async function punchOnTerminal(app) {
-  await chooseFromBanner('Terminal');
+  await pressDemoMenuItem('Terminal');
   await screen.findByText('Tap your chip');
   await app.tapChip('04A1B2');
   await pressControl('Arrival');
@@ -40,7 +39,7 @@ async function addCentre() {
 test("shows a terminal's punch to the employee", async () => {
   await punchOnTerminal(await openDemo());
 
-  await chooseFromBanner('Employee');
+  await pressDemoMenuItem('Employee');
 
   expect(await screen.findByText('At work since 10:00')).toBeOnTheScreen();
 });
@@ -50,7 +49,7 @@ test('makes no network call in any role', async () => {
 
   await punchOnTerminal(app);
   for (const label of ['Employee', 'Supervisor', 'Exit demo']) {
-    await chooseFromBanner(label);
+    await pressDemoMenuItem(label);
     await advanceTime(20_000);
   }
 
@@ -62,7 +61,7 @@ test('leaves the real queue, cache and secrets untouched through a punch and a w
   const app = await openDemo(realValues);
 
   await punchOnTerminal(app);
-  await chooseFromBanner('Wipe demo data');
+  await pressDemoMenuItem('Wipe demo data');
   await pressControl('Wipe demo data');
 
   const isRealKey = key => !key.startsWith('demo') && key !== 'settings/persist:app';
@@ -94,7 +93,7 @@ test('drops a change on wipe', async () => {
   await openDemo();
   await addCentre();
 
-  await chooseFromBanner('Wipe demo data');
+  await pressDemoMenuItem('Wipe demo data');
   await pressControl('Wipe demo data');
 
   expect(await screen.findByLabelText('Centres, 3')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { listMonths } from '@tapsheet/core/timesheet/local-time';
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../testing/user-actions';
+import { pressControl, pressControls } from '../../testing/user-actions';
 import { createAttendanceApp } from './testing/attendance-app';
 
 let app;
@@ -53,6 +53,18 @@ test('asks to delete a second arrival', async () => {
   expect(await screen.findByText('Request awaits approval')).toBeOnTheScreen();
   expect(await team.repositories.approvalRequests.list({})).toMatchObject([
     { recordId, deleted: true },
+  ]);
+});
+
+test('keeps the seconds of a record when a request changes only its type', async () => {
+  await team.addShift(team.employee.id, '2026-06-12', '07:00', '15:00:42');
+  await openMyMonth();
+
+  await pressControls(['Friday 12 June', 'Departure 15:00', 'Record', 'Arrival', 'Send request']);
+
+  await screen.findByText('Request sent');
+  expect(await team.repositories.approvalRequests.list({})).toMatchObject([
+    { type: 'arrival', at: '2026-06-12T13:00:42.000Z' },
   ]);
 });
 

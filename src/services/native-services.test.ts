@@ -58,7 +58,7 @@ test('lists the device languages in order of preference', async () => {
   expect(services.getDeviceLanguages()).toEqual(['cs-CZ', 'en-GB']);
 });
 
-test('leaves no NFC reader behind when storage fails', async () => {
+test('creates no NFC reader when storage fails', async () => {
   jest.mocked(createNativeStorage).mockRejectedValueOnce(new Error('Keystore is busy'));
 
   await expect(createNativeServices()).rejects.toThrow('Keystore is busy');

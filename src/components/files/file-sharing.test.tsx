@@ -18,7 +18,7 @@ async function openShareSheet(employeeFields = {}) {
   await pressControl('Share as a file');
 }
 
-test('hands the chosen file to the share sheet', async () => {
+test('passes the selected file to the share sheet', async () => {
   await openShareSheet();
 
   await pressControl('Money S3');
@@ -57,8 +57,8 @@ test('shares nothing when the sheet is closed during the download', async () => 
   await app.waitForResponses();
   const sendRequest = app.httpAdapter.getMockImplementation();
   let releaseRequest;
-  const requestGate = new Promise(resolve => (releaseRequest = resolve));
-  app.httpAdapter.mockImplementationOnce(config => requestGate.then(() => sendRequest(config)));
+  const releasePromise = new Promise(resolve => (releaseRequest = resolve));
+  app.httpAdapter.mockImplementationOnce(config => releasePromise.then(() => sendRequest(config)));
   await pressControl('Money S3');
 
   await pressHardwareBack();

@@ -4,12 +4,12 @@ import { fillField, pressControl } from '../../testing/user-actions';
 
 let app;
 let holder;
-let newcomer;
+let employeeWithoutChip;
 
 beforeEach(async () => {
   app = await createTestApp();
   holder = await app.company.addEmployee({ name: 'Jana Nováková' });
-  newcomer = await app.company.addEmployee({ name: 'Karel Říha' });
+  employeeWithoutChip = await app.company.addEmployee({ name: 'Karel Říha' });
   await app.company.addChip({ uid: '04A1B2', employeeId: holder.id });
 });
 
@@ -31,7 +31,7 @@ test("refuses another employee's chip and names its holder", async () => {
   await app.tapChip('04A1B2');
 
   expect(await screen.findByText('This chip already belongs to Jana Nováková.')).toBeOnTheScreen();
-  expect(await listActiveUids(newcomer)).toEqual([]);
+  expect(await listActiveUids(employeeWithoutChip)).toEqual([]);
 });
 
 test('steps through the employees without a chip', async () => {
@@ -46,7 +46,7 @@ test('steps through the employees without a chip', async () => {
   await app.tapChip('04C002');
 
   await screen.findByText('2 chips saved');
-  expect(await listActiveUids(newcomer)).toEqual(['04C001']);
+  expect(await listActiveUids(employeeWithoutChip)).toEqual(['04C001']);
   expect(await listActiveUids(lastEmployee)).toEqual(['04C002']);
 });
 
@@ -74,7 +74,7 @@ test('reissues a returned chip', async () => {
   await pressControl('Reissue chip');
 
   await screen.findByText('No deactivated chips');
-  expect(await listActiveUids(newcomer)).toEqual(['04A1B2']);
+  expect(await listActiveUids(employeeWithoutChip)).toEqual(['04A1B2']);
 });
 
 test('enrols a typed UID on a device without NFC', async () => {

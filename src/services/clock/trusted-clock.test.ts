@@ -24,10 +24,10 @@ function createAnchoredClock() {
   return clock;
 }
 
-const readClock = clock => [clock.getNowMs(), clock.isVerified()];
+const readClock = clock => ({ nowMs: clock.getNowMs(), isVerified: clock.isVerified() });
 
 test('uses the unverified wall clock before the first sync', () => {
-  expect(readClock(createClock())).toEqual([5_000, false]);
+  expect(readClock(createClock())).toEqual({ nowMs: 5_000, isVerified: false });
 });
 
 test('follows elapsed time and ignores the wall clock once anchored', () => {
@@ -35,13 +35,13 @@ test('follows elapsed time and ignores the wall clock once anchored', () => {
 
   Object.assign(state, { wallTimeMs: 0, elapsedMs: 600 });
 
-  expect(readClock(clock)).toEqual([90_500, true]);
+  expect(readClock(clock)).toEqual({ nowMs: 90_500, isVerified: true });
 });
 
 test('keeps the anchor across a restart of the app', () => {
   createAnchoredClock();
 
-  expect(readClock(createClock())).toEqual([90_000, true]);
+  expect(readClock(createClock())).toEqual({ nowMs: 90_000, isVerified: true });
 });
 
 test('discards the anchor after a reboot', () => {
@@ -49,7 +49,7 @@ test('discards the anchor after a reboot', () => {
 
   state.bootCount = 2;
 
-  expect(readClock(createClock())).toEqual([5_000, false]);
+  expect(readClock(createClock())).toEqual({ nowMs: 5_000, isVerified: false });
 });
 
 test.each([
@@ -67,5 +67,5 @@ test.each([
 test('anchors when storage is full', () => {
   state.isStorageFull = true;
 
-  expect(readClock(createAnchoredClock())).toEqual([90_000, true]);
+  expect(readClock(createAnchoredClock())).toEqual({ nowMs: 90_000, isVerified: true });
 });

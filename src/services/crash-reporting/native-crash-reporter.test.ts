@@ -7,7 +7,7 @@ const DSN = 'https://key@sentry.example/1';
 
 beforeEach(() => jest.clearAllMocks());
 
-test.each([undefined, ''])('leaves Sentry off when the DSN is %p', dsn => {
+test.each([undefined, ''])('does not use Sentry when the DSN is %p', dsn => {
   createNativeCrashReporter(dsn, '1.0.0').reportError(new Error('failed'));
 
   expect(Sentry.init).not.toHaveBeenCalled();

@@ -34,7 +34,7 @@ test.each(['admin', 'owner'])('opens no prompt when the level is already %s', as
 });
 
 test.each(['getLockLevel', 'startKiosk', 'stopKiosk', 'releaseDevice'])(
-  'passes on a native failure of %s',
+  'propagates a native failure of %s',
   async method => {
     kioskModule[method].mockRejectedValue(new Error('SecurityException'));
 

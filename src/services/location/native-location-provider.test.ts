@@ -88,16 +88,32 @@ test('keeps waiting when the position is temporarily unavailable', async () => {
   expect(await result).toEqual(EXPECTED_POSITION);
 });
 
-test('keeps one shared watch for a later request when an earlier one aborts', async () => {
+test('starts one watch for overlapping requests', async () => {
+  const provider = createNativeLocationProvider();
+
+  await requestPosition(provider);
+  await requestPosition(provider);
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the watch for a later request when an earlier one aborts', async () => {
+  const provider = createNativeLocationProvider();
+  const firstRequest = await requestPosition(provider);
+  await requestPosition(provider);
+
+  firstRequest.controller.abort();
+
+  expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+});
+
+test('resolves a later request with the fix after an earlier one aborted', async () => {
   const provider = createNativeLocationProvider();
   const firstRequest = await requestPosition(provider);
   const secondRequest = await requestPosition(provider);
-
   firstRequest.controller.abort();
-  const clearCountAfterAbort = jest.mocked(Geolocation.clearWatch).mock.calls.length;
+
   secondRequest.emitFix(FIX);
 
-  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
-  expect(clearCountAfterAbort).toBe(0);
   expect(await secondRequest.result).toEqual(EXPECTED_POSITION);
 });

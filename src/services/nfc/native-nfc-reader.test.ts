@@ -100,7 +100,7 @@ test('stops reading when the last listener unsubscribes', async () => {
   expect(manager.registerTagEvent).not.toHaveBeenCalled();
 });
 
-test('leaves the reader running while a second listener comes and goes', async () => {
+test('keeps reading while a second listener subscribes and unsubscribes', async () => {
   const { reader } = await startReader();
   jest.clearAllMocks();
 

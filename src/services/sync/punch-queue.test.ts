@@ -58,16 +58,19 @@ test.each(['{"punch":{"id"', '{"punch":7}'])('reports and keeps the unreadable e
 
   const queue = openPunchQueue(store, 'owner');
 
-  expect([queue.listUnreadableIds(), store.getString('owner/a')]).toEqual([['a'], json]);
+  expect(queue.listUnreadableIds()).toEqual(['a']);
+  expect(store.getString('owner/a')).toBe(json);
 });
 
-test('trims the file only when the last pending entry leaves', () => {
+test.each([
+  ['does not trim the file while an entry is pending', ['a'], 0],
+  ['trims the file when the last pending entry is removed', ['a', 'b'], 1],
+])('%s', (_, removedIds, expectedCallCount) => {
   store.trimFile = jest.fn();
   const queue = openPunchQueue(store, 'owner');
   queue.addEntries([buildEntry('a'), buildEntry('b')]);
 
-  queue.removeEntries(['a']);
-  queue.removeEntries(['b']);
+  queue.removeEntries(removedIds);
 
-  expect(store.trimFile).toHaveBeenCalledTimes(1);
+  expect(store.trimFile).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -139,7 +139,7 @@ describe('the time', () => {
     'is corrected when the clock was off by %i h after an offline reboot',
     async offsetHours => {
       await startTerminal();
-      const wallClockOffsetMs = offsetHours * 3_600_000;
+      const wallClockOffsetMs = offsetHours * HOUR_MS;
       await device.changeState({ isConnected: false, bootCount: 2, wallClockOffsetMs });
       await device.restartApp();
       await device.savePunch(ARRIVAL);

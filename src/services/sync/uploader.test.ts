@@ -30,7 +30,7 @@ async function savePunchesOffline(actions) {
 }
 
 describe('records', () => {
-  test('go up in time order when the network returns', async () => {
+  test('are uploaded in time order when the network returns', async () => {
     await savePunchesOffline([ARRIVAL, DEPARTURE, ARRIVAL]);
 
     await device.changeState({ isConnected: true });
@@ -38,7 +38,7 @@ describe('records', () => {
     expect(listBatches()).toMatchObject([[ARRIVAL, DEPARTURE, ARRIVAL]]);
   });
 
-  test('go up in batches of 500', async () => {
+  test('are uploaded in batches of 500', async () => {
     await savePunchesOffline(range(501).map(index => (index % 2 === 0 ? ARRIVAL : DEPARTURE)));
 
     await device.changeState({ isConnected: true });
@@ -46,7 +46,7 @@ describe('records', () => {
     expect(listBatches().map(batch => batch.length)).toEqual([500, 1]);
   });
 
-  test('leave the store once they are synced', async () => {
+  test('are removed from the store once they are synced', async () => {
     await device.savePunch(ARRIVAL);
 
     expect(device.openStore('queue').getAllKeys()).toEqual([]);
@@ -94,7 +94,7 @@ describe('records', () => {
     expect(offsets).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
   });
 
-  test('of a refused batch are resent singly, so only the one at fault fails', async () => {
+  test('of a refused batch are resent singly, so only the invalid one fails', async () => {
     await savePunchesOffline([ARRIVAL, DEPARTURE, ARRIVAL]);
     device.setFaults(({ data }) =>
       data?.includes('departure') ? respondWithError(422, 'invalidInput') : undefined,
@@ -107,7 +107,7 @@ describe('records', () => {
     ]);
   });
 
-  test('leave the store even when storage is full', async () => {
+  test('are removed from the store even when storage is full', async () => {
     await savePunchesOffline([ARRIVAL]);
 
     await device.changeState({ isConnected: true, isStorageFull: true });
@@ -127,18 +127,16 @@ describe('a photo', () => {
     expect(device.files.bytesByUri.size).toBe(0);
   });
 
-  test.each([timeOut, respondAsCaptivePortal])(
-    'keeps its punch pending after fault %#',
-    async fault => {
-      device.failRequests('/photo', fault);
+  test.each([
+    ['a timeout', timeOut],
+    ["a captive portal's 200", respondAsCaptivePortal],
+  ])('keeps its punch pending after %s', async (_, fault) => {
+    device.failRequests('/photo', fault);
 
-      await savePunchWithPhoto();
+    await savePunchWithPhoto();
 
-      expect(device.engine.listQueueItems()).toMatchObject([
-        { isUploaded: true, failureCode: null },
-      ]);
-    },
-  );
+    expect(device.engine.listQueueItems()).toMatchObject([{ isUploaded: true, failureCode: null }]);
+  });
 
   test('that keeps failing does not delay a later punch', async () => {
     device.failRequests('/photo', timeOut);
@@ -154,7 +152,8 @@ describe('a photo', () => {
 
     await savePunchWithPhoto();
 
-    expect([device.engine.listQueueItems(), device.files.bytesByUri.size]).toEqual([[], 0]);
+    expect(device.engine.listQueueItems()).toEqual([]);
+    expect(device.files.bytesByUri.size).toBe(0);
   });
 
   test('that the server cannot read fails its punch until Retry', async () => {

@@ -45,7 +45,7 @@ test('keeps an absence with no working day reachable on its first day', async ()
   expect(await listMayEntries(team)).toContain('2026-05-02');
 });
 
-test('leaves out the days before the employment', async () => {
+test('omits the days before the employment', async () => {
   const team = await createTestTeam();
   const employee = await team.addColleague({ employedFrom: '2026-05-04' });
 

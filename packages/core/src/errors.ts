@@ -74,3 +74,11 @@ export function requireFound<Entity>(
   }
   return entity;
 }
+
+/** Returns a caught DomainError, and rethrows any other error. */
+export function requireDomainError(error: unknown): DomainError {
+  if (error instanceof DomainError) {
+    return error;
+  }
+  throw error;
+}

@@ -18,7 +18,7 @@ function createSizeError(): DomainError {
  * Inflates the archive without keeping it, and stops at the first exceeded limit. The sizes that
  * the archive declares are not trusted.
  */
-export async function assertArchiveLimits(file: Buffer): Promise<void> {
+export async function validateArchiveSize(file: Buffer): Promise<void> {
   const archive = await fromBufferPromise(file);
   if (archive.entryCount > MAX_ENTRY_COUNT) {
     throw createSizeError();

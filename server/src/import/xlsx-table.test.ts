@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { assertArchiveLimits, MAX_EXPANDED_BYTES } from './archive-limits';
+import { validateArchiveSize, MAX_EXPANDED_BYTES } from './archive-limits';
 import { parseEmployeeFile } from './parse-employee-file';
 import { buildXlsx } from './testing/import-files';
 
@@ -95,5 +95,5 @@ test('refuses a small file that expands beyond the limit', async () => {
 test('refuses too many rows before the workbook is loaded', async () => {
   const bytes = await buildXlsx(range(21_000).map(index => [index]));
 
-  await expect(assertArchiveLimits(bytes)).rejects.toMatchObject({ code: 'tooManyRows' });
+  await expect(validateArchiveSize(bytes)).rejects.toMatchObject({ code: 'tooManyRows' });
 });

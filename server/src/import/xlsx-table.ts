@@ -2,7 +2,7 @@ import { DomainError } from '@tapsheet/core/errors';
 import { DAY_MS, HOUR_MS } from '@tapsheet/core/timesheet/local-time';
 import { noop, range } from 'es-toolkit';
 import type { CellValue, Worksheet } from 'exceljs';
-import { assertArchiveLimits } from './archive-limits';
+import { validateArchiveSize } from './archive-limits';
 import { findHeaderRow } from './header';
 import {
   createTextCell,
@@ -69,7 +69,7 @@ function readRows(worksheet: Worksheet): TableRow[] {
 
 async function loadWorksheets(file: Buffer): Promise<Worksheet[]> {
   try {
-    await assertArchiveLimits(file);
+    await validateArchiveSize(file);
     // Imported here, so that a CSV file or a refused archive never loads it.
     const { default: ExcelJS } = await import('exceljs');
     const workbook = new ExcelJS.Workbook();

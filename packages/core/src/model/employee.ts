@@ -52,3 +52,11 @@ export function isEmployedOnDate(
     (employedUntil === null || date <= employedUntil)
   );
 }
+
+/** `Array.map` that keeps the type of a non-empty list. */
+export function mapTerms<Term, Result>(
+  [firstTerm, ...laterTerms]: readonly [Term, ...Term[]],
+  convertTerm: (term: Term) => Result,
+): [Result, ...Result[]] {
+  return [convertTerm(firstTerm), ...laterTerms.map(convertTerm)];
+}

@@ -29,7 +29,7 @@ function padPersonalNo({ personalNo }: PayrollEmployee): string {
   return /^\d+$/.test(personalNo) ? personalNo.padStart(PERSONAL_NO_LENGTH, '0') : personalNo;
 }
 
-function assertPersonalNos(employees: PayrollEmployee[]): void {
+function validatePersonalNos(employees: PayrollEmployee[]): void {
   const useCounts = countBy(employees, padPersonalNo);
   const names = employees
     .filter(employee => {
@@ -50,7 +50,7 @@ function assertPersonalNos(employees: PayrollEmployee[]): void {
 
 /** Throws `invalidPersonalNo`. */
 export function buildMoneyS3Document({ scope, items }: MonthReport<PayrollEmployee>): string {
-  assertPersonalNos(items);
+  validatePersonalNos(items);
   const [year, month] = scope.calendar.month.split('-');
   const employeeElements = items.map(employee => ({
     OsobniCislo: padPersonalNo(employee),

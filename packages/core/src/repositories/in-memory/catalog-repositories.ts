@@ -1,7 +1,7 @@
 import type { CatalogItem } from '../../model/catalog';
 import type { CatalogRepository } from '../company-repositories';
 import type { Repositories } from '../repositories';
-import { assertUnique } from './constraints';
+import { requireUnique } from './constraints';
 import { matchAnyOf, matchUpdatedAfter } from './filters';
 import { putRowsById, type Table, type TableProvider } from './tables';
 
@@ -13,7 +13,7 @@ function createCatalogRepository<Item extends CatalogItem>(
     list: async ({ ids, updatedAfter } = {}) =>
       table.listRows().filter(matchAnyOf('id', ids)).filter(matchUpdatedAfter(updatedAfter)),
     save: async items => {
-      assertUnique(table.listRows(), items, {
+      requireUnique(table.listRows(), items, {
         errorCode: 'codeInUse',
         getValue: item => (item.deleted ? null : item.code.toLowerCase()),
       });

@@ -7,7 +7,7 @@ interface UniqueConstraint<Row> {
 }
 
 /** Mirrors a unique index: throws when upserting `newRows` would give two rows the same value. */
-export function assertUnique<Row extends { id: string }>(
+export function requireUnique<Row extends { id: string }>(
   storedRows: Row[],
   newRows: Row[],
   { errorCode, getValue }: UniqueConstraint<Row>,

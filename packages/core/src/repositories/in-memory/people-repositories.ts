@@ -10,7 +10,7 @@ import {
   type SessionRepository,
   type UserRepository,
 } from '../people-repositories';
-import { assertUnique } from './constraints';
+import { requireUnique } from './constraints';
 import { matchAnyOf, matchUpdatedAfter } from './filters';
 import { putRowsById, type TableProvider } from './tables';
 
@@ -22,7 +22,7 @@ export function createEmployeeRepository(getTable: TableProvider): EmployeeRepos
     listNames: async () => table.listRows().map(employee => pick(employee, EMPLOYEE_NAME_FIELDS)),
     lock: async ids => table.listRows().filter(matchAnyOf('id', ids)),
     save: async employees => {
-      assertUnique(table.listRows(), employees, {
+      requireUnique(table.listRows(), employees, {
         errorCode: 'personalNoInUse',
         getValue: employee => employee.personalNo,
       });
@@ -56,11 +56,11 @@ export function createUserRepository(
 
   function putUser(user: User, passwordHash: string): void {
     const storedUsers = listUsersOfAllCompanies();
-    assertUnique(storedUsers, [user], {
+    requireUnique(storedUsers, [user], {
       errorCode: 'emailInUse',
       getValue: ({ active, email }) => (active ? email : null),
     });
-    assertUnique(storedUsers, [user], {
+    requireUnique(storedUsers, [user], {
       errorCode: 'employeeHasUser',
       getValue: ({ active, employeeId }) => (active ? employeeId : null),
     });

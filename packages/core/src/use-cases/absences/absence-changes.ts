@@ -46,10 +46,10 @@ export function listAbsenceMonths({ startDate, endDate }: DateRange): string[] {
 
 /** Returns the part of `absence` that lies in `month`, or null when none does. */
 function clipToMonth(absence: AbsenceSnapshot | null, month: string): AbsenceSnapshot | null {
-  const bounds = getMonthDateRange(month);
   if (absence === null || absence.deleted) {
     return null;
   }
+  const bounds = getMonthDateRange(month);
   const { interruptionTypeId, isHalfDay, deleted } = absence;
   const startDate = absence.startDate > bounds.startDate ? absence.startDate : bounds.startDate;
   const endDate = absence.endDate < bounds.endDate ? absence.endDate : bounds.endDate;

@@ -12,7 +12,9 @@ import {
   type CompanyContext,
   type UseCaseContext,
 } from '../context';
-import { lockEmployee, requireCurrentVersion, requireEditRights } from '../records/edit-guards';
+import { lockEmployee } from '../employees/employee-lookups';
+import { requireEditRights } from '../months/month-access';
+import { requireCurrentVersion } from '../records/edit-version';
 import { applyAbsenceChanges, buildNewAbsence, listChangedMonths } from './absence-changes';
 import { validateAbsence } from './absence-validation';
 

@@ -5,8 +5,8 @@ import type { Absence } from '../../model/absence';
 import { getMonthDateRange } from '../../timesheet/local-time';
 import { requireUser } from '../access';
 import type { UseCaseContext } from '../context';
-import { requireEmployee } from '../employees/employee-views';
-import { canReadMonth, requireReadRights } from '../months/month-access';
+import { requireEmployee } from '../employees/employee-lookups';
+import { canReadMonth, requireReadableEmployee } from '../months/month-access';
 import { listAbsenceMonths } from './absence-changes';
 import { requireAbsence } from './absence-edits';
 
@@ -39,6 +39,6 @@ export async function listAbsences(
 
 export async function getAbsence(context: UseCaseContext, id: string): Promise<Absence> {
   const absence = await requireAbsence(context, id);
-  await requireReadRights(context, absence.employeeId, listAbsenceMonths(absence));
+  await requireReadableEmployee(context, absence.employeeId, listAbsenceMonths(absence));
   return absence;
 }

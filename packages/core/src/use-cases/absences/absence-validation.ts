@@ -3,7 +3,7 @@ import type { AbsenceSnapshot } from '../../model/edit-log';
 import type { Employee } from '../../model/employee';
 import type { DateRange } from '../../repositories/attendance-repositories';
 import { findOverlappingAbsence } from '../../timesheet/absence-overlap';
-import { requireItem } from '../catalogs/catalog-items';
+import { requireInterruptionType } from '../catalogs/interruption-types';
 import type { CompanyContext } from '../context';
 import { createMonthClosedError } from '../records/closed-months';
 import { listChangedMonths } from './absence-changes';
@@ -26,14 +26,14 @@ function validateDates(employee: Employee, { startDate, endDate }: DateRange): v
   }
 }
 
-async function requireActiveType({ repositories }: CompanyContext, id: string): Promise<void> {
-  const type = await requireItem(repositories.interruptionTypes, 'interruption type', id);
+async function requireActiveType(context: CompanyContext, id: string): Promise<void> {
+  const type = await requireInterruptionType(context, id);
   if (!type.active) {
     throw new DomainError('inactiveItem', `interruption type "${id}" is inactive`);
   }
 }
 
-async function checkOverlap(
+async function requireNoOverlap(
   { repositories }: CompanyContext,
   employeeId: string,
   absence: AbsenceCandidate,
@@ -72,5 +72,5 @@ export async function validateAbsence(
   if (closedSummary !== undefined) {
     throw createMonthClosedError(closedSummary.month);
   }
-  await checkOverlap(context, employee.id, absence);
+  await requireNoOverlap(context, employee.id, absence);
 }

@@ -1,17 +1,17 @@
-import { keyBy, pick, sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import type { AbsentColleague } from '../../api/approvals';
-import { requireFound } from '../../errors';
 import type { ApprovalRequest } from '../../model/approval-request';
 import type { Employee } from '../../model/employee';
 import { getMonthCentreId } from '../../timesheet/employment';
 import { getMonthOfDate } from '../../timesheet/local-time';
 import type { CompanyContext } from '../context';
+import { loadEmployeeLookup } from '../employees/employee-lookups';
 
 type PlannedAbsence = Omit<AbsentColleague, 'name'> & { employee: Employee };
 
 /** Returns the absences that `openRequests` ask for and the stored ones of the same time span. */
 export async function loadPlannedAbsences(
-  { repositories }: CompanyContext,
+  context: CompanyContext,
   openRequests: ApprovalRequest[],
 ): Promise<PlannedAbsence[]> {
   const requests = openRequests.filter(request => request.kind === 'absence');
@@ -20,16 +20,15 @@ export async function loadPlannedAbsences(
   if (startDate === undefined || endDate === undefined) {
     return [];
   }
-  const absences = await repositories.absences.list({ range: { startDate, endDate } });
+  const absences = await context.repositories.absences.list({ range: { startDate, endDate } });
   const spans = [
     ...absences.filter(({ deleted }) => !deleted).map(span => ({ ...span, isApproved: true })),
     ...requests.map(span => ({ ...span, isApproved: false })),
   ];
-  const employees = await repositories.employees.list({ ids: spans.map(span => span.employeeId) });
-  const employeesById = keyBy(employees, employee => employee.id);
+  const getEmployee = await loadEmployeeLookup(context, spans);
   return sortBy(spans, ['startDate']).map(span => ({
     ...pick(span, ['startDate', 'endDate', 'isApproved']),
-    employee: requireFound(employeesById[span.employeeId], 'employee', span.employeeId),
+    employee: getEmployee(span.employeeId),
   }));
 }
 

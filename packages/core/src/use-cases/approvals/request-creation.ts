@@ -20,10 +20,10 @@ import {
   type CompanyContext,
   type UseCaseContext,
 } from '../context';
-import { requireEmployee } from '../employees/employee-views';
-import { lockEmployee, requireCurrentVersion } from '../records/edit-guards';
+import { lockEmployee, requireEmployee } from '../employees/employee-lookups';
+import { requireCurrentVersion } from '../records/edit-version';
 import { applyRecordChanges, buildManualRecord } from '../records/record-changes';
-import { checkClosedMonths, requireRecord } from '../records/record-edits';
+import { requireOpenMonthsForEdit, requireRecord } from '../records/record-edits';
 import { validateRecord } from '../records/record-validation';
 import { calculateEffect, loadEffectInputs, type Proposal } from './request-effects';
 
@@ -69,7 +69,7 @@ async function validateCorrectionChange(
   const after = before
     ? applyRecordChanges(before, toRecordChanges(change), now)
     : buildManualRecord({ ...change, id: context.createId(), employeeId: employee.id }, now);
-  await checkClosedMonths(context, { employee, before, after });
+  await requireOpenMonthsForEdit(context, { employee, before, after });
   await validateRecord(context, employee, after, before);
   const { type, at, interruptionTypeId } = after;
   return { change: { ...change, type, at, interruptionTypeId }, employee, currentRecord: before };

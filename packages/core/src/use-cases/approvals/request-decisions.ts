@@ -10,7 +10,7 @@ import {
   type CompanyContext,
   type UseCaseContext,
 } from '../context';
-import { lockEmployee } from '../records/edit-guards';
+import { lockEmployee } from '../employees/employee-lookups';
 import { addManualRecord, editRecord } from '../records/record-edits';
 import { toRecordChanges } from './request-creation';
 import { findRefusalCode, listChangeCentreIds } from './request-rights';

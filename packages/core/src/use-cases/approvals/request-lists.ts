@@ -1,11 +1,11 @@
-import { compact, keyBy, pick, uniq } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import type { InboxItem, RequestQuery } from '../../api/approvals';
 import type { ItemList } from '../../api/common';
-import { requireFound } from '../../errors';
 import type { ApprovalRequest } from '../../model/approval-request';
 import type { Employee } from '../../model/employee';
 import { canManageCentre, canReadAttendance, requireManager, requireUser } from '../access';
 import type { CompanyContext, UseCaseContext } from '../context';
+import { loadEmployeeLookup } from '../employees/employee-lookups';
 import { listAbsentColleagues, loadPlannedAbsences } from './absent-colleagues';
 import { calculateEffect, loadEffectInputs } from './request-effects';
 import { findRefusalCode, listChangeCentreIds } from './request-rights';
@@ -17,24 +17,17 @@ interface RequestEntry {
 }
 
 async function loadEntries(
-  { repositories, company }: CompanyContext,
+  context: CompanyContext,
   { employeeId, state }: RequestQuery,
 ): Promise<RequestEntry[]> {
-  const requests = await repositories.approvalRequests.list({
+  const requests = await context.repositories.approvalRequests.list({
     employeeIds: employeeId ? [employeeId] : undefined,
     states: state && [state],
   });
-  const employees = await repositories.employees.list({
-    ids: uniq(requests.map(request => request.employeeId)),
-  });
-  const employeesById = keyBy(employees, employee => employee.id);
+  const getEmployee = await loadEmployeeLookup(context, requests);
   return requests.map(request => {
-    const employee = requireFound(
-      employeesById[request.employeeId],
-      'employee',
-      request.employeeId,
-    );
-    const centreIds = listChangeCentreIds(request, employee, company.timezone);
+    const employee = getEmployee(request.employeeId);
+    const centreIds = listChangeCentreIds(request, employee, context.company.timezone);
     return { request, employee, centreIds };
   });
 }

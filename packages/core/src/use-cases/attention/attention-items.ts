@@ -14,9 +14,9 @@ import { getMonthCentreId } from '../../timesheet/employment';
 import { getMonthDateRange } from '../../timesheet/local-time';
 import { canEditCentre, canManageCentre, requireManager } from '../access';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
+import { requireEditRights } from '../months/month-access';
 import { loadOpenEmployees } from '../months/month-members';
 import { loadMonthCalendar, mapMonthInputs } from '../months/month-sheets';
-import { requireEditRights } from '../records/edit-guards';
 import { getFindingEmployeeId, getFindingKey } from './findings';
 import { listMonthFindings, type Finding } from './month-findings';
 

@@ -1,28 +1,15 @@
-import { keyBy, sumBy, uniq } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 import type { BalanceAdjustmentInput, BalanceMonth, CarriedBalance } from '../../api/balances';
-import { DomainError } from '../../errors';
 import type { BalanceAdjustment } from '../../model/balance-adjustment';
 import type { MonthSummary } from '../../model/month';
-import { getMonthCentreId } from '../../timesheet/employment';
 import { getMonthOfDate, HOUR_MINUTES } from '../../timesheet/local-time';
-import { canReadAttendance, requireAdmin, requireUser } from '../access';
-import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
-import { requireEmployee } from '../employees/employee-views';
+import { requireAdmin } from '../access';
+import { getNowInstant, getToday, type UseCaseContext } from '../context';
+import { requireEmployee } from '../employees/employee-lookups';
+import { requireReadableEmployee } from '../months/month-access';
+import { addUserNames } from '../users/user-names';
 
 type NamedAdjustment = BalanceMonth['adjustments'][number];
-
-async function loadAdjustments(
-  { repositories }: CompanyContext,
-  employeeId: string,
-): Promise<NamedAdjustment[]> {
-  const adjustments = await repositories.balanceAdjustments.list(employeeId);
-  const users = await repositories.users.list({ ids: adjustments.map(({ userId }) => userId) });
-  const usersById = keyBy(users, user => user.id);
-  return adjustments.map(adjustment => ({
-    ...adjustment,
-    userName: usersById[adjustment.userId]?.name ?? '',
-  }));
-}
 
 /** Returns the months in ascending order. The total is summed in integer minutes. */
 function accumulateMonths(
@@ -47,18 +34,12 @@ export async function getCarriedBalance(
   context: UseCaseContext,
   employeeId: string,
 ): Promise<CarriedBalance> {
-  const user = requireUser(context.caller);
-  const employee = await requireEmployee(context, employeeId);
-  const centreId = getMonthCentreId(employee, getMonthOfDate(getToday(context)));
-  if (!canReadAttendance(user, employeeId, centreId)) {
-    throw new DomainError(
-      'forbidden',
-      `user "${user.id}" may not read the balance of employee "${employeeId}"`,
-    );
-  }
+  const currentMonth = getMonthOfDate(getToday(context));
+  const employee = await requireReadableEmployee(context, employeeId, [currentMonth]);
+  const { balanceAdjustments, closedMonths } = context.repositories;
   const months = accumulateMonths(
-    await context.repositories.closedMonths.listSummaries({ employeeIds: [employeeId] }),
-    await loadAdjustments(context, employeeId),
+    await closedMonths.listSummaries({ employeeIds: [employeeId] }),
+    await addUserNames(context, await balanceAdjustments.list(employeeId)),
   ).reverse();
   return { employeeName: employee.name, carriedH: months[0]?.carriedH ?? 0, months };
 }

@@ -14,18 +14,18 @@ export function requireInterruptionType(
   return requireItem(repositories.interruptionTypes, 'interruption type', id);
 }
 
-function assertCodeNotReserved(code: string): void {
+function requireUnreservedCode(code: string): void {
   if (isReservedCode(code)) {
     throw new DomainError('reservedCode', `code "${code}" belongs to a built-in type`);
   }
 }
 
 // A closed month stores its hours by code, so a new code would detach them from their type.
-async function assertCodeChangeable(
+async function requireChangeableCode(
   { repositories }: CompanyContext,
   type: InterruptionType,
 ): Promise<void> {
-  assertCodeNotReserved(type.code);
+  requireUnreservedCode(type.code);
   if (await repositories.interruptionTypes.isInUse(type.id)) {
     throw new DomainError('codeLocked', `code "${type.code}" cannot change: the type is in use`);
   }
@@ -53,7 +53,7 @@ export async function createInterruptionType(
   input: InterruptionTypeInput,
 ): Promise<InterruptionType> {
   requireAdmin(context.caller);
-  assertCodeNotReserved(input.code);
+  requireUnreservedCode(input.code);
   return saveType(context, { ...createItemBase(context), ...UNPAID_TYPE, ...input });
 }
 
@@ -66,8 +66,8 @@ export async function updateInterruptionType(
   const type = await requireInterruptionType(context, id);
   const changedType = { ...type, ...changes };
   if (changedType.code !== type.code) {
-    assertCodeNotReserved(changedType.code);
-    await assertCodeChangeable(context, type);
+    requireUnreservedCode(changedType.code);
+    await requireChangeableCode(context, type);
   }
   return saveType(context, changedType);
 }

@@ -5,7 +5,7 @@ import { isRandomChipUid, type Chip } from '../../model/chip';
 import { requireAdmin } from '../access';
 import { runWithCompanyLock } from '../company-lock';
 import { getNowInstant, type CompanyContext, type UseCaseContext } from '../context';
-import { requireEmployee, requireUnarchivedEmployee } from '../employees/employee-views';
+import { requireEmployee, requireUnarchivedEmployee } from '../employees/employee-lookups';
 
 /** Includes inactive chips, each with its last holder. */
 export async function listChips(context: UseCaseContext): Promise<ItemList<Chip>> {

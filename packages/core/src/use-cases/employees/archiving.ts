@@ -7,7 +7,7 @@ import { deactivateChips } from '../chips/chips';
 import { getToday, type CompanyContext, type UseCaseContext } from '../context';
 import { deactivateUser } from '../users/user-changes';
 import { applyEmployeeChanges } from './employee-changes';
-import { requireEmployee } from './employee-views';
+import { requireEmployee } from './employee-lookups';
 
 async function findLastAttendanceDate(
   { clock, company, repositories }: CompanyContext,

@@ -32,7 +32,7 @@ export function getDefaultEmployedFrom(
   return isPastFirstMonth ? today : null;
 }
 
-function assertEmploymentDates(employedFrom: string | null, employedUntil: string | null): void {
+function validateEmploymentDates(employedFrom: string | null, employedUntil: string | null): void {
   if (employedFrom !== null && employedUntil !== null && employedUntil < employedFrom) {
     throw new DomainError(
       'invalidDateRange',
@@ -54,7 +54,7 @@ export function buildNewEmployee(
     employedFrom = null,
     employedUntil = null,
   } = input;
-  assertEmploymentDates(employedFrom, employedUntil);
+  validateEmploymentDates(employedFrom, employedUntil);
   const term = {
     validFrom: getEmploymentStart(employedFrom),
     centreId,
@@ -91,7 +91,7 @@ export function applyEmployeeChanges(
     employedFrom = employee.employedFrom,
     employedUntil = employee.employedUntil,
   } = changes;
-  assertEmploymentDates(employedFrom, employedUntil);
+  validateEmploymentDates(employedFrom, employedUntil);
   const changedEmployee = { ...employee, personalNo, name, employedFrom, employedUntil };
   return {
     ...changedEmployee,

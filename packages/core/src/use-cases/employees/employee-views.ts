@@ -1,12 +1,12 @@
 import { omit, pick } from 'es-toolkit';
 import type { ItemList } from '../../api/common';
 import type { EmployeeDetails, EmployeeView } from '../../api/employees';
-import { DomainError, requireFound } from '../../errors';
 import { getTermOnDate, type Employee } from '../../model/employee';
 import type { User } from '../../model/user';
 import { sortBySurname } from '../../text';
 import { canReadWage, requireManager, requireOwnEmployeeId, requireUser } from '../access';
-import { getToday, type CompanyContext, type UseCaseContext } from '../context';
+import { getToday, type UseCaseContext } from '../context';
+import { requireEmployee } from './employee-lookups';
 
 export function toEmployeeDetails(employee: Employee, today: string): EmployeeDetails {
   return {
@@ -21,25 +21,6 @@ function toEmployeeView(user: User, employee: Employee, today: string): Employee
   return canReadWage(user, employee.id)
     ? details
     : pick(details, ['id', 'personalNo', 'name', 'photoRef', 'centreId', 'archived']);
-}
-
-export async function requireEmployee(
-  { repositories }: CompanyContext,
-  id: string,
-): Promise<Employee> {
-  const [employee] = await repositories.employees.list({ ids: [id] });
-  return requireFound(employee, 'employee', id);
-}
-
-export async function requireUnarchivedEmployee(
-  context: CompanyContext,
-  id: string,
-): Promise<Employee> {
-  const employee = await requireEmployee(context, id);
-  if (employee.archivedAt !== null) {
-    throw new DomainError('employeeArchived', `employee "${id}" is archived`);
-  }
-  return employee;
 }
 
 /** Includes archived employees. A user with the role `employee` gets only themself. */

@@ -5,12 +5,12 @@ import { requireAdmin } from '../access';
 import { requireCentre } from '../catalogs/centres';
 import { runWithCompanyLock } from '../company-lock';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
-import { lockEmployee } from '../records/edit-guards';
-import { renameLinkedUsers } from '../users/user-changes';
+import { renameLinkedUsers } from '../users/user-names';
 import { createUser } from '../users/users';
 import { proposeLastDay, revokeEmployeeAccess, toRestoredEmployee } from './archiving';
 import { requireUnchangedClosedShifts } from './closed-shifts';
 import { applyEmployeeChanges, buildNewEmployee, getDefaultValidFrom } from './employee-changes';
+import { lockEmployee } from './employee-lookups';
 import { toEmployeeDetails } from './employee-views';
 
 export async function saveEmployee(
@@ -22,7 +22,7 @@ export async function saveEmployee(
   return toEmployeeDetails(savedEmployee, getToday(context));
 }
 
-async function assertActiveCentre(context: CompanyContext, centreId: string): Promise<void> {
+async function requireActiveCentre(context: CompanyContext, centreId: string): Promise<void> {
   const centre = await requireCentre(context, centreId);
   if (!centre.active) {
     throw new DomainError('inactiveItem', `centre "${centreId}" is inactive`);
@@ -35,7 +35,7 @@ export async function createEmployee(
 ): Promise<EmployeeDetails> {
   requireAdmin(context.caller);
   return runWithCompanyLock(context, async transaction => {
-    await assertActiveCentre(transaction, input.centreId);
+    await requireActiveCentre(transaction, input.centreId);
     const employee = await saveEmployee(transaction, buildNewEmployee(context, input));
     if (account) {
       await createUser(transaction, { ...account, employeeId: employee.id });
@@ -71,7 +71,7 @@ export async function updateEmployee(
   return runWithCompanyLock(context, async transaction => {
     const storedEmployee = await lockEmployee(transaction, id);
     if (centreId !== undefined && !storedEmployee.terms.some(term => term.centreId === centreId)) {
-      await assertActiveCentre(transaction, centreId);
+      await requireActiveCentre(transaction, centreId);
     }
     const employee = applyEmployeeChanges(
       await applyArchiveState(transaction, storedEmployee, changes),

@@ -4,7 +4,7 @@ import { requireAdmin } from '../access';
 import { runWithCompanyLock } from '../company-lock';
 import { getNowInstant, type UseCaseContext } from '../context';
 import { requireJpeg } from '../photos/jpeg';
-import { lockEmployee } from '../records/edit-guards';
+import { lockEmployee } from './employee-lookups';
 import { saveEmployee } from './employees';
 
 function replaceProfilePhoto(

@@ -11,10 +11,10 @@ import type { Centre } from '../../model/catalog';
 import { requireAdmin } from '../access';
 import { runWithCompanyLock } from '../company-lock';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
-import { renameLinkedUsers } from '../users/user-changes';
+import { renameLinkedUsers } from '../users/user-names';
 import { createCentreResolver } from './centre-resolver';
 import { planRow, type RowPlan } from './row-plan';
-import { loadStoredStaff } from './stored-staff';
+import { loadEmployeeIndex } from './employee-index';
 
 interface ImportPlan {
   rowPlans: RowPlan[];
@@ -28,18 +28,18 @@ function toRowResult(file: ParsedEmployeeFile, row: ParsedRow, plan: RowPlan): R
     const values = { ...row.values, name, employedFrom: employedFrom ?? undefined };
     return { ...row, values, status: plan.status, changedFields: plan.changedFields };
   }
-  const planErrors = plan.faults.map(fault => ({
-    ...fault,
-    column: file.columnByField[fault.field] ?? null,
-    value: String(row.values[fault.field] ?? ''),
+  const errors = plan.planErrors.map(error => ({
+    ...error,
+    column: file.columnByField[error.field] ?? null,
+    value: String(row.values[error.field] ?? ''),
   }));
-  return { ...row, status: 'refused', changedFields: [], errors: [...row.errors, ...planErrors] };
+  return { ...row, status: 'refused', changedFields: [], errors: [...row.errors, ...errors] };
 }
 
 async function planImport(context: CompanyContext, file: ParsedEmployeeFile): Promise<ImportPlan> {
   const centres = createCentreResolver(context, await context.repositories.centres.list());
-  const staff = await loadStoredStaff(context);
-  const input = { context, centres, staff, today: getToday(context) };
+  const employees = await loadEmployeeIndex(context);
+  const input = { context, centres, employees, today: getToday(context) };
   const plannedRows = file.rows.map(row => ({ row, plan: planRow(input, row) }));
   const rows = plannedRows.map(({ row, plan }) => toRowResult(file, row, plan));
   const counts = countBy(rows, (row): string => row.status);

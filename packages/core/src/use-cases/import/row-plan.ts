@@ -11,21 +11,21 @@ import {
 } from '../employees/employee-changes';
 import { listChangedTermFields, pickTermValues } from '../employees/term-changes';
 import type { CentreResolver } from './centre-resolver';
-import type { StoredStaff } from './stored-staff';
+import type { EmployeeIndex } from './employee-index';
 
 const UNDATED_FIELDS = ['name', 'employedFrom', 'employedUntil'] as const;
 
 export interface PlanningInput {
   context: CompanyContext;
   today: string;
-  staff: StoredStaff;
+  employees: EmployeeIndex;
   centres: CentreResolver;
 }
 
-export type RowFault = Pick<RowError, 'code' | 'conflict'> & { field: ImportField };
+export type PlanError = Pick<RowError, 'code' | 'conflict'> & { field: ImportField };
 
 export type RowPlan =
-  | { status: 'refused'; faults: RowFault[] }
+  | { status: 'refused'; planErrors: PlanError[] }
   | {
       status: 'created' | 'updated' | 'unchanged';
       employee: Employee;
@@ -42,13 +42,13 @@ interface MatchedRow extends ParsedRow {
   fields: EmployeeFields;
 }
 
-function matchRow({ staff, centres }: PlanningInput, row: ParsedRow): MatchedRow {
+function matchRow({ employees, centres }: PlanningInput, row: ParsedRow): MatchedRow {
   const { personalNo = '', chipUid } = row.values;
   const centreMatches = centres.resolveCentres(row.values);
-  const chipHolder = chipUid ? staff.findChipHolder(chipUid) : undefined;
+  const chipHolder = chipUid ? employees.findChipHolder(chipUid) : undefined;
   return {
     ...row,
-    storedEmployee: staff.findByPersonalNo(personalNo),
+    storedEmployee: employees.findByPersonalNo(personalNo),
     centreMatches,
     chipHolder,
     newChipUid: chipHolder ? undefined : chipUid,
@@ -76,11 +76,16 @@ function getCentreField({ centre }: ImportValues): ImportField {
   return centre === undefined ? 'centreCode' : 'centre';
 }
 
-function listNewEmployeeFaults({ values, errors }: MatchedRow, staff: StoredStaff): RowFault[] {
+function listNewEmployeeErrors(
+  { values, errors }: MatchedRow,
+  employees: EmployeeIndex,
+): PlanError[] {
   const { personalNo, name, centre = values.centreCode, hourlyRate } = values;
-  const namesake = personalNo && name ? staff.findSimilar(personalNo, name) : undefined;
-  if (namesake) {
-    return [{ code: 'similarPersonalNo', field: 'personalNo', conflict: namesake.personalNo }];
+  const similarEmployee = personalNo && name ? employees.findSimilar(personalNo, name) : undefined;
+  if (similarEmployee) {
+    return [
+      { code: 'similarPersonalNo', field: 'personalNo', conflict: similarEmployee.personalNo },
+    ];
   }
   const requiredValues = { personalNo, name, centre, hourlyRate };
   return (personalNo ? (['name', 'centre', 'hourlyRate'] as const) : (['personalNo'] as const))
@@ -89,24 +94,24 @@ function listNewEmployeeFaults({ values, errors }: MatchedRow, staff: StoredStaf
     .map(field => ({ code: 'missingValue', field }));
 }
 
-function listFaults({ staff, today }: PlanningInput, row: MatchedRow): RowFault[] {
+function listPlanErrors({ employees, today }: PlanningInput, row: MatchedRow): PlanError[] {
   const { values, storedEmployee: stored, centreMatches, chipHolder } = row;
-  const faults = stored ? [] : listNewEmployeeFaults(row, staff);
+  const planErrors = stored ? [] : listNewEmployeeErrors(row, employees);
   const storedTerm = stored && getTermOnDate(stored.terms, getValidFrom(stored, values, today));
   if (centreMatches.length > 1) {
-    faults.push({ code: 'ambiguousCentre', field: 'centre' });
+    planErrors.push({ code: 'ambiguousCentre', field: 'centre' });
   } else if (centreMatches.some(centre => !centre.active && centre.id !== storedTerm?.centreId)) {
-    faults.push({ code: 'inactiveCentre', field: getCentreField(values) });
+    planErrors.push({ code: 'inactiveCentre', field: getCentreField(values) });
   }
   const { employedFrom, employedUntil } = { ...stored, ...values };
   if (employedFrom && employedUntil && employedUntil < employedFrom) {
     const field = values.employedUntil ? 'employedUntil' : 'employedFrom';
-    faults.push({ code: 'invalidDateRange', field });
+    planErrors.push({ code: 'invalidDateRange', field });
   }
   if (chipHolder && chipHolder.id !== stored?.id) {
-    faults.push({ code: 'chipInUse', field: 'chipUid', conflict: chipHolder.name });
+    planErrors.push({ code: 'chipInUse', field: 'chipUid', conflict: chipHolder.name });
   }
-  return faults;
+  return planErrors;
 }
 
 function planUpdate(stored: Employee, row: MatchedRow, today: string): RowPlan {
@@ -125,14 +130,14 @@ function planUpdate(stored: Employee, row: MatchedRow, today: string): RowPlan {
   }
   return stored.archivedAt === null
     ? { status: 'updated', employee, changedFields, newChipUid }
-    : { status: 'refused', faults: [{ code: 'employeeArchived', field: 'personalNo' }] };
+    : { status: 'refused', planErrors: [{ code: 'employeeArchived', field: 'personalNo' }] };
 }
 
-/** Decides what one row does. The `faults` of a refusal add to the row's own `errors`. */
+/** Decides what one row does. The `planErrors` of a refusal add to the row's own `errors`. */
 export function planRow(input: PlanningInput, parsedRow: ParsedRow): RowPlan {
   const row = matchRow(input, parsedRow);
-  const faults = listFaults(input, row);
-  const isValid = row.errors.length + faults.length === 0;
+  const planErrors = listPlanErrors(input, row);
+  const isValid = row.errors.length + planErrors.length === 0;
   if (isValid && row.storedEmployee) {
     return planUpdate(row.storedEmployee, row, input.today);
   }
@@ -143,5 +148,5 @@ export function planRow(input: PlanningInput, parsedRow: ParsedRow): RowPlan {
     const employee = buildNewEmployee(input.context, employeeInput);
     return { status: 'created', employee, changedFields: [], newChipUid: row.newChipUid };
   }
-  return { status: 'refused', faults };
+  return { status: 'refused', planErrors };
 }

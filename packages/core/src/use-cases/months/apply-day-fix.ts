@@ -5,9 +5,10 @@ import { getMonthOfDate } from '../../timesheet/local-time';
 import { createAbsence, editAbsence, requireAbsence } from '../absences/absence-edits';
 import { requireManager } from '../access';
 import { runInTransaction, type UseCaseContext } from '../context';
-import { lockEmployee, requireEditRights } from '../records/edit-guards';
+import { lockEmployee } from '../employees/employee-lookups';
 import { addManualRecord, editRecord, requireRecord } from '../records/record-edits';
 import { getEmployeeMonth } from './employee-month';
+import { requireEditRights } from './month-access';
 
 function requireOwner(item: { id: string; employeeId: string }, employeeId: string): void {
   if (item.employeeId !== employeeId) {

@@ -1,7 +1,7 @@
 import { compact, omit, uniq } from 'es-toolkit';
 import type { CalculationInput, EmployeeMonth, MonthView, RecordView } from '../../api/months';
 import { requireFound } from '../../errors';
-import type { Employee } from '../../model/employee';
+import { mapTerms, type Employee } from '../../model/employee';
 import type { MonthSheet } from '../../model/month';
 import type { User } from '../../model/user';
 import { getMonthCentreId, isEmployedInMonth } from '../../timesheet/employment';
@@ -17,10 +17,10 @@ import {
   requireUser,
 } from '../access';
 import type { CompanyContext, UseCaseContext } from '../context';
-import { requireEmployee } from '../employees/employee-views';
+import { requireEmployee } from '../employees/employee-lookups';
 import { canReadMonth } from './month-access';
 import { loadOpenEmployees } from './month-members';
-import { distributeRecords, mapTerms, toSummaryView } from './month-view';
+import { distributeRecords, toSummaryView } from './month-view';
 
 interface MonthRequest {
   user: User;

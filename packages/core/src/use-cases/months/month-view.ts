@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { DayView, MonthView, RecordView, SummaryView } from '../../api/months';
 import type { Absence } from '../../model/absence';
+import { mapTerms } from '../../model/employee';
 import type { MonthSummary, TimesheetDay } from '../../model/month';
 import { getLocalDate } from '../../timesheet/local-time';
 import { buildMonthCalendar } from '../../timesheet/month-calendar';
@@ -22,14 +23,6 @@ export function toSummaryView(summary: MonthSummary, includesWage: boolean): Sum
   }
   const { wage, ...figures } = summary;
   return figures;
-}
-
-/** `Array.map` that keeps the type of a non-empty list. */
-export function mapTerms<Term, Result>(
-  [firstTerm, ...laterTerms]: readonly [Term, ...Term[]],
-  convertTerm: (term: Term) => Result,
-): [Result, ...Result[]] {
-  return [convertTerm(firstTerm), ...laterTerms.map(convertTerm)];
 }
 
 /** Assigns each record to one of `days`. The other records that count are returned by date. */

@@ -1,9 +1,8 @@
-import { keyBy, uniq } from 'es-toolkit';
 import type { MonthLogEntry, MonthScope } from '../../api/payroll';
-import { requireFound } from '../../errors';
 import type { MonthEvent } from '../../model/month-event';
 import { requireUser } from '../access';
 import { getNowInstant, type CompanyContext, type UseCaseContext } from '../context';
+import { addUserNames } from '../users/user-names';
 
 export async function logMonthEvent(
   context: UseCaseContext,
@@ -25,18 +24,17 @@ export async function logMonthEvent(
 
 /** Newest first. A centre's log includes the events of the whole company. */
 export async function loadMonthLog(
-  { repositories }: CompanyContext,
+  context: CompanyContext,
   scope: MonthScope,
 ): Promise<MonthLogEntry[]> {
+  const { repositories } = context;
   const events = (await repositories.monthEvents.list(scope.month)).filter(
     ({ centreId }) => scope.centreId === null || centreId === null || centreId === scope.centreId,
   );
-  const users = await repositories.users.list({ ids: uniq(events.map(event => event.userId)) });
-  const usersById = keyBy(users, user => user.id);
+  const namedEvents = await addUserNames(context, events);
   const centres = await repositories.centres.list();
-  return events.reverse().map(event => ({
+  return namedEvents.reverse().map(event => ({
     ...event,
-    userName: requireFound(usersById[event.userId], 'user', event.userId).name,
     centreName: centres.find(centre => centre.id === event.centreId)?.name ?? null,
   }));
 }

@@ -1,14 +1,14 @@
+import { compact } from 'es-toolkit';
 import type { PhotoReference } from '../../api/records';
 import { DomainError, requireFound } from '../../errors';
 import { getTermOnDate, type Employee } from '../../model/employee';
 import type { Photo } from '../../model/photo';
-import { getMonthCentreId } from '../../timesheet/employment';
 import { getLocalMonth } from '../../timesheet/local-time';
-import { canReadAttendance, isCentreOfDevice } from '../access';
+import { isCentreOfDevice } from '../access';
 import { getToday, runInTransaction, type UseCaseContext } from '../context';
-import { requireEmployee } from '../employees/employee-views';
+import { lockEmployee, requireEmployee } from '../employees/employee-lookups';
+import { canReadMonth } from '../months/month-access';
 import { requirePunchRights, resolvePunchDevice } from '../punches/punch-access';
-import { lockEmployee } from '../records/edit-guards';
 import { requireRecord } from '../records/record-edits';
 import { requireJpeg } from './jpeg';
 
@@ -24,7 +24,7 @@ function canReadPhoto(context: UseCaseContext, photo: PhotoMetadata, employee: E
     return caller.user.role !== 'employee' || caller.user.employeeId === employee.id;
   }
   const month = getLocalMonth(Date.parse(photo.takenAt), company.timezone);
-  return canReadAttendance(caller.user, employee.id, getMonthCentreId(employee, month));
+  return canReadMonth(caller.user, employee, month);
 }
 
 async function requireReadRights(context: UseCaseContext, photo: PhotoMetadata): Promise<void> {
@@ -61,7 +61,7 @@ export async function saveRecordPhoto(
 ): Promise<PhotoReference> {
   const { employeeId, deviceId } = await requireRecord(context, recordId);
   const [namedDevice] = await context.repositories.devices.list({
-    ids: deviceId ? [deviceId] : [],
+    ids: compact([deviceId]),
   });
   const device = resolvePunchDevice(context.caller, namedDevice);
   return runInTransaction(context, async transaction => {

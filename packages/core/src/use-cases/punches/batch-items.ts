@@ -2,7 +2,7 @@ import { isPlainObject } from 'es-toolkit';
 import { parseInput } from '../../api/common';
 import { manualRecordInputSchema, type ManualRecordInput } from '../../api/record-edits';
 import { punchInputSchema, type PunchInput } from '../../api/records';
-import { DomainError } from '../../errors';
+import { requireDomainError, type DomainError } from '../../errors';
 import { idSchema } from '../../model/primitives';
 import type { AttendanceRecord } from '../../model/record';
 import type { Caller } from '../../model/session';
@@ -22,14 +22,6 @@ export type BatchItem = ItemContent & {
 };
 
 export type PunchItem = Extract<BatchItem, { kind: 'punch' }>;
-
-/** Returns a caught DomainError, and rethrows any other error. */
-export function requireDomainError(error: unknown): DomainError {
-  if (error instanceof DomainError) {
-    return error;
-  }
-  throw error;
-}
 
 function buildPunchRecord(input: PunchInput, now: string): AttendanceRecord {
   const { source, lat = null, lon = null, accuracyM = null, deviceId = null, flags = [] } = input;

@@ -1,4 +1,3 @@
-import { keyBy, uniq } from 'es-toolkit';
 import type { ItemList } from '../../api/common';
 import type { RejectedRecordView } from '../../api/records';
 import { DomainError, requireFound } from '../../errors';
@@ -7,24 +6,22 @@ import type { AttendanceRecord, RejectedRecord } from '../../model/record';
 import { compareRecords } from '../../timesheet/timesheet-record';
 import { requireAdmin } from '../access';
 import { getNowInstant, runInTransaction, type UseCaseContext } from '../context';
-import { lockEmployee } from '../records/edit-guards';
+import { loadEmployeeLookup, lockEmployee } from '../employees/employee-lookups';
 import { findPunchConflicts, loadPunchHistory } from './punch-history';
 import { requirePastTime } from './punch-validator';
 
 /** The rejected punches that await a decision, in time order. */
-export async function listRejectedRecords({
-  caller,
-  repositories,
-}: UseCaseContext): Promise<ItemList<RejectedRecordView>> {
-  requireAdmin(caller);
-  const rejections = await repositories.rejectedRecords.list({ states: ['open'] });
-  const ids = uniq(rejections.map(({ record }) => record.employeeId));
-  const employeesById = keyBy(await repositories.employees.list({ ids }), ({ id }) => id);
-  const items = rejections.map(rejection => {
-    const { employeeId } = rejection.record;
-    const employee = requireFound(employeesById[employeeId], 'employee', employeeId);
-    return { ...rejection, employeeName: employee.name };
-  });
+export async function listRejectedRecords(
+  context: UseCaseContext,
+): Promise<ItemList<RejectedRecordView>> {
+  requireAdmin(context.caller);
+  const rejections = await context.repositories.rejectedRecords.list({ states: ['open'] });
+  const records = rejections.map(rejection => rejection.record);
+  const getEmployee = await loadEmployeeLookup(context, records);
+  const items = rejections.map(rejection => ({
+    ...rejection,
+    employeeName: getEmployee(rejection.record.employeeId).name,
+  }));
   return { items: items.sort((a, b) => compareRecords(a.record, b.record)) };
 }
 

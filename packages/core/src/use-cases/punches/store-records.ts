@@ -1,8 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
 import { isKeptRejectionCode, type RecordResult, type RecordResults } from '../../api/records';
-import type { DomainError } from '../../errors';
+import { requireDomainError, type DomainError } from '../../errors';
 import type { Employee } from '../../model/employee';
-import { type AttendanceRecord, type RejectedRecord } from '../../model/record';
+import type { AttendanceRecord, RejectedRecord } from '../../model/record';
 import type { Caller } from '../../model/session';
 import type { Conflicts } from '../../repositories/attendance-repositories';
 import { compareRecords } from '../../timesheet/timesheet-record';
@@ -13,7 +13,7 @@ import {
   type UseCaseContext,
 } from '../context';
 import { addManualRecord } from '../records/record-edits';
-import { parseBatchItem, requireDomainError, type BatchItem } from './batch-items';
+import { parseBatchItem, type BatchItem } from './batch-items';
 import { findPunchConflicts } from './punch-history';
 import { loadPunchValidator } from './punch-validator';
 

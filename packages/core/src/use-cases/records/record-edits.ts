@@ -13,8 +13,10 @@ import {
   type CompanyContext,
   type UseCaseContext,
 } from '../context';
+import { lockEmployee } from '../employees/employee-lookups';
+import { requireEditRights } from '../months/month-access';
 import { loadClosedMonths, requireOpenMonths } from './closed-months';
-import { lockEmployee, requireCurrentVersion, requireEditRights } from './edit-guards';
+import { requireCurrentVersion } from './edit-version';
 import { applyRecordChanges, buildManualRecord } from './record-changes';
 import { validateRecord } from './record-validation';
 
@@ -43,7 +45,7 @@ function requireRecordRights(
   requireEditRights(requireManager(context.caller), employee, months);
 }
 
-export async function checkClosedMonths(
+export async function requireOpenMonthsForEdit(
   context: CompanyContext,
   write: Omit<RecordWrite, 'reason'>,
 ): Promise<void> {
@@ -75,7 +77,7 @@ export async function checkClosedMonths(
 async function saveRecord(context: UseCaseContext, write: RecordWrite): Promise<AttendanceRecord> {
   const { records, editLogs } = context.repositories;
   const { employee, before, after, reason } = write;
-  await checkClosedMonths(context, write);
+  await requireOpenMonthsForEdit(context, write);
   await validateRecord(context, employee, after, before);
   await (before === null ? records.insert([after]) : records.update(after));
   await editLogs.insert([

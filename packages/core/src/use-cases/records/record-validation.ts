@@ -2,7 +2,8 @@ import { DomainError } from '../../errors';
 import type { RecordSnapshot } from '../../model/edit-log';
 import { isEmployedOnDate, type Employee } from '../../model/employee';
 import { addDays, getLocalDate, MINUTE_MS } from '../../timesheet/local-time';
-import { requireItem } from '../catalogs/catalog-items';
+import { requireInterruptionType } from '../catalogs/interruption-types';
+import { requireJob } from '../catalogs/jobs';
 import type { CompanyContext } from '../context';
 
 /** Lets an editor whose clock is slightly ahead enter the current minute. */
@@ -31,16 +32,15 @@ export async function validateRecord(
   record: RecordSnapshot,
   previous: RecordSnapshot | null,
 ): Promise<void> {
-  const { interruptionTypes, jobs } = context.repositories;
   const { type, interruptionTypeId, jobId } = record;
   if (type === 'interruptionStart' && interruptionTypeId === null) {
     throw new DomainError('invalidInput', 'interruptionTypeId is required for interruptionStart');
   }
   if (interruptionTypeId !== null && interruptionTypeId !== previous?.interruptionTypeId) {
-    await requireItem(interruptionTypes, 'interruption type', interruptionTypeId);
+    await requireInterruptionType(context, interruptionTypeId);
   }
   if (jobId !== null && jobId !== previous?.jobId) {
-    await requireItem(jobs, 'job', jobId);
+    await requireJob(context, jobId);
   }
   if (record.at !== previous?.at) {
     validateTime(context, employee, record);

@@ -10,7 +10,7 @@ import type { MonthCalendar } from '../../timesheet/month-calendar';
 import { canReadAttendance, canReadWage, requireAdmin, requireUser } from '../access';
 import { requireCentre } from '../catalogs/centres';
 import type { CompanyContext, UseCaseContext } from '../context';
-import { requireEmployee } from '../employees/employee-views';
+import { requireEmployee } from '../employees/employee-lookups';
 import { loadMonthCalendar, loadMonthSheets } from '../months/month-sheets';
 import { loadAbsenceSpans, type AbsenceSpan } from './absence-spans';
 

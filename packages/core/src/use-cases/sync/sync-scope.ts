@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 import type { SyncEmployee } from '../../api/sync';
-import { getTermOnDate, type Employee } from '../../model/employee';
+import { getTermOnDate, mapTerms, type Employee } from '../../model/employee';
 import { canReadAttendance, isCentreOfDevice } from '../access';
 import { getToday, type UseCaseContext } from '../context';
 
@@ -32,12 +32,11 @@ export function getSyncScope({ caller }: UseCaseContext, deviceId: string | unde
 }
 
 function toSyncEmployee({ archivedAt, terms, ...fields }: Employee, today: string): SyncEmployee {
-  const [firstTerm, ...laterTerms] = terms;
   return {
     ...fields,
     centreId: getTermOnDate(terms, today).centreId,
     archived: archivedAt !== null,
-    terms: [omit(firstTerm, ['hourlyRate']), ...laterTerms.map(term => omit(term, ['hourlyRate']))],
+    terms: mapTerms(terms, term => omit(term, ['hourlyRate'])),
   };
 }
 

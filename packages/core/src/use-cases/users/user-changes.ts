@@ -1,6 +1,4 @@
-import { keyBy } from 'es-toolkit';
 import { DomainError, requireFound } from '../../errors';
-import type { Employee } from '../../model/employee';
 import type { User } from '../../model/user';
 import type { Repositories } from '../../repositories/repositories';
 import type { CompanyContext } from '../context';
@@ -14,22 +12,8 @@ export async function requireActiveUser(repositories: Repositories, id: string):
   );
 }
 
-/** Copies the names of `employees` to their users, whose names the edit logs show. */
-export async function renameLinkedUsers(
-  { repositories }: CompanyContext,
-  employees: Employee[],
-): Promise<void> {
-  const employeeById = keyBy(employees, employee => employee.id);
-  for (const user of await repositories.users.list({ employeeIds: Object.keys(employeeById) })) {
-    const name = employeeById[user.employeeId ?? '']?.name ?? user.name;
-    if (name !== user.name) {
-      await repositories.users.update({ ...user, name });
-    }
-  }
-}
-
 /** Throws `lastAdministrator` when `user` is the only one. The caller holds `company.lock`. */
-export async function assertNotLastAdministrator(
+export async function requireOtherAdministrator(
   { repositories }: CompanyContext,
   user: User,
 ): Promise<void> {
@@ -44,7 +28,7 @@ export async function assertNotLastAdministrator(
 
 /** Ends the sessions of `user` and prevents new ones. The caller holds `company.lock`. */
 export async function deactivateUser(context: CompanyContext, user: User): Promise<User> {
-  await assertNotLastAdministrator(context, user);
+  await requireOtherAdministrator(context, user);
   const inactiveUser = { ...user, active: false };
   await context.repositories.users.update(inactiveUser);
   await context.repositories.sessions.removeByUser(user.id);

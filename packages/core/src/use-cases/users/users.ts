@@ -7,9 +7,9 @@ import { requireAdmin } from '../access';
 import { requireCentre } from '../catalogs/centres';
 import { runWithCompanyLock } from '../company-lock';
 import type { CompanyContext, UseCaseContext } from '../context';
-import { requireUnarchivedEmployee } from '../employees/employee-views';
+import { requireUnarchivedEmployee } from '../employees/employee-lookups';
 import { storePasswordHash } from './passwords';
-import { assertNotLastAdministrator, deactivateUser, requireActiveUser } from './user-changes';
+import { requireOtherAdministrator, deactivateUser, requireActiveUser } from './user-changes';
 
 /** Only a supervisor has centres and a choice of `canEdit`. */
 function normalizeRights(user: User): User {
@@ -82,7 +82,7 @@ export async function updateUser(
     const { repositories } = transaction;
     const storedUser = await requireActiveUser(repositories, id);
     if (changes.role !== undefined && changes.role !== 'admin') {
-      await assertNotLastAdministrator(transaction, storedUser);
+      await requireOtherAdministrator(transaction, storedUser);
     }
     const user = await applyUserChanges(transaction, storedUser, changes);
     await repositories.users.update(user);

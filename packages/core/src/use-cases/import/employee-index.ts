@@ -3,9 +3,9 @@ import { foldText } from '../../text';
 import type { CompanyContext } from '../context';
 
 /** The company's employees and chips, indexed for matching rows. */
-export interface StoredStaff {
+export interface EmployeeIndex {
   findByPersonalNo(personalNo: string): Employee | undefined;
-  /** Finds a namesake whose personal number differs at most in case and leading zeros. */
+  /** Finds an employee with the same `name` whose `personalNo` differs at most in case and leading zeros. */
   findSimilar(personalNo: string, name: string): Employee | undefined;
   findChipHolder(uid: string): Employee | undefined;
 }
@@ -14,7 +14,7 @@ function getSimilarityKey(personalNo: string, name: string): string {
   return foldText(`${personalNo.replace(/^0+/, '')}\n${name}`);
 }
 
-export async function loadStoredStaff({ repositories }: CompanyContext): Promise<StoredStaff> {
+export async function loadEmployeeIndex({ repositories }: CompanyContext): Promise<EmployeeIndex> {
   const employees = await repositories.employees.list();
   const chips = await repositories.chips.list();
   const indexEmployees = (getKey: (employee: Employee) => string): Map<string, Employee> =>

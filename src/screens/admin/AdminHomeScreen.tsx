@@ -2,9 +2,6 @@ import type { CompanyOverview } from '@tapsheet/core/api/company';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeopleMenu, SetupMenu } from '../../components/admin/HomeMenus';
-import { HomeTiles } from '../../components/admin/HomeTiles';
-import { SetupChecklist } from '../../components/admin/SetupChecklist';
 import { ProfileButton } from '../../components/buttons/ProfileButton';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -17,6 +14,9 @@ import { useSession } from '../../hooks/useSession';
 import { translateError } from '../../i18n/translate-error';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useGetCompanyOverviewQuery } from '../../redux/api/company-endpoints';
+import { PeopleMenu, SetupMenu } from './home/HomeMenus';
+import { HomeTiles } from './home/HomeTiles';
+import { SetupChecklist } from './home/SetupChecklist';
 
 /** On a tablet an unfinished checklist takes a column of its own. */
 function HomeSections({ overview }: { overview: CompanyOverview | undefined }): ReactElement {

@@ -7,9 +7,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CalendarEntryRow } from '../../components/admin/CalendarEntryRow';
-import { CalendarEntrySheet } from '../../components/admin/CalendarEntrySheet';
-import { CompanyDaySheet } from '../../components/admin/CompanyDaySheet';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { IconButton } from '../../components/buttons/IconButton';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -19,6 +16,9 @@ import { Text } from '../../components/text/Text';
 import { useToday } from '../../hooks/useNow';
 import { useListCalendarOverridesQuery } from '../../redux/api/company-endpoints';
 import { spacing } from '../../themes/tokens';
+import { CalendarEntryRow } from './calendar/CalendarEntryRow';
+import { CalendarEntrySheet } from './calendar/CalendarEntrySheet';
+import { CompanyDaySheet } from './calendar/CompanyDaySheet';
 
 function getYear(date: string): number {
   return Number(date.slice(0, 4));

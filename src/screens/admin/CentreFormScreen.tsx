@@ -1,9 +1,9 @@
 import { centreInputSchema } from '@tapsheet/core/api/catalogs';
 import type { ReactElement } from 'react';
-import { CatalogFormScreen } from '../../components/admin/CatalogFormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useDeleteCentreMutation, useSaveCentreMutation } from '../../redux/api/catalog-endpoints';
+import { CatalogFormScreen } from './catalogs/CatalogFormScreen';
 
 const formSchema = centreInputSchema.required();
 

@@ -7,8 +7,6 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { AutomaticBreakSheet } from '../../components/admin/AutomaticBreakSheet';
-import { useSaveCompany } from '../../components/admin/useSaveCompany';
 import { PunchOptionRow } from '../../components/devices/PunchOptionRow';
 import { createDecimalTextSchema } from '../../components/forms/decimal-text-schema';
 import { FormField, FormTextField } from '../../components/forms/FormField';
@@ -20,6 +18,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSession } from '../../hooks/useSession';
+import { AutomaticBreakSheet } from './company/AutomaticBreakSheet';
+import { useSaveCompany } from './company/useSaveCompany';
 
 const PHONE_OPTIONS = [
   { option: 'photoOn', fieldName: 'defaultPhotoOn' },

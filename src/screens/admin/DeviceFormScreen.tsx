@@ -6,9 +6,7 @@ import {
   existingDeviceFormSchema,
   type DeviceFormValues,
 } from '../../components/devices/device-form-schema';
-import { DeviceRow } from '../../components/devices/DeviceRow';
 import { DeviceSettingsFields } from '../../components/devices/DeviceSettingsFields';
-import { RevokeDeviceSheet } from '../../components/devices/RevokeDeviceSheet';
 import { Notice } from '../../components/feedback/Notice';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -19,6 +17,8 @@ import { useNowMs } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListDevicesQuery, useUpdateDeviceMutation } from '../../redux/api/device-endpoints';
+import { DeviceRow } from './devices/DeviceRow';
+import { RevokeDeviceSheet } from './devices/RevokeDeviceSheet';
 
 export function DeviceFormScreen({ route }: ScreenProps<'DeviceForm'>): ReactElement {
   const { id } = route.params.device;

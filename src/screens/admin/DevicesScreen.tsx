@@ -2,7 +2,6 @@ import { sortBy } from 'es-toolkit';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeviceRow } from '../../components/devices/DeviceRow';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { SearchableList } from '../../components/lists/SearchableList';
@@ -10,6 +9,7 @@ import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useNowMs } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListDevicesQuery } from '../../redux/api/device-endpoints';
+import { DeviceRow } from './devices/DeviceRow';
 
 export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElement {
   const { t } = useTranslation();

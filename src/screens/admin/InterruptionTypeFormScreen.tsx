@@ -6,7 +6,6 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { CatalogFormScreen } from '../../components/admin/CatalogFormScreen';
 import { describeInterruptionType } from '../../components/attendance/record-appearance';
 import { Notice } from '../../components/feedback/Notice';
 import { FormField, FormTextField } from '../../components/forms/FormField';
@@ -20,6 +19,7 @@ import {
   useDeleteInterruptionTypeMutation,
   useSaveInterruptionTypeMutation,
 } from '../../redux/api/catalog-endpoints';
+import { CatalogFormScreen } from './catalogs/CatalogFormScreen';
 
 const COUNTING_FLAGS = ['paid', 'countsAsWork', 'isExcused'] as const;
 const MONEY_S3_TYPES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10] as const;

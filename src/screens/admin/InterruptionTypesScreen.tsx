@@ -2,11 +2,11 @@ import { TOIL_CODE, type InterruptionType } from '@tapsheet/core/model/catalog';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogListScreen } from '../../components/admin/CatalogListScreen';
 import { describeInterruptionType } from '../../components/attendance/record-appearance';
 import type { TranslationKey } from '../../i18n/create-i18n';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListInterruptionTypesQuery } from '../../redux/api/catalog-endpoints';
+import { CatalogListScreen } from './catalogs/CatalogListScreen';
 
 function getEffectKey({ code, countsAsWork, paid, isExcused }: InterruptionType): TranslationKey {
   if (code === TOIL_CODE) {

@@ -2,13 +2,13 @@ import { jobInputSchema } from '@tapsheet/core/api/catalogs';
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogFormScreen } from '../../components/admin/CatalogFormScreen';
 import { FormField } from '../../components/forms/FormField';
 import { useZodForm } from '../../components/forms/useZodForm';
 import { SelectField } from '../../components/inputs/SelectField';
 import { useCentreOptions } from '../../hooks/useCentreOptions';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useDeleteJobMutation, useSaveJobMutation } from '../../redux/api/catalog-endpoints';
+import { CatalogFormScreen } from './catalogs/CatalogFormScreen';
 
 const formSchema = jobInputSchema.required();
 

@@ -1,9 +1,9 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogListScreen } from '../../components/admin/CatalogListScreen';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListCentresQuery, useListJobsQuery } from '../../redux/api/catalog-endpoints';
+import { CatalogListScreen } from './catalogs/CatalogListScreen';
 
 export function JobsScreen({ navigation }: ScreenProps<'Jobs'>): ReactElement {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useSetCalendarDayMutation } from '../../redux/api/company-endpoints';
-import { showSuccessToast } from '../feedback/toasts';
-import { FormField, FormTextField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
-import { Text } from '../text/Text';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormField, FormTextField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { DateField } from '../../../components/inputs/DateField';
+import { Text } from '../../../components/text/Text';
+import { useSetCalendarDayMutation } from '../../../redux/api/company-endpoints';
 
 interface CompanyDaySheetProps {
   initialDate: string;

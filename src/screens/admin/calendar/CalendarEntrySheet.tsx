@@ -1,9 +1,9 @@
 import type { CalendarEntry } from '@tapsheet/core/use-cases/calendar/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSetCalendarDayMutation } from '../../redux/api/company-endpoints';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSetCalendarDayMutation } from '../../../redux/api/company-endpoints';
 
 interface CalendarEntrySheetProps {
   entry: CalendarEntry;

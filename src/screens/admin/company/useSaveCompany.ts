@@ -1,7 +1,7 @@
 import type { CompanyChanges } from '@tapsheet/core/api/company';
 import { useTranslation } from 'react-i18next';
-import { useUpdateCompanyMutation } from '../../redux/api/company-endpoints';
-import { showSuccessToast } from '../feedback/toasts';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { useUpdateCompanyMutation } from '../../../redux/api/company-endpoints';
 
 export function useSaveCompany(): (changes: CompanyChanges) => Promise<void> {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { DeviceView } from '@tapsheet/core/api/devices';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRevokeDeviceMutation } from '../../redux/api/device-endpoints';
-import { Notice } from '../feedback/Notice';
-import { showSuccessToast } from '../feedback/toasts';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { Notice } from '../../../components/feedback/Notice';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useRevokeDeviceMutation } from '../../../redux/api/device-endpoints';
 
 interface RevokeDeviceSheetProps {
   device: DeviceView;

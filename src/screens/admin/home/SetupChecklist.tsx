@@ -5,16 +5,16 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useUpdateCompanyMutation } from '../../redux/api/company-endpoints';
-import { spacing } from '../../themes/tokens';
-import { IconButton } from '../buttons/IconButton';
-import { ListRow } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
-import { Text } from '../text/Text';
-import { AutomaticBreakSheet } from './AutomaticBreakSheet';
-import { StartDateSheet } from './StartDateSheet';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { Text } from '../../../components/text/Text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useUpdateCompanyMutation } from '../../../redux/api/company-endpoints';
+import { spacing } from '../../../themes/tokens';
+import { AutomaticBreakSheet } from '../company/AutomaticBreakSheet';
+import { StartDateSheet } from '../company/StartDateSheet';
 
 const STEPS = setupStepSchema.options;
 

@@ -5,15 +5,15 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsTablet } from '../../hooks/useIsTablet';
-import type { Tone } from '../../themes/colors';
-import { useColors } from '../../themes/theme-context';
-import { radius, spacing, typography } from '../../themes/tokens';
-import { Touchable } from '../buttons/Touchable';
-import { IconBadge } from '../lists/IconBadge';
-import { Text } from '../text/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { IconBadge } from '../../../components/lists/IconBadge';
+import { Text } from '../../../components/text/Text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import type { Tone } from '../../../themes/colors';
+import { useColors } from '../../../themes/theme-context';
+import { radius, spacing, typography } from '../../../themes/tokens';
 
 const TONE_BY_MONTH_STATE = {
   open: 'neutral',

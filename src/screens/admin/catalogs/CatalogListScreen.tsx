@@ -5,12 +5,12 @@ import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Appearance } from '../attendance/record-appearance';
-import { QueryView, type QueryState } from '../feedback/QueryView';
-import { Screen } from '../layout/Screen';
-import { IconBadge } from '../lists/IconBadge';
-import { ListRow } from '../lists/ListRow';
-import { SearchableList } from '../lists/SearchableList';
+import type { Appearance } from '../../../components/attendance/record-appearance';
+import { QueryView, type QueryState } from '../../../components/feedback/QueryView';
+import { Screen } from '../../../components/layout/Screen';
+import { IconBadge } from '../../../components/lists/IconBadge';
+import { ListRow } from '../../../components/lists/ListRow';
+import { SearchableList } from '../../../components/lists/SearchableList';
 
 export type CatalogName = 'centres' | 'jobs' | 'interruptionTypes';
 

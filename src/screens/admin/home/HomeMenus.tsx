@@ -11,10 +11,10 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Section } from '../layout/Section';
-import { ListRow, type ListRowProps } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
+import { Section } from '../../../components/layout/Section';
+import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 const LINKS = {
   employees: { icon: UserRound, routeName: 'Employees' },

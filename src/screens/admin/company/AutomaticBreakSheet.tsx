@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useToday } from '../../hooks/useNow';
-import { useSession } from '../../hooks/useSession';
-import { FormField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
-import { SwitchRow } from '../inputs/SwitchRow';
-import { RowGroup } from '../lists/RowGroup';
-import { Text } from '../text/Text';
+import { FormField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { DateField } from '../../../components/inputs/DateField';
+import { SwitchRow } from '../../../components/inputs/SwitchRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { Text } from '../../../components/text/Text';
+import { useToday } from '../../../hooks/useNow';
+import { useSession } from '../../../hooks/useSession';
 import { useSaveCompany } from './useSaveCompany';
 
 const formSchema = z.object({

@@ -2,11 +2,11 @@ import { dateSchema } from '@tapsheet/core/model/primitives';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useToday } from '../../hooks/useNow';
-import { FormField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
+import { FormField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { DateField } from '../../../components/inputs/DateField';
+import { useToday } from '../../../hooks/useNow';
 import { useSaveCompany } from './useSaveCompany';
 
 const formSchema = z.object({ trackingStartDate: dateSchema });

@@ -4,9 +4,9 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
-import { IconBadge } from '../lists/IconBadge';
-import { ListRow } from '../lists/ListRow';
+import { IconBadge } from '../../../components/lists/IconBadge';
+import { ListRow } from '../../../components/lists/ListRow';
+import { useFormatters } from '../../../hooks/useFormatters';
 
 function EntryIcon({ entry }: { entry: CalendarEntry }): ReactElement {
   if (!entry.isHoliday) {

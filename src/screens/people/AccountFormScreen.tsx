@@ -4,13 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import {
-  accountFormSchema,
-  getEmptyAccountValues,
-} from '../../components/accounts/account-form-schema';
-import { AccountFields } from '../../components/accounts/AccountFields';
-import { PasswordRow } from '../../components/accounts/PasswordRow';
-import { RemoveAccountButton } from '../../components/accounts/RemoveAccountButton';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { FormField, FormTextField } from '../../components/forms/FormField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -20,6 +13,10 @@ import { useEmployeeOptions } from '../../hooks/useEmployeeOptions';
 import { useIsDemo } from '../../hooks/useSession';
 import type { RouteParams, ScreenProps } from '../../navigation/route-params';
 import { useCreateUserMutation, useUpdateUserMutation } from '../../redux/api/user-endpoints';
+import { accountFormSchema, getEmptyAccountValues } from './accounts/account-form-schema';
+import { AccountFields } from './accounts/AccountFields';
+import { PasswordRow } from './accounts/PasswordRow';
+import { RemoveAccountButton } from './accounts/RemoveAccountButton';
 
 function getInitialValues(
   { user, employeeId }: RouteParams['AccountForm'],

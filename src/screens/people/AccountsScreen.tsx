@@ -1,13 +1,13 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountRow } from '../../components/accounts/AccountRow';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { SearchableList } from '../../components/lists/SearchableList';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
 import { useListUsersQuery } from '../../redux/api/user-endpoints';
+import { AccountRow } from './accounts/AccountRow';
 
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmployeeList } from '../../components/employees/EmployeeList';
 import { combineQueries } from '../../components/feedback/combine-queries';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
 import { useListEmployeesQuery } from '../../redux/api/employee-endpoints';
+import { EmployeeList } from './employees/EmployeeList';
 
 export function ArchivedEmployeesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
-import { ChipReaderPrompt } from '../../components/chips/ChipReaderPrompt';
-import { ChipUidSheet } from '../../components/chips/ChipUidSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { WriteStatus } from '../../components/feedback/WriteStatus';
@@ -17,7 +15,9 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../navigation/route-params';
 import { spacing } from '../../themes/tokens';
-import { useChipEnrolment, type SavedChip } from './useChipEnrolment';
+import { ChipReaderPrompt } from './chips/ChipReaderPrompt';
+import { ChipUidSheet } from './chips/ChipUidSheet';
+import { useChipEnrolment, type SavedChip } from './chips/useChipEnrolment';
 
 function SavedChipNotice({ uid, name }: SavedChip): ReactElement {
   const { t } = useTranslation();

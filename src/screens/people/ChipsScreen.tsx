@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipList } from '../../components/chips/ChipList';
 import { combineQueries } from '../../components/feedback/combine-queries';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { useListChipsQuery } from '../../redux/api/chip-endpoints';
 import { useListEmployeesQuery } from '../../redux/api/employee-endpoints';
+import { ChipList } from './chips/ChipList';
 
 export function ChipsScreen(): ReactElement {
   const { t } = useTranslation();

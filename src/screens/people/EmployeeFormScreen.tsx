@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoCentreState } from '../../components/employees/NoCentreState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
 import { useGetEmployeeDetailsQuery } from '../../redux/api/employee-endpoints';
-import { ExistingEmployeeForm } from './ExistingEmployeeForm';
-import { NewEmployeeForm } from './NewEmployeeForm';
+import { ExistingEmployeeForm } from './employees/ExistingEmployeeForm';
+import { NewEmployeeForm } from './employees/NewEmployeeForm';
+import { NoCentreState } from './employees/NoCentreState';
 
 function NewEmployeeLoader(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/buttons/FloatingButton';
 import { IconButton } from '../../components/buttons/IconButton';
-import { EmployeeList } from '../../components/employees/EmployeeList';
 import { combineQueries } from '../../components/feedback/combine-queries';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
 import { useListEmployeesQuery } from '../../redux/api/employee-endpoints';
+import { EmployeeList } from './employees/EmployeeList';
 
 export function EmployeesScreen({ navigation }: ScreenProps<'Employees'>): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormTextField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
+import { FormTextField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
 
 const formSchema = z.object({
   uid: z

@@ -3,8 +3,8 @@ import type { User } from '@tapsheet/core/model/user';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../lists/Avatar';
-import { ListRow } from '../lists/ListRow';
+import { Avatar } from '../../../components/lists/Avatar';
+import { ListRow } from '../../../components/lists/ListRow';
 
 interface AccountRowProps {
   user: User;

@@ -4,12 +4,12 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useListChipsQuery } from '../../redux/api/chip-endpoints';
-import { useListUsersQuery } from '../../redux/api/user-endpoints';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useListChipsQuery } from '../../../redux/api/chip-endpoints';
+import { useListUsersQuery } from '../../../redux/api/user-endpoints';
 import { ChipSheet } from '../chips/ChipSheet';
-import { ListRow } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
 
 /** The employee's chips and account. A row is disabled until its data has loaded. */
 export function EmployeeAccessRows({ employee }: { employee: EmployeeView }): ReactElement {

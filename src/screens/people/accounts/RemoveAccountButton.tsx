@@ -2,11 +2,11 @@ import type { User } from '@tapsheet/core/model/user';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useDeleteUserMutation } from '../../redux/api/user-endpoints';
-import { IconButton } from '../buttons/IconButton';
-import { showSuccessToast } from '../feedback/toasts';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useDeleteUserMutation } from '../../../redux/api/user-endpoints';
 
 interface RemoveAccountButtonProps {
   user: User;

@@ -4,16 +4,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServices } from '../../hooks/useRuntime';
-import { useSaveProfilePhotoMutation } from '../../redux/api/employee-endpoints';
-import { spacing } from '../../themes/tokens';
-import { Button } from '../buttons/Button';
-import { IconButton } from '../buttons/IconButton';
-import { ErrorNotice } from '../feedback/ErrorNotice';
-import { Avatar } from '../lists/Avatar';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
+import { Avatar } from '../../../components/lists/Avatar';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServices } from '../../../hooks/useRuntime';
+import { useSaveProfilePhotoMutation } from '../../../redux/api/employee-endpoints';
+import { spacing } from '../../../themes/tokens';
 
 /** Saves a chosen photo at once, apart from the form around it. */
 export function ProfilePhotoField({ employee }: { employee: EmployeeView }): ReactElement {

@@ -3,12 +3,12 @@ import { addDays } from '@tapsheet/core/timesheet/local-time';
 import { compact, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
-import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
-import { FormSection } from '../forms/FormSection';
-import { ListRow } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
+import { FormSection } from '../../../components/forms/FormSection';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useNow';
+import { useListCentresQuery } from '../../../redux/api/catalog-endpoints';
 
 /** Lists the terms, newest first. */
 export function TermHistory({ terms }: Pick<Employee, 'terms'>): ReactElement | null {

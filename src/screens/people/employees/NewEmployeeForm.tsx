@@ -6,17 +6,17 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { getEmptyAccountValues } from '../../components/accounts/account-form-schema';
-import { AccountFields } from '../../components/accounts/AccountFields';
-import { newEmployeeFormSchema } from '../../components/employees/employee-form-schema';
-import { EmployeeFields } from '../../components/employees/EmployeeFields';
-import { showSuccessToast } from '../../components/feedback/toasts';
-import { FormScreen } from '../../components/forms/FormScreen';
-import { FormSection } from '../../components/forms/FormSection';
-import { useZodForm } from '../../components/forms/useZodForm';
-import { useToday } from '../../hooks/useNow';
-import { useIsDemo, useSession } from '../../hooks/useSession';
-import { useCreateEmployeeMutation } from '../../redux/api/employee-endpoints';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { FormSection } from '../../../components/forms/FormSection';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { useToday } from '../../../hooks/useNow';
+import { useIsDemo, useSession } from '../../../hooks/useSession';
+import { useCreateEmployeeMutation } from '../../../redux/api/employee-endpoints';
+import { getEmptyAccountValues } from '../accounts/account-form-schema';
+import { AccountFields } from '../accounts/AccountFields';
+import { newEmployeeFormSchema } from './employee-form-schema';
+import { EmployeeFields } from './EmployeeFields';
 
 export function NewEmployeeForm({ centreId = '' }: { centreId?: string }): ReactElement {
   const { t } = useTranslation();

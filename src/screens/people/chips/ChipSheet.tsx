@@ -5,17 +5,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useDeactivateChipMutation } from '../../redux/api/chip-endpoints';
-import { showSuccessToast } from '../feedback/toasts';
-import { WriteStatus } from '../feedback/WriteStatus';
-import { Avatar } from '../lists/Avatar';
-import { ListRow } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
-import { Sheet } from '../sheets/Sheet';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { WriteStatus } from '../../../components/feedback/WriteStatus';
+import { Avatar } from '../../../components/lists/Avatar';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useDeactivateChipMutation } from '../../../redux/api/chip-endpoints';
 
 interface ChipSheetProps {
   chip: Chip;

@@ -3,10 +3,10 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField, FormTextField } from '../forms/FormField';
-import { FormSection } from '../forms/FormSection';
-import { DateField } from '../inputs/DateField';
-import { Columns } from '../layout/Columns';
+import { FormField, FormTextField } from '../../../components/forms/FormField';
+import { FormSection } from '../../../components/forms/FormSection';
+import { DateField } from '../../../components/inputs/DateField';
+import { Columns } from '../../../components/layout/Columns';
 import type { EmployeeFormInput } from './employee-form-schema';
 import { TermFields } from './TermFields';
 

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useFormatters } from '../../hooks/useFormatters';
-import { DateField } from '../inputs/DateField';
+import { DateField } from '../../../components/inputs/DateField';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { toTermInput, type employeeFormSchema } from './employee-form-schema';
 
 /** A new date also loads the values of that day into the term fields that were not edited. */

@@ -4,12 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCentreOptions } from '../../hooks/useCentreOptions';
-import { FormField, FormTextField } from '../forms/FormField';
-import { MultiSelectField, SelectField } from '../inputs/SelectField';
-import { SwitchRow } from '../inputs/SwitchRow';
-import { RowGroup } from '../lists/RowGroup';
-import type { Option } from '../sheets/OptionSheet';
+import { FormField, FormTextField } from '../../../components/forms/FormField';
+import { MultiSelectField, SelectField } from '../../../components/inputs/SelectField';
+import { SwitchRow } from '../../../components/inputs/SwitchRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import type { Option } from '../../../components/sheets/OptionSheet';
+import { useCentreOptions } from '../../../hooks/useCentreOptions';
 import type { AccountValues } from './account-form-schema';
 import { TemporaryPasswordField } from './TemporaryPasswordField';
 

@@ -7,22 +7,22 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { Notice } from '../../../components/feedback/Notice';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormField } from '../../../components/forms/FormField';
+import { SubmitFooter } from '../../../components/forms/SubmitFooter';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { DateField } from '../../../components/inputs/DateField';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
 import {
   useGetArchiveProposalQuery,
   useUpdateEmployeeMutation,
-} from '../../redux/api/employee-endpoints';
-import { Notice } from '../feedback/Notice';
-import { QueryView } from '../feedback/QueryView';
-import { Skeleton } from '../feedback/Skeleton';
-import { showSuccessToast } from '../feedback/toasts';
-import { FormField } from '../forms/FormField';
-import { SubmitFooter } from '../forms/SubmitFooter';
-import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
-import { ScrollContent } from '../layout/ScrollContent';
-import { Sheet } from '../sheets/Sheet';
-import { Text } from '../text/Text';
+} from '../../../redux/api/employee-endpoints';
 
 interface ArchiveSheetProps {
   employee: EmployeeDetails;

@@ -6,12 +6,12 @@ import { pick, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { employeeFormSchema, toTermInput } from '../../components/employees/employee-form-schema';
-import { showSuccessToast } from '../../components/feedback/toasts';
-import { useZodForm, type ZodForm } from '../../components/forms/useZodForm';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
-import { useUpdateEmployeeMutation } from '../../redux/api/employee-endpoints';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { useZodForm, type ZodForm } from '../../../components/forms/useZodForm';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useNow';
+import { useUpdateEmployeeMutation } from '../../../redux/api/employee-endpoints';
+import { employeeFormSchema, toTermInput } from './employee-form-schema';
 
 type FormOutput = z.output<typeof employeeFormSchema>;
 

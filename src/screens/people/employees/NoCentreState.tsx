@@ -1,8 +1,8 @@
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { EmptyState } from '../feedback/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 export function NoCentreState(): ReactElement {
   const { t } = useTranslation();

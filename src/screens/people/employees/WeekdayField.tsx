@@ -2,12 +2,12 @@ import { upperFirst, xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useColors } from '../../themes/theme-context';
-import { radius, sizes } from '../../themes/tokens';
-import { Touchable } from '../buttons/Touchable';
-import { FieldFrame } from '../inputs/FieldFrame';
-import { Text } from '../text/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { FieldFrame } from '../../../components/inputs/FieldFrame';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useColors } from '../../../themes/theme-context';
+import { radius, sizes } from '../../../themes/tokens';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

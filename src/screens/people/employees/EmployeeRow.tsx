@@ -3,13 +3,13 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsTablet } from '../../hooks/useIsTablet';
-import type { Tone } from '../../themes/colors';
-import { spacing } from '../../themes/tokens';
-import { Avatar } from '../lists/Avatar';
-import { ListRow } from '../lists/ListRow';
-import { Text, type TextProps } from '../text/Text';
+import { Avatar } from '../../../components/lists/Avatar';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Text, type TextProps } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import type { Tone } from '../../../themes/colors';
+import { spacing } from '../../../themes/tokens';
 
 function Cell(props: TextProps): ReactElement {
   return <Text tone="neutral" numberOfLines={2} style={styles.cell} {...props} />;

@@ -2,12 +2,12 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNfcStatus } from '../../hooks/useNfc';
-import { useServices } from '../../hooks/useRuntime';
-import { spacing } from '../../themes/tokens';
-import { EmptyState } from '../feedback/EmptyState';
-import { RingedIcon } from '../punch/RingedIcon';
-import { Text } from '../text/Text';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { RingedIcon } from '../../../components/punch/RingedIcon';
+import { Text } from '../../../components/text/Text';
+import { useNfcStatus } from '../../../hooks/useNfc';
+import { useServices } from '../../../hooks/useRuntime';
+import { spacing } from '../../../themes/tokens';
 
 /** Asks for a chip, or says why the device cannot read one. */
 export function ChipReaderPrompt({ isSaving }: { isSaving: boolean }): ReactElement {

@@ -3,9 +3,9 @@ import Dices from 'lucide-react-native/icons/dices';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/useRuntime';
-import { IconButton } from '../buttons/IconButton';
-import { TextField } from '../inputs/TextField';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { TextField } from '../../../components/inputs/TextField';
+import { useServices } from '../../../hooks/useRuntime';
 
 interface TemporaryPasswordFieldProps {
   value: string | undefined;

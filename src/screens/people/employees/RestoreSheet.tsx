@@ -3,15 +3,15 @@ import { dateSchema } from '@tapsheet/core/model/primitives';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
-import { useUpdateEmployeeMutation } from '../../redux/api/employee-endpoints';
-import { showSuccessToast } from '../feedback/toasts';
-import { FormField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
-import { DateField } from '../inputs/DateField';
-import { Text } from '../text/Text';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { DateField } from '../../../components/inputs/DateField';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useNow';
+import { useUpdateEmployeeMutation } from '../../../redux/api/employee-endpoints';
 
 const formSchema = z.object({ returnDate: dateSchema.nullable() });
 

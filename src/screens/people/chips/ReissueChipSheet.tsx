@@ -3,13 +3,13 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useEmployeeOptions } from '../../hooks/useEmployeeOptions';
-import { useEnrolChipMutation } from '../../redux/api/chip-endpoints';
-import { showSuccessToast } from '../feedback/toasts';
-import { FormField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
-import { SelectField } from '../inputs/SelectField';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { SelectField } from '../../../components/inputs/SelectField';
+import { useEmployeeOptions } from '../../../hooks/useEmployeeOptions';
+import { useEnrolChipMutation } from '../../../redux/api/chip-endpoints';
 
 const formSchema = chipInputSchema.extend({ employeeId: z.string().min(1) });
 

@@ -4,17 +4,17 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ArchiveSheet } from '../../components/employees/ArchiveSheet';
-import { EmployeeAccessRows } from '../../components/employees/EmployeeAccessRows';
-import { EmployeeFields } from '../../components/employees/EmployeeFields';
-import { ProfilePhotoField } from '../../components/employees/ProfilePhotoField';
-import { RestoreSheet } from '../../components/employees/RestoreSheet';
-import { TermHistory } from '../../components/employees/TermHistory';
-import { ValidFromField } from '../../components/employees/ValidFromField';
-import { FormScreen } from '../../components/forms/FormScreen';
-import { ListRow } from '../../components/lists/ListRow';
-import { RowGroup } from '../../components/lists/RowGroup';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { ArchiveSheet } from './ArchiveSheet';
+import { EmployeeAccessRows } from './EmployeeAccessRows';
+import { EmployeeFields } from './EmployeeFields';
+import { ProfilePhotoField } from './ProfilePhotoField';
+import { RestoreSheet } from './RestoreSheet';
+import { TermHistory } from './TermHistory';
 import { useEmployeeForm } from './useEmployeeForm';
+import { ValidFromField } from './ValidFromField';
 
 export function ExistingEmployeeForm({ employee }: { employee: EmployeeDetails }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { EmployeeView } from '@tapsheet/core/api/employees';
 import { useState } from 'react';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useChipListener } from '../../hooks/useNfc';
-import { useServices } from '../../hooks/useRuntime';
-import { useEnrolChipMutation } from '../../redux/api/chip-endpoints';
-import type { PeopleRouteParams } from './route-params';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useChipListener } from '../../../hooks/useNfc';
+import { useServices } from '../../../hooks/useRuntime';
+import { useEnrolChipMutation } from '../../../redux/api/chip-endpoints';
+import type { PeopleRouteParams } from '../route-params';
 
 export interface SavedChip {
   uid: string;

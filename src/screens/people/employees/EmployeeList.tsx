@@ -3,15 +3,15 @@ import type { Centre } from '@tapsheet/core/model/catalog';
 import { keyBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsTablet } from '../../hooks/useIsTablet';
-import { getEmployeeSearchText, useSearch } from '../../hooks/useSearch';
-import { useListChipsQuery } from '../../redux/api/chip-endpoints';
-import { CentreFilter } from '../attendance/CentreFilter';
-import { NoSearchResult } from '../feedback/NoSearchResult';
-import { SearchField } from '../inputs/SearchField';
-import type { RefreshHandler } from '../layout/usePullToRefresh';
-import { CardList } from '../lists/CardList';
+import { CentreFilter } from '../../../components/attendance/CentreFilter';
+import { NoSearchResult } from '../../../components/feedback/NoSearchResult';
+import { SearchField } from '../../../components/inputs/SearchField';
+import type { RefreshHandler } from '../../../components/layout/usePullToRefresh';
+import { CardList } from '../../../components/lists/CardList';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { getEmployeeSearchText, useSearch } from '../../../hooks/useSearch';
+import { useListChipsQuery } from '../../../redux/api/chip-endpoints';
 import { EmployeeColumnHeadings, EmployeeRow } from './EmployeeRow';
 
 interface EmployeeListProps {

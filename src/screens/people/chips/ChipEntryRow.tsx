@@ -1,9 +1,9 @@
 import Nfc from 'lucide-react-native/icons/nfc';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../lists/Avatar';
-import { IconBadge } from '../lists/IconBadge';
-import { ListRow } from '../lists/ListRow';
+import { Avatar } from '../../../components/lists/Avatar';
+import { IconBadge } from '../../../components/lists/IconBadge';
+import { ListRow } from '../../../components/lists/ListRow';
 import type { ChipEntry } from './chip-entries';
 
 interface ChipEntryRowProps extends ChipEntry {

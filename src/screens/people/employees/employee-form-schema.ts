@@ -3,8 +3,8 @@ import type { Formatters } from '@tapsheet/core/formatters';
 import { employeeSchema } from '@tapsheet/core/model/employee';
 import { dateSchema } from '@tapsheet/core/model/primitives';
 import { z } from 'zod';
+import { createDecimalTextSchema } from '../../../components/forms/decimal-text-schema';
 import { accountValuesSchema } from '../accounts/account-form-schema';
-import { createDecimalTextSchema } from '../forms/decimal-text-schema';
 
 const commonFormSchema = employeeSchema
   .pick({ name: true, personalNo: true, employedFrom: true, employedUntil: true })

@@ -7,11 +7,11 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { CardGrid } from '../../components/lists/CardGrid';
-import { InboxCard } from '../../components/supervision/InboxCard';
-import { RejectionSheet } from '../../components/supervision/RejectionSheet';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useListInboxItemsQuery } from '../../redux/api/supervision-endpoints';
+import { InboxCard } from './requests/InboxCard';
+import { RejectionSheet } from './requests/RejectionSheet';
 
 export function ApprovalInboxScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,13 +12,13 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { CardGrid } from '../../components/lists/CardGrid';
-import { BalanceAdjustmentSheet } from '../../components/supervision/BalanceAdjustmentSheet';
-import { BalanceMonthCard } from '../../components/supervision/BalanceMonthCard';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useGetCarriedBalanceQuery } from '../../redux/api/supervision-endpoints';
+import { BalanceAdjustmentSheet } from './balance/BalanceAdjustmentSheet';
+import { BalanceMonthCard } from './balance/BalanceMonthCard';
 
 function CarriedTotalCard({ balance }: { balance: CarriedBalance }): ReactElement {
   const { t } = useTranslation();

@@ -9,8 +9,6 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { CardGrid } from '../../components/lists/CardGrid';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { NewRequestSheet } from '../../components/supervision/NewRequestSheet';
-import { OwnRequestCard } from '../../components/supervision/OwnRequestCard';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
 import { useSession } from '../../hooks/useSession';
@@ -18,6 +16,8 @@ import {
   useCancelRequestMutation,
   useListRequestsQuery,
 } from '../../redux/api/supervision-endpoints';
+import { NewRequestSheet } from './requests/NewRequestSheet';
+import { OwnRequestCard } from './requests/OwnRequestCard';
 
 export function MyRequestsScreen(): ReactElement {
   const { t } = useTranslation();

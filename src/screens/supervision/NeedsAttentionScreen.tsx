@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { MonthFilterBar } from '../../components/attendance/MonthFilterBar';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout/Screen';
-import { AttentionGrid } from '../../components/supervision/AttentionGrid';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListAttentionItemsQuery } from '../../redux/api/supervision-endpoints';
+import { AttentionGrid } from './attention/AttentionGrid';
 
 export function NeedsAttentionScreen({
   navigation,

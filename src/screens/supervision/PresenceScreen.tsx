@@ -5,11 +5,11 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
-import { PresenceBoard } from '../../components/supervision/PresenceBoard';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListPresenceQuery } from '../../redux/api/supervision-endpoints';
+import { PresenceBoard } from './presence/PresenceBoard';
 
 export function PresenceScreen({ navigation, route }: ScreenProps<'Presence'>): ReactElement {
   const { t } = useTranslation();

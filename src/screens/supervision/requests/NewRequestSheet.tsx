@@ -3,12 +3,12 @@ import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconBadge } from '../lists/IconBadge';
-import { ListRow } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
-import { Sheet } from '../sheets/Sheet';
-import { AbsenceRequestSheet } from './AbsenceRequestSheet';
-import { CorrectionRequestSheet } from './CorrectionRequestSheet';
+import { IconBadge } from '../../../components/lists/IconBadge';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { AbsenceRequestSheet } from '../../../components/supervision/AbsenceRequestSheet';
+import { CorrectionRequestSheet } from '../../../components/supervision/CorrectionRequestSheet';
 
 /** Asks for the kind of request, and then shows its form. */
 export function NewRequestSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -3,12 +3,12 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useRejectRequestMutation } from '../../redux/api/supervision-endpoints';
-import { showSuccessToast } from '../feedback/toasts';
-import { FormTextField } from '../forms/FormField';
-import { FormSheet } from '../forms/FormSheet';
-import { useZodForm } from '../forms/useZodForm';
-import { optionalNoteSchema } from './optional-note-schema';
+import { showSuccessToast } from '../../../components/feedback/toasts';
+import { FormTextField } from '../../../components/forms/FormField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { useZodForm } from '../../../components/forms/useZodForm';
+import { optionalNoteSchema } from '../../../components/supervision/optional-note-schema';
+import { useRejectRequestMutation } from '../../../redux/api/supervision-endpoints';
 
 const formSchema = z.object({ note: optionalNoteSchema });
 

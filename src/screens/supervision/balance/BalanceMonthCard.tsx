@@ -3,12 +3,12 @@ import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../themes/tokens';
-import { getBalanceTone } from '../attendance/record-appearance';
-import { Card } from '../layout/Card';
-import { Badge } from '../lists/Badge';
-import { Text } from '../text/Text';
+import { getBalanceTone } from '../../../components/attendance/record-appearance';
+import { Card } from '../../../components/layout/Card';
+import { Badge } from '../../../components/lists/Badge';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../themes/tokens';
 
 interface BalanceLineProps {
   label: string;

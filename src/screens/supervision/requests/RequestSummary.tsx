@@ -3,17 +3,17 @@ import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
-import { useSession } from '../../hooks/useSession';
-import { spacing } from '../../themes/tokens';
 import {
   describeInterruptionType,
   describeRecord,
   findInterruptionType,
-} from '../attendance/record-appearance';
-import { IconBadge } from '../lists/IconBadge';
-import { Text } from '../text/Text';
+} from '../../../components/attendance/record-appearance';
+import { IconBadge } from '../../../components/lists/IconBadge';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useNow';
+import { useSession } from '../../../hooks/useSession';
+import { spacing } from '../../../themes/tokens';
 import { getRequestDates } from './request-dates';
 
 /** The request's day or days, with the year unless it is the current one. */

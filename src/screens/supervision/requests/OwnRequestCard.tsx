@@ -2,12 +2,12 @@ import type { ApprovalRequest, ApprovalState } from '@tapsheet/core/model/approv
 import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import type { Tone } from '../../themes/colors';
-import { Button } from '../buttons/Button';
-import { Card } from '../layout/Card';
-import { Badge } from '../lists/Badge';
-import { Text } from '../text/Text';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layout/Card';
+import { Badge } from '../../../components/lists/Badge';
+import { Text } from '../../../components/text/Text';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Tone } from '../../../themes/colors';
 import { RequestSummary } from './RequestSummary';
 
 const TONE_BY_STATE: Record<ApprovalState, Tone> = {

@@ -6,16 +6,16 @@ import {
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../hooks/useSession';
-import { useListRequestsQuery } from '../../redux/api/supervision-endpoints';
-import { EmptyState } from '../feedback/EmptyState';
-import { Notice } from '../feedback/Notice';
-import { ChoicePills } from '../inputs/ChoicePills';
-import type { RefreshHandler } from '../layout/usePullToRefresh';
-import { CardGrid } from '../lists/CardGrid';
-import { isDayFlag } from './attention-kinds';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Notice } from '../../../components/feedback/Notice';
+import { ChoicePills } from '../../../components/inputs/ChoicePills';
+import type { RefreshHandler } from '../../../components/layout/usePullToRefresh';
+import { CardGrid } from '../../../components/lists/CardGrid';
+import { isDayFlag } from '../../../components/supervision/attention-kinds';
+import { useSession } from '../../../hooks/useSession';
+import { useListRequestsQuery } from '../../../redux/api/supervision-endpoints';
+import { getRequestDates } from '../requests/request-dates';
 import { AttentionCard } from './AttentionCard';
-import { getRequestDates } from './request-dates';
 import { ReviewAllButton } from './ReviewAllButton';
 import { useAttentionFilter } from './useAttentionFilter';
 

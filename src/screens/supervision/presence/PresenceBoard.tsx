@@ -3,16 +3,19 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSearch } from '../../hooks/useSearch';
-import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
-import { spacing } from '../../themes/tokens';
-import { CentreFilter } from '../attendance/CentreFilter';
-import { EmptyState } from '../feedback/EmptyState';
-import { NoSearchResult } from '../feedback/NoSearchResult';
-import { SearchField } from '../inputs/SearchField';
-import type { RefreshHandler } from '../layout/usePullToRefresh';
+import { CentreFilter } from '../../../components/attendance/CentreFilter';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { NoSearchResult } from '../../../components/feedback/NoSearchResult';
+import { SearchField } from '../../../components/inputs/SearchField';
+import type { RefreshHandler } from '../../../components/layout/usePullToRefresh';
+import {
+  getPresenceStatus,
+  type PresenceStatus,
+} from '../../../components/supervision/presence-status';
+import { useSearch } from '../../../hooks/useSearch';
+import { useListCentresQuery } from '../../../redux/api/catalog-endpoints';
+import { spacing } from '../../../themes/tokens';
 import { buildPresenceSections } from './presence-sections';
-import { getPresenceStatus, type PresenceStatus } from './presence-status';
 import { PresenceGrid } from './PresenceGrid';
 import { PresenceStatusFilter } from './PresenceStatusFilter';
 

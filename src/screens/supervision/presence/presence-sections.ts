@@ -1,7 +1,7 @@
 import type { PresenceItem } from '@tapsheet/core/api/presence';
 import type { Centre } from '@tapsheet/core/model/catalog';
 import { groupBy, sortBy } from 'es-toolkit';
-import { countPresenceStatus } from './presence-status';
+import { countPresenceStatus } from '../../../components/supervision/presence-status';
 import type { PresenceSection } from './PresenceGrid';
 
 /**

@@ -5,15 +5,21 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSession } from '../../hooks/useSession';
-import { radius, spacing } from '../../themes/tokens';
-import { describeInterruptionType, findInterruptionType } from '../attendance/record-appearance';
-import { Touchable } from '../buttons/Touchable';
-import { Avatar } from '../lists/Avatar';
-import { Text } from '../text/Text';
-import { getPresenceStatus, TONE_BY_PRESENCE_STATUS } from './presence-status';
+import {
+  describeInterruptionType,
+  findInterruptionType,
+} from '../../../components/attendance/record-appearance';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Avatar } from '../../../components/lists/Avatar';
+import {
+  getPresenceStatus,
+  TONE_BY_PRESENCE_STATUS,
+} from '../../../components/supervision/presence-status';
+import { Text } from '../../../components/text/Text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
+import { radius, spacing } from '../../../themes/tokens';
 
 /** How long an absence lasts, or since when any other status holds. */
 function useTimeText(item: PresenceItem, today: string): string | undefined {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { translateError } from '../../i18n/translate-error';
-import { useApproveRequestMutation } from '../../redux/api/supervision-endpoints';
-import { Button } from '../buttons/Button';
-import { showErrorToast, showSuccessToast } from '../feedback/toasts';
-import { EqualWidthRow } from '../layout/EqualWidthRow';
+import { Button } from '../../../components/buttons/Button';
+import { showErrorToast, showSuccessToast } from '../../../components/feedback/toasts';
+import { EqualWidthRow } from '../../../components/layout/EqualWidthRow';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { translateError } from '../../../i18n/translate-error';
+import { useApproveRequestMutation } from '../../../redux/api/supervision-endpoints';
 
 interface DecisionButtonsProps {
   requestId: string;

@@ -2,8 +2,8 @@ import type { AttentionItem, AttentionKind, AttentionList } from '@tapsheet/core
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Option } from '../sheets/OptionSheet';
-import { getAttentionLabel } from './attention-kinds';
+import type { Option } from '../../../components/sheets/OptionSheet';
+import { getAttentionLabel } from '../../../components/supervision/attention-kinds';
 
 type FilterValue = AttentionKind | 'open' | 'reviewed';
 

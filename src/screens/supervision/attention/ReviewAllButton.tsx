@@ -1,10 +1,10 @@
 import type { AttentionItem } from '@tapsheet/core/api/attention';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useReviewAttentionItemsMutation } from '../../redux/api/supervision-endpoints';
-import { Button } from '../buttons/Button';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { Button } from '../../../components/buttons/Button';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useReviewAttentionItemsMutation } from '../../../redux/api/supervision-endpoints';
 
 interface ReviewAllButtonProps {
   month: string;

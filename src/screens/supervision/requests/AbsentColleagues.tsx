@@ -2,10 +2,10 @@ import type { AbsentColleague } from '@tapsheet/core/api/approvals';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../themes/tokens';
-import { Button } from '../buttons/Button';
-import { Text } from '../text/Text';
+import { Button } from '../../../components/buttons/Button';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../themes/tokens';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -2,17 +2,17 @@ import type { PresenceItem } from '@tapsheet/core/api/presence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useColors } from '../../themes/theme-context';
-import { radius, spacing } from '../../themes/tokens';
-import { Touchable } from '../buttons/Touchable';
-import { Card } from '../layout/Card';
-import { Text } from '../text/Text';
+import { Touchable } from '../../../components/buttons/Touchable';
+import { Card } from '../../../components/layout/Card';
 import {
   countPresenceStatus,
   PRESENCE_STATUSES,
   TONE_BY_PRESENCE_STATUS,
   type PresenceStatus,
-} from './presence-status';
+} from '../../../components/supervision/presence-status';
+import { Text } from '../../../components/text/Text';
+import { useColors } from '../../../themes/theme-context';
+import { radius, spacing } from '../../../themes/tokens';
 
 interface PresenceStatusFilterProps {
   items: PresenceItem[];

@@ -3,12 +3,12 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useInterruptionTypes } from '../../hooks/useInterruptionTypes';
-import { useToday } from '../../hooks/useNow';
-import { useColors } from '../../themes/theme-context';
-import { radius, sizes, spacing } from '../../themes/tokens';
-import { usePullToRefresh, type RefreshHandler } from '../layout/usePullToRefresh';
-import { Text } from '../text/Text';
+import { usePullToRefresh, type RefreshHandler } from '../../../components/layout/usePullToRefresh';
+import { Text } from '../../../components/text/Text';
+import { useInterruptionTypes } from '../../../hooks/useInterruptionTypes';
+import { useToday } from '../../../hooks/useNow';
+import { useColors } from '../../../themes/theme-context';
+import { radius, sizes, spacing } from '../../../themes/tokens';
 import { PresenceTile } from './PresenceTile';
 
 const MIN_TILE_WIDTH = 108;

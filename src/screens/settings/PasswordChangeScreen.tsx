@@ -11,10 +11,10 @@ import { showSuccessToast } from '../../components/feedback/toasts';
 import { FormTextField } from '../../components/forms/FormField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useZodForm } from '../../components/forms/useZodForm';
-import { SignOutSheet } from '../../components/settings/SignOutSheet';
 import { useSession, useUser } from '../../hooks/useSession';
 import { useAppDispatch } from '../../redux/hooks';
 import { changePassword } from '../../redux/session-thunks';
+import { SignOutSheet } from './SignOutSheet';
 
 const formSchema = passwordChangeSchema
   .extend({ repeatedPassword: z.string() })

@@ -12,15 +12,15 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { OwnAttendanceLinks } from '../../components/settings/OwnAttendanceLinks';
-import { ProfileCard } from '../../components/settings/ProfileCard';
-import { SignOutSheet } from '../../components/settings/SignOutSheet';
-import { ThemeSwitch } from '../../components/settings/ThemeSwitch';
 import { useServices } from '../../hooks/useRuntime';
 import { useIsDemo, useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useAppDispatch } from '../../redux/hooks';
 import { signOut } from '../../redux/session-thunks';
+import { OwnAttendanceLinks } from './OwnAttendanceLinks';
+import { ProfileCard } from './ProfileCard';
+import { SignOutSheet } from './SignOutSheet';
+import { ThemeSwitch } from './ThemeSwitch';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();

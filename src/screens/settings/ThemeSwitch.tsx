@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoicePills } from '../../components/inputs/ChoicePills';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { settingsChanged } from '../../redux/reducers/settings-reducer';
-import { ChoicePills } from '../inputs/ChoicePills';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 

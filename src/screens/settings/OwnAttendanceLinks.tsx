@@ -3,11 +3,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUser } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSync';
-import { ListRow } from '../lists/ListRow';
-import { RowGroup } from '../lists/RowGroup';
 
 /** Renders nothing for a user who is linked to no employee. */
 export function OwnAttendanceLinks(): ReactElement | null {

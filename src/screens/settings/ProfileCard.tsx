@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/layout/Card';
+import { Avatar } from '../../components/lists/Avatar';
+import { Text } from '../../components/text/Text';
 import { useSession, useUser } from '../../hooks/useSession';
-import { Card } from '../layout/Card';
-import { Avatar } from '../lists/Avatar';
-import { Text } from '../text/Text';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();

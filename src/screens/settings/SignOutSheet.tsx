@@ -1,11 +1,11 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/feedback/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSyncStatus } from '../../hooks/useSync';
 import { useAppDispatch } from '../../redux/hooks';
 import { signOut } from '../../redux/session-thunks';
-import { Notice } from '../feedback/Notice';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

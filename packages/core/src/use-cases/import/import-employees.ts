@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, keyBy } from 'es-toolkit';
 import type {
   ImportQuery,
   ImportResult,
@@ -11,6 +11,7 @@ import type { Centre } from '../../model/catalog';
 import { requireAdmin } from '../access';
 import { runWithCompanyLock } from '../company-lock';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';
+import { requireUnchangedClosedShifts } from '../employees/closed-shifts';
 import { renameLinkedUsers } from '../users/user-names';
 import { createCentreResolver } from './centre-resolver';
 import { planRow, type RowPlan } from './row-plan';
@@ -67,7 +68,14 @@ async function savePlan(context: CompanyContext, plan: ImportPlan): Promise<void
     uid ? { uid, employeeId: employee.id, active: true, enrolledAt: updatedAt, updatedAt } : [],
   );
   // Saving would lock the rows in the order of the file, which can deadlock with a batch of punches.
-  await repositories.employees.lock(employees.map(employee => employee.id));
+  const storedEmployees = await repositories.employees.lock(employees.map(({ id }) => id));
+  const storedEmployeesById = keyBy(storedEmployees, ({ id }) => id);
+  for (const { employee, changedFields } of writes) {
+    const storedEmployee = storedEmployeesById[employee.id];
+    if (storedEmployee && changedFields.includes('hasOvernightShifts')) {
+      await requireUnchangedClosedShifts(context, storedEmployee, employee);
+    }
+  }
   await repositories.centres.save(plan.newCentres);
   await repositories.employees.save(employees);
   await repositories.chips.save(chips);

@@ -155,7 +155,7 @@ export async function captureMyMonth(app) {
 export async function captureLinkedDay(app) {
   const { t, signIn, pressControl, getText, captureScreen, captureSheet } = app;
   await signIn(TEST_LOGINS.supervisor);
-  await pressControl(t('supervision.attention.notice', { count: 2 }));
+  await pressControl(t('supervision.attention.notice', { count: 4 }));
   await pressControl(SAMPLE_NAMES.employee);
   await pressControl(t('common.close'));
   await captureScreen('employee-month-linked-day');

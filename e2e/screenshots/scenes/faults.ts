@@ -86,7 +86,7 @@ export async function captureEmployeeMonthFaults(app) {
 export async function captureAttentionFaults(app) {
   const { t, signIn, pressControl } = app;
   await signIn(TEST_LOGINS.supervisor);
-  await pressControl(t('supervision.attention.notice', { count: 2 }));
+  await pressControl(t('supervision.attention.notice', { count: 4 }));
   await captureFaultStates(
     app,
     { 'needs-attention': t('common.previousMonth') },

@@ -90,7 +90,7 @@ function buildEditLog(context: CompanyContext, record: AttendanceRecord, userId:
   };
 }
 
-/** Adds punches and absences, two missing departures, one edit and two open requests. */
+/** Adds punches and absences, with missing departures, suspicious punches, an edit and requests. */
 export async function addSampleAttendance(
   context: CompanyContext,
   history: SampleHistory,
@@ -112,6 +112,8 @@ export async function addSampleAttendance(
   const unreportedDeparture = getPastDeparture(SAMPLE_NAMES.employee, 1);
   const reportedDeparture = getPastDeparture(SAMPLE_NAMES.missingDeparture, 2);
   const editedDeparture = getPastDeparture(SAMPLE_NAMES.employee, 2);
+  const mockedDeparture = getPastDeparture(SAMPLE_NAMES.fieldWorker, 1);
+  const lateDeparture = getPastDeparture(SAMPLE_NAMES.fieldWorker, 3);
 
   const { repositories } = context;
   await repositories.absences.save(absences);
@@ -119,6 +121,8 @@ export async function addSampleAttendance(
     records.filter(record => record !== unreportedDeparture && record !== reportedDeparture),
   );
   await repositories.records.update({ ...editedDeparture, isConfirmed: true, version: 2 });
+  await repositories.records.update({ ...mockedDeparture, flags: ['mockedPosition'] });
+  await repositories.records.update({ ...lateDeparture, receivedAt: mockedDeparture.at });
   await repositories.editLogs.insert([buildEditLog(context, editedDeparture, supervisorUserId)]);
   await repositories.approvalRequests.save(buildRequests(context, history, reportedDeparture));
 }

@@ -18,6 +18,17 @@ describe.each(['2026-06-17T13:10+02:00', '2027-01-01T00:30+01:00', '2026-10-25T2
       expect(days.flatMap(day => day.flags)).toEqual(['missingDeparture', 'missingDeparture']);
     });
 
+    test('has one mocked position and one late upload', async () => {
+      const { repositories } = await createSampleContext(now);
+
+      const records = await repositories.attentionReviews.listSuspiciousRecords({
+        fromMs: 0,
+        toMs: Date.parse(now),
+      });
+
+      expect(records.map(record => record.flags)).toEqual([[], ['mockedPosition']]);
+    });
+
     test('has no record in the future', async () => {
       const { repositories } = await createSampleContext(now);
 

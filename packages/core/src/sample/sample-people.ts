@@ -20,6 +20,7 @@ export const SAMPLE_NAMES = {
   onSickLeave: 'Tomáš Dvořák',
   requester: 'Karel Říha',
   missingDeparture: 'Martin Beneš',
+  fieldWorker: 'David Marek',
 };
 
 export const SAMPLE_PEOPLE: SamplePerson[] = [
@@ -36,7 +37,13 @@ export const SAMPLE_PEOPLE: SamplePerson[] = [
   { name: 'Oleksandr Kovalenko', centreCode: 'VYR', hourlyRate: 240, startHour: 14 },
   { name: 'Radek Veselý', centreCode: 'VYR', hourlyRate: 275, startHour: 22 },
   { name: 'Milan Pokorný', centreCode: 'VYR', hourlyRate: 275, startHour: 22 },
-  { name: 'David Marek', centreCode: 'VYR', hourlyRate: 295, startHour: 7, isMobile: true },
+  {
+    name: SAMPLE_NAMES.fieldWorker,
+    centreCode: 'VYR',
+    hourlyRate: 295,
+    startHour: 7,
+    isMobile: true,
+  },
   { name: 'Šimon Žďárský', centreCode: 'SKL', hourlyRate: 187.5, startHour: 6 },
   { name: 'Alena Šimková', centreCode: 'SKL', hourlyRate: 205, startHour: 6 },
   { name: 'Ondřej Chalupa', centreCode: 'SKL', hourlyRate: 198, startHour: 9, dailyFundHours: 5 },

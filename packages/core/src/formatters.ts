@@ -1,7 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import moment from 'moment';
 import 'moment/locale/cs';
-import { getLocalDate, getLocalTime, getMonthOfDate } from './timesheet/local-time';
+import { getLocalDate, getLocalTime, getMonthOfDate, toMinutes } from './timesheet/local-time';
 
 export type Language = 'cs' | 'en';
 
@@ -70,7 +70,7 @@ export function createFormatters(language: Language, timezone: string): Formatte
   }
 
   function formatDuration(hours: number): string {
-    const minutes = Math.round(Math.abs(hours) * 60);
+    const minutes = toMinutes(Math.abs(hours));
     const sign = hours < 0 && minutes > 0 ? MINUS_SIGN : '';
     const hourText = numberFormats[0].format(Math.floor(minutes / 60));
     return `${sign}${hourText}:${String(minutes % 60).padStart(2, '0')}`;
@@ -105,7 +105,7 @@ export function createFormatters(language: Language, timezone: string): Formatte
 
   return {
     formatDuration,
-    formatBalance: hours => (Math.round(hours * 60) > 0 ? '+' : '') + formatDuration(hours),
+    formatBalance: hours => (toMinutes(hours) > 0 ? '+' : '') + formatDuration(hours),
     formatMoney,
     formatDecimal: value => (language === 'cs' ? String(value).replace('.', ',') : String(value)),
     formatTime,

@@ -2,19 +2,9 @@ import type { Absence } from '../model/absence';
 import type { EditLog } from '../model/edit-log';
 import type { Photo } from '../model/photo';
 import type { AttendanceRecord, RejectedRecord } from '../model/record';
+import type { DateRange } from '../timesheet/date-range';
+import type { TimeRange } from '../timesheet/local-time';
 import type { TimesheetRecord } from '../timesheet/timesheet-record';
-
-/** `fromMs` is inclusive and `toMs` is exclusive. */
-export interface TimeRange {
-  fromMs: number;
-  toMs: number;
-}
-
-/** Both dates are inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export interface RecordFilter {
   ids?: string[];

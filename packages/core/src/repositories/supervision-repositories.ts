@@ -2,7 +2,8 @@ import type { ApprovalRequest, ApprovalState } from '../model/approval-request';
 import type { AttentionReview } from '../model/attention-review';
 import type { BalanceAdjustment } from '../model/balance-adjustment';
 import type { AttendanceRecord } from '../model/record';
-import type { DateRange, TimeRange } from './attendance-repositories';
+import type { DateRange } from '../timesheet/date-range';
+import type { TimeRange } from '../timesheet/local-time';
 
 export interface ApprovalRequestRepository {
   /** Ascending by `createdAt`. */

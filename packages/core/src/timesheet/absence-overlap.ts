@@ -1,11 +1,8 @@
 import type { Absence } from '../model/absence';
+import { hasCommonDate } from './date-range';
 
 type AbsenceSpan = Pick<Absence, 'startDate' | 'endDate' | 'isHalfDay'> &
   Partial<Pick<Absence, 'id' | 'deleted'>>;
-
-function sharesDate(a: AbsenceSpan, b: AbsenceSpan): boolean {
-  return a.startDate <= b.endDate && b.startDate <= a.endDate;
-}
 
 /**
  * Returns an absence of the same employee that conflicts with `absence`. A date holds one whole day
@@ -22,13 +19,13 @@ export function findOverlappingAbsence<Other extends AbsenceSpan>(
     other =>
       other.deleted !== true &&
       (absence.id === undefined || other.id !== absence.id) &&
-      sharesDate(absence, other),
+      hasCommonDate(absence, other),
   );
   // Three date ranges that overlap pairwise have a date in common.
   return overlaps.find(
     other =>
       !absence.isHalfDay ||
       !other.isHalfDay ||
-      overlaps.some(third => third !== other && sharesDate(other, third)),
+      overlaps.some(third => third !== other && hasCommonDate(other, third)),
   );
 }

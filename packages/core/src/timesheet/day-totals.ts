@@ -2,6 +2,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 import type { Absence } from '../model/absence';
 import { BREAK_CODE, type InterruptionType } from '../model/catalog';
 import type { DaySegment, DayWarning } from '../model/month';
+import { includesDate } from './date-range';
 import { deductBreak, getMissingBreakMinutes, listShiftWarnings } from './labour-law';
 import type { Period } from './pairing';
 import { isWorkSegment, type TypesById } from './segment-types';
@@ -44,9 +45,7 @@ export function listAbsencesOnDate(
   absences: readonly CountableAbsence[],
   date: string,
 ): CountableAbsence[] {
-  return absences.filter(
-    absence => !absence.deleted && absence.startDate <= date && date <= absence.endDate,
-  );
+  return absences.filter(absence => !absence.deleted && includesDate(absence, date));
 }
 
 /** `type` is undefined when a device has not synced it yet; that time counts as nothing. */

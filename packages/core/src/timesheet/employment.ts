@@ -4,7 +4,7 @@ import {
   type Employee,
   type EmploymentTerm,
 } from '../model/employee';
-import { getMonthOfDate, HOUR_MINUTES } from './local-time';
+import { getMonthOfDate, toMinutes } from './local-time';
 import type { CalendarDay } from './month-calendar';
 
 export type EmploymentDates = Pick<Employee, 'employedFrom' | 'employedUntil'>;
@@ -45,5 +45,5 @@ export function getScheduledMinutes(
     day.isTracked &&
     term.workWeekdays.includes(day.isoWeekday) &&
     isEmployedOnDate(employee, day.date);
-  return isScheduled ? Math.round(term.dailyFundHours * HOUR_MINUTES) : 0;
+  return isScheduled ? toMinutes(term.dailyFundHours) : 0;
 }

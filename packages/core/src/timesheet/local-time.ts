@@ -1,11 +1,19 @@
 import { range } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { toInstant } from '../model/primitives';
+import type { DateRange } from './date-range';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const HOUR_MINUTES = 60;
+const SATURDAY = 6;
+
+/** `fromMs` is inclusive and `toMs` is exclusive. */
+export interface TimeRange {
+  fromMs: number;
+  toMs: number;
+}
 
 /** A date in the company timezone. `endMinute` is its closing midnight in epoch minutes. */
 export interface LocalDay {
@@ -53,6 +61,15 @@ export function toEpochMinute(epochMs: number): number {
   return Math.floor(epochMs / MINUTE_MS);
 }
 
+/** Rounds, because hours are stored as fractions of whole minutes. */
+export function toMinutes(hours: number): number {
+  return Math.round(hours * HOUR_MINUTES);
+}
+
+export function toHours(minutes: number): number {
+  return minutes / HOUR_MINUTES;
+}
+
 export function getLocalDay(epochMinute: number, timezone: string): LocalDay {
   const date = getLocalDate(epochMinute * MINUTE_MS, timezone);
   return { date, endMinute: toEpochMinute(toEpochMs(addDays(date, 1), '00:00', timezone)) };
@@ -72,8 +89,7 @@ export function getMonthOfDate(date: string): string {
   return date.slice(0, 7);
 }
 
-/** Both dates are inclusive. */
-export function getMonthDateRange(month: string): { startDate: string; endDate: string } {
+export function getMonthDateRange(month: string): DateRange {
   return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
@@ -95,4 +111,8 @@ export function listMonths(startMonth: string, endMonth: string): string[] {
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
+}
+
+export function isWeekend(isoWeekday: number): boolean {
+  return isoWeekday >= SATURDAY;
 }

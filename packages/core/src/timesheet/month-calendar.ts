@@ -1,4 +1,5 @@
 import type { CalendarOverride } from '../model/company';
+import type { DateRange } from './date-range';
 import { isHoliday } from './holidays';
 import {
   addDays,
@@ -9,6 +10,7 @@ import {
   toEpochMinute,
   toEpochMs,
   type LocalDay,
+  type TimeRange,
 } from './local-time';
 
 const NIGHT_START_TIME = '22:00';
@@ -34,13 +36,11 @@ export interface CalendarDay extends LocalDay {
 }
 
 /** The day boundaries of one month, built once and shared by all employees. */
-export interface MonthCalendar {
+export interface MonthCalendar extends DateRange {
   month: string;
   timezone: string;
-  startDate: string;
-  endDate: string;
-  /** The span of records that can influence the month. `toMs` is exclusive. */
-  recordRange: { fromMs: number; toMs: number };
+  /** The span of records that can influence the month. */
+  recordRange: TimeRange;
   days: CalendarDay[];
   /** `days` with `MONTH_MARGIN_DAYS` on each side. */
   paddedDays: CalendarDay[];

@@ -12,7 +12,7 @@ import {
 } from './day-totals';
 import { getMonthCentreId, getScheduledMinutes } from './employment';
 import { listShortRestDates } from './labour-law';
-import { HOUR_MINUTES, toEpochMinute } from './local-time';
+import { HOUR_MINUTES, toEpochMinute, toHours } from './local-time';
 import type { CalendarDay, MonthCalendar } from './month-calendar';
 import {
   createPairingRules,
@@ -47,10 +47,6 @@ interface CountedDay {
   hourlyRate: number;
   flags: DayFlag[];
   hasShortRest: boolean;
-}
-
-function toHours(minutes: number): number {
-  return minutes / HOUR_MINUTES;
 }
 
 /** Sums integer minutes before converting to hours. Items with a null key are omitted. */

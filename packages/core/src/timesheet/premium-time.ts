@@ -1,7 +1,6 @@
+import { isWeekend } from './local-time';
 import type { CalendarDay } from './month-calendar';
 import type { MinuteSpan } from './shift-segments';
-
-const SATURDAY = 6;
 
 export interface PremiumMinutes {
   nightMinutes: number;
@@ -26,7 +25,7 @@ export function calculatePremiumMinutes(
         totals.nightMinutes +=
           getOverlapMinutes(span, day.startMinute, day.nightEndMinute) +
           getOverlapMinutes(span, day.nightStartMinute, day.endMinute);
-        totals.weekendMinutes += day.isoWeekday >= SATURDAY ? minutes : 0;
+        totals.weekendMinutes += isWeekend(day.isoWeekday) ? minutes : 0;
         totals.publicHolidayMinutes += day.isHoliday ? minutes : 0;
       }
     }

@@ -2,10 +2,10 @@ import { absenceSchema } from '@tapsheet/core/model/absence';
 import { editLogSchema } from '@tapsheet/core/model/edit-log';
 import type {
   AbsenceRepository,
-  DateRange,
   EditLogRepository,
   PhotoRepository,
 } from '@tapsheet/core/repositories/attendance-repositories';
+import type { DateRange } from '@tapsheet/core/timesheet/date-range';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import {
   insertRows,

@@ -3,8 +3,8 @@ import { attendanceRecordSchema } from '@tapsheet/core/model/record';
 import type {
   RecordRepository,
   RejectedRecordRepository,
-  TimeRange,
 } from '@tapsheet/core/repositories/attendance-repositories';
+import type { TimeRange } from '@tapsheet/core/timesheet/local-time';
 import type { TimesheetRecord } from '@tapsheet/core/timesheet/timesheet-record';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import {

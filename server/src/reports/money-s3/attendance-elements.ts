@@ -1,8 +1,8 @@
 import type { InterruptionType } from '@tapsheet/core/model/catalog';
 import { isEmployedOnDate } from '@tapsheet/core/model/employee';
 import type { TimesheetDay } from '@tapsheet/core/model/month';
-import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
-import { coversDay, type AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
+import { includesDate, type DateRange } from '@tapsheet/core/timesheet/date-range';
+import type { AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
 import type { ReportEntry, ReportScope } from '@tapsheet/core/use-cases/reports/month-report';
 import { partition, pick, round, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
@@ -50,7 +50,7 @@ function toPayrollDays({ employee, days }: ReportEntry): PayrollDay[] {
 }
 
 function buildSpanElement(span: DateRange, code: string, days: PayrollDay[]): AbsenceElement {
-  const coveredDays = days.filter(day => coversDay(span, day));
+  const coveredDays = days.filter(day => includesDate(span, day.date));
   const spanDays = coveredDays.filter(day => day.isEmployed);
   const firstDay = days.find(day => day.date === span.startDate);
   const lastDay = days.find(day => day.date === span.endDate);
@@ -77,7 +77,7 @@ function isCountedAsAbsence(
   { code, countsAsWork }: InterruptionType,
   days: PayrollDay[],
 ): boolean {
-  const spanDays = days.filter(day => coversDay(span, day));
+  const spanDays = days.filter(day => includesDate(span, day.date));
   return (
     spanDays.some(day => getAbsenceH(day, code) > 0) ||
     (!countsAsWork && spanDays.every(day => day.workedH === 0))
@@ -96,12 +96,12 @@ function listAbsenceElements(
     span => span.isHalfDay,
   );
   const partialDays = days.filter(
-    day => getAbsenceH(day, code) > 0 && !wholeDaySpans.some(span => coversDay(span, day)),
+    day => getAbsenceH(day, code) > 0 && !wholeDaySpans.some(span => includesDate(span, day.date)),
   );
 
   function buildDayElement(day: PayrollDay): AbsenceElement {
     const element = buildSpanElement({ startDate: day.date, endDate: day.date }, code, days);
-    return halfDaySpans.some(span => coversDay(span, day))
+    return halfDaySpans.some(span => includesDate(span, day.date))
       ? element
       : pick(element, ['Zacatek', 'Konec', 'PracHodin']);
   }

@@ -1,9 +1,10 @@
 import type { Formatters, Language } from '@tapsheet/core/formatters';
 import type { DaySegment, TimesheetDay } from '@tapsheet/core/model/month';
-import { HOUR_MINUTES, MINUTE_MS } from '@tapsheet/core/timesheet/local-time';
+import { includesDate } from '@tapsheet/core/timesheet/date-range';
+import { MINUTE_MS, toHours, toMinutes } from '@tapsheet/core/timesheet/local-time';
 import { isWorkSegment, type TypesById } from '@tapsheet/core/timesheet/segment-types';
 import { getDurationMinutes, type MinuteSpan } from '@tapsheet/core/timesheet/shift-segments';
-import { coversDay, type AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
+import type { AbsenceSpan } from '@tapsheet/core/use-cases/reports/absence-spans';
 import type { ReportScope } from '@tapsheet/core/use-cases/reports/month-report';
 import { compact, sumBy } from 'es-toolkit';
 import { getAbsenceName, getTypeName, type ReportLabels } from '../report-labels';
@@ -66,9 +67,9 @@ function listEnteredAbsences({ absenceH, segments }: TimesheetDay, format: Sheet
     const punchedSegments = segments.filter(
       segment => format.typesById.get(segment.interruptionTypeId)?.code === code,
     );
-    const minutes = Math.round(hours * HOUR_MINUTES) - sumBy(punchedSegments, getDurationMinutes);
+    const minutes = toMinutes(hours) - sumBy(punchedSegments, getDurationMinutes);
     const name = getAbsenceName(format.scope, code, format.language);
-    return minutes > 0 ? `${name} ${format.formatDuration(minutes / HOUR_MINUTES)}` : [];
+    return minutes > 0 ? `${name} ${format.formatDuration(toHours(minutes))}` : [];
   });
 }
 
@@ -79,7 +80,7 @@ function listWorkedAbsences(
   format: SheetFormat,
 ): string[] {
   return spans
-    .filter(span => day.fundH > 0 && coversDay(span, day))
+    .filter(span => day.fundH > 0 && includesDate(span, day.date))
     .flatMap(span => format.typesById.get(span.interruptionTypeId) ?? [])
     .filter(type => type.countsAsWork)
     .map(type => getTypeName(type, format.language));

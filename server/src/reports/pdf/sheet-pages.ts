@@ -1,6 +1,6 @@
 import { createFormatters, type Language } from '@tapsheet/core/formatters';
 import type { MonthSummary } from '@tapsheet/core/model/month';
-import { getIsoWeekday, getLocalDate } from '@tapsheet/core/timesheet/local-time';
+import { getIsoWeekday, getLocalDate, isWeekend } from '@tapsheet/core/timesheet/local-time';
 import { indexTypesById } from '@tapsheet/core/timesheet/segment-types';
 import type {
   BatchMapper,
@@ -17,7 +17,6 @@ import {
 import { formatDay, type DayTexts, type SheetFormat } from './day-rows';
 
 const MAX_FIGURE_COUNT = 7;
-const SATURDAY = 6;
 const PREMIUM_FIELDS = ['nightH', 'weekendH', 'publicHolidayH', 'holidayFundH'] as const;
 
 export interface Figure {
@@ -121,7 +120,7 @@ function listDayRows({ days, summary, absenceSpans }: ReportEntry, format: Sheet
       dayNumber: String(index + 1),
       weekday: format.formatWeekday(isoWeekday),
       balanceH: hasBalance ? format.formatBalance(day.balanceH) : '',
-      isWeekendOrHoliday: isoWeekday >= SATURDAY || day.isHoliday,
+      isWeekendOrHoliday: isWeekend(isoWeekday) || day.isHoliday,
       isFlagged: day.flags.length > 0,
     };
   });

@@ -1,6 +1,8 @@
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
 import { toInstant } from '../../model/primitives';
 import type { AttendanceRecord } from '../../model/record';
+import { hasCommonDate } from '../../timesheet/date-range';
+import type { TimeRange } from '../../timesheet/local-time';
 import { toTimesheetRecords } from '../../timesheet/timesheet-record';
 import type {
   AbsenceRepository,
@@ -10,7 +12,6 @@ import type {
   RecordFilter,
   RecordRepository,
   RejectedRecordRepository,
-  TimeRange,
 } from '../attendance-repositories';
 import { matchAnyOf, matchUpdatedAfter } from './filters';
 import { createClosedMonthRepository } from './payroll-repositories';
@@ -102,10 +103,7 @@ export function createAbsenceRepository(getTable: TableProvider): AbsenceReposit
         .filter(matchAnyOf('id', ids))
         .filter(matchAnyOf('employeeId', employeeIds))
         .filter(matchUpdatedAfter(updatedAfter))
-        .filter(
-          ({ startDate, endDate }) =>
-            !range || (startDate <= range.endDate && endDate >= range.startDate),
-        ),
+        .filter(absence => !range || hasCommonDate(absence, range)),
     save: async absences => putRowsById(table, absences),
   };
 }

@@ -1,5 +1,6 @@
 import { inRange, sortBy } from 'es-toolkit';
 import { isLateUpload } from '../../model/attention-review';
+import { includesDate } from '../../timesheet/date-range';
 import type {
   ApprovalRequestRepository,
   AttentionReviewRepository,
@@ -27,8 +28,7 @@ export function createAttentionReviewRepository(
 ): AttentionReviewRepository {
   const table = getTable('attentionReviews');
   return {
-    list: async ({ startDate, endDate }) =>
-      table.listRows().filter(({ date }) => startDate <= date && date <= endDate),
+    list: async range => table.listRows().filter(({ date }) => includesDate(range, date)),
     save: async reviews => reviews.forEach(review => table.putRow(review.itemKey, review)),
     remove: async itemKeys => itemKeys.forEach(itemKey => table.removeRow(itemKey)),
     listSuspiciousRecords: async ({ fromMs, toMs }) =>

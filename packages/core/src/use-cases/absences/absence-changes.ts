@@ -2,7 +2,7 @@ import { compact, isEqual, uniq } from 'es-toolkit';
 import type { AbsenceChanges, AbsenceInput } from '../../api/absences';
 import type { Absence } from '../../model/absence';
 import type { AbsenceSnapshot } from '../../model/edit-log';
-import type { DateRange } from '../../repositories/attendance-repositories';
+import type { DateRange } from '../../timesheet/date-range';
 import { getMonthDateRange, getMonthOfDate, listMonths } from '../../timesheet/local-time';
 
 export function buildNewAbsence(

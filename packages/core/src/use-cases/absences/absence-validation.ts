@@ -1,8 +1,8 @@
 import { DomainError } from '../../errors';
 import type { AbsenceSnapshot } from '../../model/edit-log';
 import type { Employee } from '../../model/employee';
-import type { DateRange } from '../../repositories/attendance-repositories';
 import { findOverlappingAbsence } from '../../timesheet/absence-overlap';
+import type { DateRange } from '../../timesheet/date-range';
 import { requireInterruptionType } from '../catalogs/interruption-types';
 import type { CompanyContext } from '../context';
 import { createMonthClosedError } from '../records/closed-months';

@@ -2,6 +2,7 @@ import { pick, sortBy } from 'es-toolkit';
 import type { AbsentColleague } from '../../api/approvals';
 import type { ApprovalRequest } from '../../model/approval-request';
 import type { Employee } from '../../model/employee';
+import { hasCommonDate } from '../../timesheet/date-range';
 import { getMonthCentreId } from '../../timesheet/employment';
 import { getMonthOfDate } from '../../timesheet/local-time';
 import type { CompanyContext } from '../context';
@@ -43,9 +44,7 @@ export function listAbsentColleagues(
   }
   const month = getMonthOfDate(request.startDate);
   return plannedAbsences
-    .filter(
-      ({ startDate, endDate }) => startDate <= request.endDate && request.startDate <= endDate,
-    )
+    .filter(absence => hasCommonDate(absence, request))
     .filter(({ employee }) => employee.id !== request.employeeId)
     .filter(({ employee }) => centreIds.includes(getMonthCentreId(employee, month)))
     .map(({ employee, ...span }) => ({ name: employee.name, ...span }));

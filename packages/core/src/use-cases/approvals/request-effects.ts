@@ -3,7 +3,7 @@ import type { CorrectionChange, RequestedChange, RequestEffect } from '../../api
 import type { Employee } from '../../model/employee';
 import type { TimesheetDay } from '../../model/month';
 import type { AttendanceRecord } from '../../model/record';
-import { DAY_MS, getLocalMonth, HOUR_MINUTES } from '../../timesheet/local-time';
+import { DAY_MS, getLocalMonth, toHours, toMinutes } from '../../timesheet/local-time';
 import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
 import { toTimesheetRecords } from '../../timesheet/timesheet-record';
 import { listAbsenceMonths } from '../absences/absence-changes';
@@ -49,7 +49,7 @@ function applyProposal(input: MonthInput, { change, currentRecord }: Proposal): 
 }
 
 function sumHours(hours: number[]): number {
-  return sumBy(hours, value => Math.round(value * HOUR_MINUTES)) / HOUR_MINUTES;
+  return toHours(sumBy(hours, toMinutes));
 }
 
 function sumFigures(days: TimesheetDay[]): RequestEffect['before'] {

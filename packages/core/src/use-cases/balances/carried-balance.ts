@@ -2,7 +2,7 @@ import { sumBy, uniq } from 'es-toolkit';
 import type { BalanceAdjustmentInput, BalanceMonth, CarriedBalance } from '../../api/balances';
 import type { BalanceAdjustment } from '../../model/balance-adjustment';
 import type { MonthSummary } from '../../model/month';
-import { getMonthOfDate, HOUR_MINUTES } from '../../timesheet/local-time';
+import { getMonthOfDate, toHours, toMinutes } from '../../timesheet/local-time';
 import { requireAdmin } from '../access';
 import { getNowInstant, getToday, type UseCaseContext } from '../context';
 import { requireEmployee } from '../employees/employee-lookups';
@@ -23,10 +23,9 @@ function accumulateMonths(
     const adjustments = allAdjustments.filter(adjustment => adjustment.month === month);
     const closedBalanceH = summary?.balanceH ?? null;
     const excusedH = summary?.excusedAbsenceH ?? 0;
-    carriedMinutes += Math.round(((closedBalanceH ?? 0) + excusedH) * HOUR_MINUTES);
+    carriedMinutes += toMinutes((closedBalanceH ?? 0) + excusedH);
     carriedMinutes += sumBy(adjustments, adjustment => adjustment.minutes);
-    const carriedH = carriedMinutes / HOUR_MINUTES;
-    return { month, closedBalanceH, excusedH, adjustments, carriedH };
+    return { month, closedBalanceH, excusedH, adjustments, carriedH: toHours(carriedMinutes) };
   });
 }
 

@@ -3,7 +3,7 @@ import type { Absence } from '../../model/absence';
 import type { TimesheetDay } from '../../model/month';
 import type { TypeSnapshot } from '../../repositories/payroll-repositories';
 import { listAbsencesOnDate } from '../../timesheet/day-totals';
-import { addDays, HOUR_MINUTES } from '../../timesheet/local-time';
+import { addDays, toHours, toMinutes } from '../../timesheet/local-time';
 import type { AbsencePeriod } from './business-system';
 
 export interface MappedType extends TypeSnapshot {
@@ -12,7 +12,7 @@ export interface MappedType extends TypeSnapshot {
 
 export function sumAbsenceMinutes(day: TimesheetDay, types: MappedType[]): number {
   const hoursByCode = new Map(Object.entries(day.absenceH));
-  return Math.round(sumBy(types, type => hoursByCode.get(type.code) ?? 0) * HOUR_MINUTES);
+  return toMinutes(sumBy(types, type => hoursByCode.get(type.code) ?? 0));
 }
 
 /** Appends each period that starts with a whole day to the one that ends on the day before. */
@@ -53,7 +53,7 @@ export function listAbsencePeriods(
   for (const code of uniq(mappedTypes.map(type => type.flexiCode))) {
     const types = mappedTypes.filter(type => type.flexiCode === code);
     for (const day of days) {
-      const hours = sumAbsenceMinutes(day, types) / HOUR_MINUTES;
+      const hours = toHours(sumAbsenceMinutes(day, types));
       if (hours > 0 || isAbsentOnDayOff(day, types, absences)) {
         const firstDayH = hours === day.fundH ? null : hours;
         dayPeriods.push({ code, startDate: day.date, endDate: day.date, firstDayH });

@@ -4,6 +4,7 @@ import type { Device } from '../../model/device';
 import { getTermOnDate, isEmployedOnDate, type Employee } from '../../model/employee';
 import type { MonthSheet } from '../../model/month';
 import type { RejectedRecord } from '../../model/record';
+import { hasCommonDate } from '../../timesheet/date-range';
 import { getMonthCentreId } from '../../timesheet/employment';
 import {
   addDays,
@@ -23,7 +24,7 @@ const OVERNIGHT_SHIFT_MS = OVERNIGHT_SHIFT_MINUTES * MINUTE_MS;
 /** A review settles these kinds. A flag is reported even then, because it leaves time uncounted. */
 const REVIEWABLE_KINDS: DayFindingKind[] = ['emptyWorkday', 'shiftTooLong'];
 
-async function checkDays(
+async function loadDayFindings(
   context: CompanyContext,
   month: string,
   sheets: MonthSheet[],
@@ -40,7 +41,7 @@ async function checkDays(
 }
 
 /** Such time is paid and has no fund, so it points to a wrong first or last day. */
-function checkEmploymentDates(employees: Employee[], sheets: MonthSheet[]): MonthFinding[] {
+function listEmploymentFindings(employees: Employee[], sheets: MonthSheet[]): MonthFinding[] {
   const sheetsByEmployeeId = new Map(sheets.map(sheet => [sheet.summary.employeeId, sheet]));
   return employees.flatMap(employee =>
     (sheetsByEmployeeId.get(employee.id)?.days ?? [])
@@ -49,7 +50,7 @@ function checkEmploymentDates(employees: Employee[], sheets: MonthSheet[]): Mont
   );
 }
 
-async function checkOpenRequests(
+async function loadRequestFindings(
   { company, repositories }: CompanyContext,
   month: string,
   employees: Employee[],
@@ -63,7 +64,7 @@ async function checkOpenRequests(
       ? request.startDate
       : getLocalDate(Date.parse(request.at), company.timezone);
     const endDate = isAbsence ? request.endDate : date;
-    return date <= monthRange.endDate && endDate >= monthRange.startDate
+    return hasCommonDate({ startDate: date, endDate }, monthRange)
       ? [{ kind: 'openRequest', employeeId: request.employeeId, date, requestId: request.id }]
       : [];
   });
@@ -80,7 +81,7 @@ function listCandidateInstants({ record, errorCode }: RejectedRecord): number[] 
 }
 
 /** Includes earlier months, because nobody returns to an exported month to look for late punches. */
-export async function checkRejectedRecords(
+export async function loadRejectionFindings(
   { company: { timezone }, repositories }: CompanyContext,
   month: string,
   employees: Employee[],
@@ -121,7 +122,7 @@ function isRevokedBefore({ revoked, lastSeen }: Device, month: string, timezone:
   return revoked && (lastSeen === null || getLocalMonth(Date.parse(lastSeen), timezone) < month);
 }
 
-async function checkDevices(
+async function loadDeviceFindings(
   { clock, company, repositories }: CompanyContext,
   month: string,
   employees: Employee[],
@@ -144,7 +145,7 @@ async function checkDevices(
     }));
 }
 
-function checkMonthBounds(
+function listMonthBoundFindings(
   { clock, company: { timezone, trackingStartDate } }: CompanyContext,
   month: string,
   employees: Employee[],
@@ -160,7 +161,7 @@ function checkMonthBounds(
 }
 
 /** Lists the reasons why the open `sheets` of `employees` may be wrong or incomplete. */
-export async function checkOpenMonth(
+export async function loadOpenMonthFindings(
   context: CompanyContext,
   month: string,
   employees: Employee[],
@@ -170,11 +171,11 @@ export async function checkOpenMonth(
     return [];
   }
   return [
-    ...(await checkDays(context, month, sheets)),
-    ...checkEmploymentDates(employees, sheets),
-    ...(await checkRejectedRecords(context, month, employees)),
-    ...(await checkOpenRequests(context, month, employees)),
-    ...(await checkDevices(context, month, employees)),
-    ...checkMonthBounds(context, month, employees),
+    ...(await loadDayFindings(context, month, sheets)),
+    ...listEmploymentFindings(employees, sheets),
+    ...(await loadRejectionFindings(context, month, employees)),
+    ...(await loadRequestFindings(context, month, employees)),
+    ...(await loadDeviceFindings(context, month, employees)),
+    ...listMonthBoundFindings(context, month, employees),
   ];
 }

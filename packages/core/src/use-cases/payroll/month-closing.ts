@@ -8,9 +8,10 @@ import type {
 import { DomainError } from '../../errors';
 import type { Employee } from '../../model/employee';
 import { requireAdmin } from '../access';
-import { runInTransaction, type UseCaseContext } from '../context';
+import { runWithCompanyLock } from '../company-lock';
+import type { UseCaseContext } from '../context';
 import { loadMonthSheets } from '../months/month-sheets';
-import { checkOpenMonth } from './month-check';
+import { loadOpenMonthFindings } from './month-check';
 import { logMonthEvent } from './month-log';
 import { loadScopeMembers } from './month-scope';
 
@@ -19,11 +20,9 @@ async function lockOpenEmployees(
   transaction: UseCaseContext,
   scope: MonthScope,
 ): Promise<Employee[]> {
-  const { company, employees } = transaction.repositories;
-  await company.lock();
   const membersBefore = await loadScopeMembers(transaction, scope);
   const lockedIds = new Set(membersBefore.openEmployees.map(employee => employee.id));
-  await employees.lock([...lockedIds]);
+  await transaction.repositories.employees.lock([...lockedIds]);
   // The previous lock holder may have moved an employee out of the scope.
   const membersAfter = await loadScopeMembers(transaction, scope);
   return membersAfter.openEmployees.filter(employee => lockedIds.has(employee.id));
@@ -46,12 +45,12 @@ export async function closeMonth(
 ): Promise<MonthActionResult> {
   requireAdmin(context.caller);
   const { month } = scope;
-  return runInTransaction(context, async transaction => {
+  return runWithCompanyLock(context, async transaction => {
     const { closedMonths, interruptionTypes } = transaction.repositories;
     const employees = await lockOpenEmployees(transaction, scope);
     const sheets = await loadMonthSheets(transaction, employees, month);
     if (!acceptWarnings) {
-      requireNoFindings(month, await checkOpenMonth(transaction, month, employees, sheets));
+      requireNoFindings(month, await loadOpenMonthFindings(transaction, month, employees, sheets));
     }
     if (sheets.length > 0) {
       const types = await interruptionTypes.list();
@@ -72,13 +71,11 @@ export async function reopenMonth(
   scope: MonthScope,
 ): Promise<MonthActionResult> {
   requireAdmin(context.caller);
-  return runInTransaction(context, async transaction => {
-    const { closedMonths, company } = transaction.repositories;
-    await company.lock();
+  return runWithCompanyLock(context, async transaction => {
     const { closedSummaries } = await loadScopeMembers(transaction, scope);
     const employeeIds = closedSummaries.map(summary => summary.employeeId);
     if (employeeIds.length > 0) {
-      await closedMonths.remove(scope.month, employeeIds);
+      await transaction.repositories.closedMonths.remove(scope.month, employeeIds);
       await logMonthEvent(transaction, scope, 'reopen');
     }
     return { employeeCount: employeeIds.length };

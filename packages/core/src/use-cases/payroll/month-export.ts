@@ -2,7 +2,8 @@ import type { ExportProgress, MonthActionResult, MonthScope } from '../../api/pa
 import { DomainError } from '../../errors';
 import type { MonthSummary } from '../../model/month';
 import { requireAdmin } from '../access';
-import { runInTransaction, type CompanyContext, type UseCaseContext } from '../context';
+import { runWithCompanyLock } from '../company-lock';
+import type { CompanyContext, UseCaseContext } from '../context';
 import { finishExport } from './export-runner';
 import { logMonthEvent } from './month-log';
 import { loadScopeMembers } from './month-scope';
@@ -38,11 +39,10 @@ export function countExportProgress(
 }
 
 /** Returns the employees who are not exported yet, or all of them when none is left. */
-async function lockEmployeeIdsToExport(
+async function loadEmployeeIdsToExport(
   transaction: UseCaseContext,
   scope: MonthScope,
 ): Promise<string[]> {
-  await transaction.repositories.company.lock();
   const { openEmployees, closedSummaries } = await loadScopeMembers(transaction, scope);
   if (openEmployees.length > 0 || closedSummaries.length === 0) {
     throw new DomainError(
@@ -50,8 +50,10 @@ async function lockEmployeeIdsToExport(
       `month ${scope.month} must be closed; ${openEmployees.length} employees are open and ${closedSummaries.length} closed`,
     );
   }
-  const unexported = closedSummaries.filter(summary => summary.state !== 'exported');
-  return (unexported.length > 0 ? unexported : closedSummaries).map(summary => summary.employeeId);
+  const unexportedSummaries = closedSummaries.filter(summary => summary.state !== 'exported');
+  return (unexportedSummaries.length > 0 ? unexportedSummaries : closedSummaries).map(
+    summary => summary.employeeId,
+  );
 }
 
 /** Starts or retries the export. Its outcome is each summary's `state`. */
@@ -60,8 +62,8 @@ export async function exportMonth(
   scope: MonthScope,
 ): Promise<MonthActionResult> {
   requireAdmin(context.caller);
-  const employeeCount = await runInTransaction(context, async transaction => {
-    const candidateIds = await lockEmployeeIdsToExport(transaction, scope);
+  const employeeCount = await runWithCompanyLock(context, async transaction => {
+    const candidateIds = await loadEmployeeIdsToExport(transaction, scope);
     const pendingIds = await loadPendingEmployeeIds(transaction, scope.month);
     const employeeIds = candidateIds.filter(id => !pendingIds.has(id));
     if (employeeIds.length > 0) {
@@ -80,9 +82,9 @@ export async function completeFileExport(
   scope: MonthScope,
 ): Promise<MonthActionResult> {
   requireAdmin(context.caller);
-  return runInTransaction(context, async transaction => {
+  return runWithCompanyLock(context, async transaction => {
     const { repositories } = transaction;
-    const employeeIds = await lockEmployeeIdsToExport(transaction, scope);
+    const employeeIds = await loadEmployeeIdsToExport(transaction, scope);
     const pendingIds = await loadPendingEmployeeIds(transaction, scope.month);
     if (employeeIds.some(id => pendingIds.has(id))) {
       throw new DomainError('exportInProgress', `month ${scope.month} is being exported`);

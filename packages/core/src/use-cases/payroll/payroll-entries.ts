@@ -4,7 +4,7 @@ import type { InterruptionType, Job } from '../../model/catalog';
 import type { MonthSheet, MonthSummary } from '../../model/month';
 import type { ExportSheet } from '../../repositories/payroll-repositories';
 import type { Repositories } from '../../repositories/repositories';
-import { getMonthDateRange, HOUR_MINUTES } from '../../timesheet/local-time';
+import { getMonthDateRange, HOUR_MINUTES, toHours, toMinutes } from '../../timesheet/local-time';
 import { listAbsencePeriods, sumAbsenceMinutes, type MappedType } from './absence-periods';
 import type { PayrollEntry } from './business-system';
 
@@ -25,9 +25,9 @@ function calculateHourlyPay(
   const paidTypes = mappedTypes.filter(type => type.paid);
   const mappedMinutes = sumBy(days, day => sumAbsenceMinutes(day, paidTypes));
   const mappedRateMinutes = sumBy(days, day => sumAbsenceMinutes(day, paidTypes) * day.hourlyRate);
-  const paidMinutes = Math.round((summary.workedH + summary.paidAbsenceH) * HOUR_MINUTES);
+  const paidMinutes = toMinutes(summary.workedH + summary.paidAbsenceH);
   return {
-    paidH: (paidMinutes - mappedMinutes) / HOUR_MINUTES,
+    paidH: toHours(paidMinutes - mappedMinutes),
     wage: round(summary.wage - round(mappedRateMinutes / HOUR_MINUTES, 2), 2),
   };
 }
@@ -40,10 +40,8 @@ function listJobHours(
     job: requireFound(jobsById[jobId], 'job', jobId),
     hours,
   }));
-  const otherMinutes = Math.round((workedH - sumBy(jobHours, item => item.hours)) * HOUR_MINUTES);
-  return otherMinutes > 0
-    ? [...jobHours, { job: null, hours: otherMinutes / HOUR_MINUTES }]
-    : jobHours;
+  const otherMinutes = toMinutes(workedH - sumBy(jobHours, item => item.hours));
+  return otherMinutes > 0 ? [...jobHours, { job: null, hours: toHours(otherMinutes) }] : jobHours;
 }
 
 export async function loadPayrollEntries(

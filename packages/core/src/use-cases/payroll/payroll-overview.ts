@@ -5,7 +5,7 @@ import { sortBySurname } from '../../text';
 import { requireAdmin } from '../access';
 import type { UseCaseContext } from '../context';
 import { loadMonthSheets } from '../months/month-sheets';
-import { checkOpenMonth, checkRejectedRecords } from './month-check';
+import { loadOpenMonthFindings, loadRejectionFindings } from './month-check';
 import {
   countExportProgress,
   hasBusinessSystem,
@@ -44,8 +44,8 @@ export async function getPayrollOverview(
       };
     }),
     findings: [
-      ...(await checkOpenMonth(context, month, openEmployees, openSheets)),
-      ...(await checkRejectedRecords(context, month, otherEmployees)),
+      ...(await loadOpenMonthFindings(context, month, openEmployees, openSheets)),
+      ...(await loadRejectionFindings(context, month, otherEmployees)),
     ],
     jobs: await context.repositories.jobs.list({ ids: jobIds }),
     progress: countExportProgress(closedSummaries, pendingIds),

@@ -1,7 +1,7 @@
 import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { Absence } from '../../model/absence';
 import { toInstant } from '../../model/primitives';
-import type { DateRange } from '../../repositories/attendance-repositories';
+import { hasCommonDate, type DateRange } from '../../timesheet/date-range';
 import { addDays, DAY_MS, getLocalDate, toEpochMs } from '../../timesheet/local-time';
 import { compareRecords } from '../../timesheet/timesheet-record';
 import type { CompanyContext } from '../context';
@@ -10,10 +10,6 @@ export type AbsenceSpan = Pick<
   Absence,
   'employeeId' | 'interruptionTypeId' | 'startDate' | 'endDate' | 'isHalfDay'
 >;
-
-export function coversDay({ startDate, endDate }: DateRange, { date }: { date: string }): boolean {
-  return startDate <= date && date <= endDate;
-}
 
 function isContinuedBy(span: AbsenceSpan, absence: Absence): boolean {
   return (
@@ -82,7 +78,7 @@ export async function loadAbsenceSpans(
   );
   const joinedSpans = Object.values(groupBy(absences, absence => absence.employeeId))
     .flatMap(joinAbsences)
-    .filter(span => span.startDate <= range.endDate && startDate <= span.endDate);
+    .filter(span => hasCommonDate(span, range));
   const spans = await includePunchedStarts(context, joinedSpans);
   return groupBy(
     spans.filter(span => span.startDate <= endDate),

@@ -1,4 +1,4 @@
-import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
+import type { DateRange } from '@tapsheet/core/timesheet/date-range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EqualWidthRow } from '../layout/EqualWidthRow';

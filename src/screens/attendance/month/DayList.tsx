@@ -1,5 +1,5 @@
 import type { DayView } from '@tapsheet/core/api/months';
-import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
+import type { DateRange } from '@tapsheet/core/timesheet/date-range';
 import { isEmployedInMonth } from '@tapsheet/core/timesheet/employment';
 import { getIsoWeekday, getMonthOfDate, listDates } from '@tapsheet/core/timesheet/local-time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';

@@ -1,5 +1,5 @@
 import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
-import type { DateRange } from '@tapsheet/core/repositories/attendance-repositories';
+import type { DateRange } from '@tapsheet/core/timesheet/date-range';
 import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
 
 export function getRequestDates(request: ApprovalRequest, timezone: string): DateRange {

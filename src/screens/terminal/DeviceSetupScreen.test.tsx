@@ -34,7 +34,7 @@ test('starts a pinned terminal when device-administrator rights are granted', as
 test("revokes the tablet's earlier registration", async () => {
   const { company, device } = await openDeviceSetup({ adminLevelAfterRequest: 'admin' });
   const { id } = await company.addDevice();
-  saveTerminalId(device.services.storage, company.settings.id, id);
+  saveTerminalId(device.services.storage.openStore('settings'), company.settings.id, id);
 
   await startTerminal();
 

@@ -22,7 +22,8 @@ export type StoreName =
   | 'demo-cache'
   | 'demo-queue'
   | 'demo-sample'
-  | 'demo-sent';
+  | 'demo-sent'
+  | 'demo-settings';
 
 export interface Storage {
   /** Returns the same store for the same `name`. */

@@ -223,7 +223,7 @@ describe('a phone', () => {
 
   test('that an administrator set up uses its own punch settings', async () => {
     const phone = await team.addDevice({ mode: 'mobile', gpsOn: true });
-    saveManagedPhone(device.services.storage, team.settings.id, phone);
+    saveManagedPhone(device.openStore('settings'), team.settings.id, phone);
 
     await device.signInAsUser();
 
@@ -232,7 +232,7 @@ describe('a phone', () => {
 
   test('that an administrator set up signs its user out when it is revoked', async () => {
     const phone = await team.addDevice({ mode: 'mobile' });
-    saveManagedPhone(device.services.storage, team.settings.id, phone);
+    saveManagedPhone(device.openStore('settings'), team.settings.id, phone);
     await device.signInAsUser();
 
     await revokeDevice(team.adminContext, phone.id);

@@ -6,7 +6,7 @@ import {
 } from '@tapsheet/core/api/sync';
 import type { User } from '@tapsheet/core/model/user';
 import { partition, shuffle } from 'es-toolkit';
-import { isDemoSession } from '../session/session';
+import { isDemoSession, openSettingsStore } from '../session/session';
 import { getPhoneDeviceId, removePhoneDeviceId } from './phone-identity';
 import type { PunchQueue } from './punch-queue';
 import { buildPendingEntry, type QueuedPunch } from './queue-entry';
@@ -48,14 +48,17 @@ async function requestSyncData(context: SyncContext, fields: DeviceReport): Prom
 }
 
 async function requestPhoneData(context: SyncContext, user: User): Promise<SyncData> {
-  const { api, services } = context;
-  const data = await requestSyncData(context, { deviceId: getPhoneDeviceId(services, user) });
+  const { api, services, session } = context;
+  const store = openSettingsStore(services.storage, session);
+  const data = await requestSyncData(context, {
+    deviceId: getPhoneDeviceId(store, user, services.createId),
+  });
   if (data.device?.revoked) {
-    removePhoneDeviceId(services.storage, user);
+    removePhoneDeviceId(store, user);
   }
   // Revoking a user's own phone ended their sessions, so this session began with a new sign-in.
   if (data.device === null || (data.device.revoked && data.device.userId === user.id)) {
-    const id = getPhoneDeviceId(services, user);
+    const id = getPhoneDeviceId(store, user, services.createId);
     return { ...data, device: await api.registerPhone({ id, name: services.config.deviceModel }) };
   }
   return data;

@@ -8,6 +8,7 @@ import { useCreateDeviceMutation } from '../../../redux/api/device-endpoints';
 import { useAppDispatch } from '../../../redux/hooks';
 import { startTerminalSession } from '../../../redux/session-thunks';
 import type { AdminLevel } from '../../../services/kiosk/kiosk-controller';
+import { openSettingsStore } from '../../../services/session/session';
 import { saveManagedPhone } from '../../../services/sync/phone-identity';
 import { findTerminalId, saveTerminalId } from '../../../services/sync/terminal-identity';
 
@@ -26,6 +27,7 @@ export function useDeviceSetup(): DeviceSetup {
   const { kiosk, permissions, pinHasher, storage, crashReporter } = useServices();
   const session = useSession();
   const isDemo = useIsDemo();
+  const settingsStore = openSettingsStore(storage, session);
   const [createDevice] = useCreateDeviceMutation();
   const [adminLevel, setAdminLevel] = useState<AdminLevel>();
 
@@ -51,21 +53,21 @@ export function useDeviceSetup(): DeviceSetup {
 
   async function registerPhone({ adminPin, ...settings }: DeviceFormValues): Promise<SetupResult> {
     const { device } = await createDevice({ ...settings, centreIds: [] }).unwrap();
-    saveManagedPhone(storage, session.company.id, device);
+    saveManagedPhone(settingsStore, session.company.id, device);
     showSuccessToast(t('terminal.setup.registered'));
     return 'phoneRegistered';
   }
 
   async function startTerminal({ adminPin, ...settings }: DeviceFormValues): Promise<SetupResult> {
     const adminPinHash = await pinHasher.hashPin(adminPin);
-    const replacedDeviceId = findTerminalId(storage, session.company.id);
+    const replacedDeviceId = findTerminalId(settingsStore, session.company.id);
     const registration = await createDevice({
       ...settings,
       adminPinHash,
       replacedDeviceId,
     }).unwrap();
     const { device, accessToken, refreshToken } = registration;
-    saveTerminalId(storage, session.company.id, device.id);
+    saveTerminalId(settingsStore, session.company.id, device.id);
     const tokens = accessToken && refreshToken ? { accessToken, refreshToken } : undefined;
     await dispatch(startTerminalSession(session, device, tokens));
     return 'terminalStarted';

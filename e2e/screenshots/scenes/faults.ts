@@ -94,6 +94,18 @@ export async function captureAttentionFaults(app) {
   );
 }
 
+export async function capturePresenceFaults(app) {
+  const { t, page, signIn, getText } = app;
+  // The overview's summary card would otherwise cache the presence.
+  await page.route('**/presence', route => route.fulfill({ status: 500 }));
+  const presenceResponse = page.waitForResponse('**/presence');
+  await signIn(TEST_LOGINS.supervisor);
+  await presenceResponse;
+  await getText(SAMPLE_NAMES.onHoliday).waitFor();
+  await page.unrouteAll();
+  await captureFaultStates(app, { presence: t('supervision.presence.title') });
+}
+
 export async function captureFormStates(app) {
   const { t, api, page, signIn, pressControl, fillField, getText, updateDevice, captureScreen } =
     app;

@@ -94,6 +94,7 @@ export async function captureChips(app) {
   await pressControl(SAMPLE_NAMES.missingDeparture);
   await captureScreen('chip-sheet');
   await captureSheet(t('people.chips.deactivate'), 'chip-deactivation');
+  await pressControl(SAMPLE_NAMES.missingDeparture);
   await pressControl(t('people.chips.replace'));
   await captureScreen('chip-replace');
   await tapChip('04C3D2E1F05A80');

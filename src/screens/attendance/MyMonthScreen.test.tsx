@@ -81,7 +81,7 @@ describe('offline after a restart', () => {
     await pressControl('My month');
 
     expect(await screen.findByText('CZK 1,600')).toBeOnTheScreen();
-    expect(screen.getByText('Offline. Last updated 15 Jun 2026, 12:00.')).toBeOnTheScreen();
+    expect(screen.getByText('Offline · as of 15 Jun 2026, 12:00')).toBeOnTheScreen();
   });
 
   test('counts a departure that is still pending', async () => {

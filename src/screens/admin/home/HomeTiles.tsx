@@ -1,7 +1,7 @@
 import type { CompanyOverview } from '@tapsheet/core/api/company';
 import { compact } from 'es-toolkit';
 import Send from 'lucide-react-native/icons/send';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -69,7 +69,7 @@ export function HomeTiles({ overview }: { overview: CompanyOverview | undefined 
     <View style={styles.row}>
       <Tile
         label={t('admin.home.attendance')}
-        icon={<IconBadge icon={UsersRound} tone="success" />}
+        icon={<IconBadge icon={Users} tone="success" />}
         figure={
           presence && {
             value: t('admin.home.presentOf', presence),

@@ -1,4 +1,4 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,10 +34,13 @@ export function PayrollContent(): ReactElement {
   if (payroll.rows.length === 0) {
     return (
       <EmptyState
-        icon={UsersRound}
+        icon={Users}
         title={t('payroll.emptyTitle')}
         message={t('payroll.emptyMessage')}
-        action={{ label: t('payroll.employees'), onPress: () => navigation.navigate('Employees') }}
+        action={{
+          label: t('people.employees.add'),
+          onPress: () => navigation.navigate('Employees'),
+        }}
       />
     );
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '@tapsheet/core/model/primitives';
 import { DAY_MS } from '@tapsheet/core/timesheet/local-time';
 import { countBy, range } from 'es-toolkit';
+import { setConnectionsAllowed, waitForBlockedStatements } from './testing/database-faults';
 import { APPLICATION_NAME, postJson, setUpServerProcesses } from './testing/server-process';
 import { setUpSuiteDatabase } from './testing/suite-database';
 import { runAdminStatement } from './testing/test-database';
@@ -31,13 +32,6 @@ async function createTerminal() {
   };
 }
 
-async function countBlockedStatements() {
-  const { rowCount } = await suite.pool.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
-
 /** Sends the batch to each of `targets`, and runs `causeFault` while their transactions are open. */
 async function sendBatchDuringFault(targets, causeFault) {
   const client = await suite.pool.connect();
@@ -46,7 +40,7 @@ async function sendBatchDuringFault(targets, causeFault) {
     targets.map(target => terminal.sendBatch(target).catch(() => null)),
   );
   try {
-    await waitUntil(async () => (await countBlockedStatements()) === targets.length);
+    await waitForBlockedStatements(suite, targets.length);
     await causeFault();
   } finally {
     await client.query('rollback');
@@ -62,18 +56,14 @@ function terminateServerConnections() {
   `);
 }
 
-function setConnectionsAllowed(isAllowed) {
-  return runAdminStatement(`alter database ${suite.databaseName} allow_connections ${isAllowed}`);
-}
-
 /** Resolves with the result of `work`, which runs while the server cannot reach the database. */
 async function runDuringOutage(work) {
-  await setConnectionsAllowed(false);
+  await setConnectionsAllowed(suite, false);
   try {
     await terminateServerConnections();
     return await work();
   } finally {
-    await setConnectionsAllowed(true);
+    await setConnectionsAllowed(suite, true);
   }
 }
 

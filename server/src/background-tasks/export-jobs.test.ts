@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { parseConfig, serverConfigSchema } from '../config';
 import { createExportingCompany, setUpFlexiStandIn } from '../payroll/testing/flexi-fixture';
 import { startServer } from '../start-server';
+import { setConnectionsAllowed } from '../testing/database-faults';
 import { setUpSuiteDatabase } from '../testing/suite-database';
 import { runAdminStatement } from '../testing/test-database';
 import { TEST_SERVER_CONFIG } from '../testing/test-server';
@@ -115,18 +116,17 @@ test('sends new figures after the old ones that another server is still sending'
 test('resumes an export after a database outage that stopped the runner', async () => {
   const company = await createPendingCompany();
   const [resumeWrite, server] = await Promise.all([suspendWageWrite(), startTestServer()]);
-  const name = new URL(suite.databaseUrl).pathname.slice(1);
   const logWarning = jest.spyOn(server.app.log, 'warn');
   const logConnectionLoss = jest.spyOn(console, 'error').mockImplementation();
   cleanups.push(() => logConnectionLoss.mockRestore());
 
-  await runAdminStatement(`alter database ${name} allow_connections false`);
+  await setConnectionsAllowed(suite, false);
   await runAdminStatement(
-    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${suite.databaseName}'`,
   );
   resumeWrite();
   await waitUntil(() => logWarning.mock.calls.some(([text]) => text.startsWith('Runner stopping')));
-  await runAdminStatement(`alter database ${name} allow_connections true`);
+  await setConnectionsAllowed(suite, true);
   await company.waitForExport();
 
   expect(await readOutcome(company)).toEqual({ state: 'exported', hours: ['8'], wages: ['1600'] });

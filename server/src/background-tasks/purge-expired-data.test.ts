@@ -65,13 +65,13 @@ describeContract(createCompany => {
     expect(await company.repositories.records.list({})).toEqual([record]);
   });
 
-  test('purges a rejected record by its arrival when its own time is in the future', async () => {
+  test('purges a rejected record by its receivedAt when its own time is in the future', async () => {
     const company = await createCompany();
     const { rejectedRecords, photos } = company.repositories;
     const record = await buildRecordWithPhoto(company, '2030-01-01T08:00:00.000Z', {
       receivedAt: EXPIRED_INSTANT,
     });
-    await rejectedRecords.save([{ id: record.id, record, errorCode: 'futureTime', state: 'open' }]);
+    await company.addRejectedRecord('futureTime', record);
 
     await purgeExpiredData(company.database, NOW_MS);
 

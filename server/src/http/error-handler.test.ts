@@ -1,12 +1,10 @@
 import { createTestServer } from '../testing/test-server';
+import { sendRequest } from './testing/route-requests';
 
 async function postRawCentre(payload) {
   const { app, adminClient } = await createTestServer();
-  const headers = {
-    authorization: `Bearer ${adminClient.tokens.accessToken}`,
-    'content-type': 'application/json',
-  };
-  return app.inject({ method: 'POST', url: '/centres', headers, payload });
+  const headers = { 'content-type': 'application/json' };
+  return sendRequest(app, adminClient, 'POST /centres', { headers, payload });
 }
 
 test('answers malformed JSON with invalidInput', async () => {

@@ -46,3 +46,11 @@ test('documents the multipart body of each upload', () => {
     'POST /records/:id/photo',
   ]);
 });
+
+test('documents the required fields of a record', () => {
+  const { requestBody } = operations.find(({ route }) => route === 'POST /records');
+
+  const { records } = requestBody.content['application/json'].schema.properties;
+
+  expect(records.items.required).toEqual(['id', 'employeeId', 'type', 'at', 'source']);
+});

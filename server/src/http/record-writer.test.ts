@@ -1,4 +1,7 @@
-import { createPunchTeam } from '@tapsheet/core/use-cases/punches/testing/punch-team';
+import {
+  createPunchTeam,
+  listRecordStatuses,
+} from '@tapsheet/core/use-cases/punches/testing/punch-team';
 import { range } from 'es-toolkit';
 import { createRecordWriter } from './record-writer';
 
@@ -14,7 +17,6 @@ beforeEach(async () => {
 
 const storePunchAt = hour =>
   storeRecords(team.terminalContext, [team.buildPunch(`06-15 0${hour}:00:00`)]);
-const listStatuses = ({ results }) => results.map(({ status, error }) => error?.code ?? status);
 
 test('stores the requests that arrive during two transactions in a third', async () => {
   await Promise.all(range(10).map(storePunchAt));
@@ -32,7 +34,7 @@ test("judges each request of a group by its own caller's rights", async () => {
     ]),
   ]);
 
-  expect(responses.slice(2).map(listStatuses)).toEqual([
+  expect(responses.slice(2).map(listRecordStatuses)).toEqual([
     ['stored', 'invalidInput'],
     ['forbidden', 'forbidden'],
   ]);

@@ -33,7 +33,7 @@ test('gives the hours of a partly worked first day', async () => {
   expect(listStoredPeriods()).toEqual(['2026-05-04 2026-05-06 5']);
 });
 
-test('leaves a fully worked day out of an absence', async () => {
+test('omits a fully worked day from an absence', async () => {
   const company = await createExportingCompany(flexi);
   await company.addShift(company.employeeId, '2026-05-05', '08:00', '16:00');
   await company.addTypeAbsence('SICK', '2026-05-04', '2026-05-06');

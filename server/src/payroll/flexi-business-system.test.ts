@@ -87,9 +87,17 @@ test('duplicates nothing when a month is exported twice', async () => {
   expect(flexi.listRows('nepritomnost')).toHaveLength(1);
 });
 
-test('deletes its stale job row after a reopen, and keeps a row entered in Flexi', async () => {
+test('keeps a job row that was entered in Flexi', async () => {
+  const { company } = await createCompanyWithJobShift();
+  flexi.addRow('prace-mesic', { osoba: company.person.id, rok: '2026', mesic: '5', hodin: '4' });
+
+  await company.sendMonth();
+
+  expect(flexi.listRows('prace-mesic')).toMatchObject([{ hodin: '4' }, { hodin: '8.03' }]);
+});
+
+test('deletes its stale job row after a reopen', async () => {
   const { company, arrival } = await createCompanyWithJobShift();
-  flexi.addRow('prace-mesic', { osoba: company.person.id, rok: '2026', mesic: '5', hodin: '3' });
   await company.sendMonth();
   await company.reopenMonth();
   const otherJob = await company.addJob({ code: 'Z-7' });
@@ -97,7 +105,7 @@ test('deletes its stale job row after a reopen, and keeps a row entered in Flexi
 
   await company.sendMonth();
 
-  expect(flexi.listRows('prace-mesic')).toMatchObject([{ hodin: '3' }, { zakazka: 'code:Z-7' }]);
+  expect(flexi.listRows('prace-mesic')).toMatchObject([{ zakazka: 'code:Z-7' }]);
 });
 
 test('uses the main employment that lasts into the month', async () => {

@@ -1,4 +1,3 @@
-import { loadMonthSheets } from '@tapsheet/core/use-cases/months/month-sheets';
 import { parse } from 'csv-parse/sync';
 import { Workbook } from 'exceljs';
 import { createReportCompany } from './testing/report-company';
@@ -31,10 +30,7 @@ test('names a file by month, centre and state, in characters that are safe in a 
 });
 
 test('reports the stored figures of a closed month', async () => {
-  const sheets = await loadMonthSheets(company.adminContext, [company.employee], '2026-07');
-  await company.repositories.closedMonths.insert(
-    sheets.map(sheet => ({ ...sheet, summary: { ...sheet.summary, state: 'closed' } })),
-  );
+  await company.addClosedMonth(company.employee, '2026-07');
   await company.addShift(company.employee.id, '2026-07-20', '08:00', '16:00');
 
   const [row] = await readCsvRows();

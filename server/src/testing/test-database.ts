@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createInMemoryDatabase } from '@tapsheet/core/repositories/in-memory/database';
 import { Client } from 'pg';
 import { connectDatabase } from '../database/connect';
 
@@ -42,13 +41,3 @@ export async function createTestDatabase() {
     },
   };
 }
-
-async function createInMemoryTestDatabase() {
-  return { database: createInMemoryDatabase(), dropDatabase: async () => undefined };
-}
-
-/** The rows of a `describe.each` that runs a contract against both implementations. */
-export const DATABASE_IMPLEMENTATIONS = [
-  ['in-memory', createInMemoryTestDatabase],
-  ['PostgreSQL', createTestDatabase],
-] as const;

@@ -29,6 +29,11 @@ export async function createTestServer({ registerPlugins = undefined, ...options
       put: createMethod('PUT'),
       patch: createMethod('PATCH'),
       delete: createMethod('DELETE'),
+      postFile: (url, field, content) => {
+        const payload = new FormData();
+        payload.append(field, new Blob([content]), 'upload');
+        return app.inject({ method: 'POST', url, payload, headers });
+      },
     };
   }
   const createUserClient = async user => createClient(await sessions.startUserSession(user));

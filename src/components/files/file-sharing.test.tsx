@@ -11,7 +11,7 @@ beforeEach(async () => {
 
 async function openShareSheet(employeeFields = {}) {
   const company = addPayrollActions(app.company);
-  await company.addCasualEmployee(employeeFields);
+  await company.addEmployeeWithoutFund(employeeFields);
   await company.closeMonth();
   await app.launchAsUser(company.admin);
   await pressControl('Payroll export');

@@ -9,7 +9,7 @@ import { advanceTime, pressControl } from '../../testing/user-actions';
 async function createPayrollApp(options = {}) {
   const app = await createTestApp(options);
   const company = addPayrollActions(app.company);
-  const { id: employeeId } = await company.addCasualEmployee({ personalNo: '0142' });
+  const { id: employeeId } = await company.addEmployeeWithoutFund({ personalNo: '0142' });
   const [arrival] = await company.addShift(employeeId, '2026-05-16', '15:00', '23:00');
   return {
     ...app,

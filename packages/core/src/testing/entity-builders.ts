@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+export const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
+
 const BUILD_INSTANT = '2026-01-01T00:00:00.000Z';
 let sequenceNumber = 0;
 
@@ -24,9 +26,11 @@ export function buildJob(overrides = {}) {
   return { ...buildCentre(), name: 'Rám dopravníku', centreId: null, ...overrides };
 }
 
-export function buildTerm(overrides) {
+/** 8 h from Monday to Friday at 200 CZK. */
+export function buildTerm(overrides = {}) {
   return {
     validFrom: '2026-01-01',
+    centreId: 'centre',
     hourlyRate: 200,
     dailyFundHours: 8,
     workWeekdays: [1, 2, 3, 4, 5],

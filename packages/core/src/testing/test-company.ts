@@ -3,6 +3,7 @@ import { keyBy, once } from 'es-toolkit';
 import { createInMemoryDatabase } from '../repositories/in-memory/database';
 import { toEpochMs } from '../timesheet/local-time';
 import { createCompany } from '../use-cases/company/create-company';
+import { loadMonthSheets } from '../use-cases/months/month-sheets';
 import {
   buildAbsence,
   buildCentre,
@@ -43,6 +44,7 @@ export async function createTestCompany({
     return entity;
   }
   const getContext = caller => ({ ...host, company, repositories, caller });
+  const adminContext = getContext({ kind: 'user', user: profile.user });
   const addCentre = (overrides = {}) =>
     storeEntity(repositories.centres.save, buildCentre(overrides));
   const addRecord = overrides => storeEntity(repositories.records.insert, buildRecord(overrides));
@@ -57,7 +59,7 @@ export async function createTestCompany({
     admin: profile.user,
     /** The default interruption types by code, such as `types.DOCTOR`. */
     types: keyBy(await repositories.interruptionTypes.list(), type => type.code),
-    adminContext: getContext({ kind: 'user', user: profile.user }),
+    adminContext,
     getUserContext: user => getContext({ kind: 'user', user }),
     getTerminalContext: device => getContext({ kind: 'terminal', device }),
     addCentre,
@@ -75,6 +77,24 @@ export async function createTestCompany({
       await repositories.users.insert(user, await host.passwordHasher.hashPassword(TEST_PASSWORD));
       return user;
     },
+    /** Returns the record of the open rejection. */
+    addRejectedRecord: async (errorCode, overrides) => {
+      const record = buildRecord(overrides);
+      await repositories.rejectedRecords.save([
+        { id: record.id, record, errorCode, state: 'open' },
+      ]);
+      return record;
+    },
+
+    /** Stores the employee's month in `state` without a month event, and returns its sheet. */
+    addClosedMonth: async (employee, month, state = 'closed') => {
+      const [{ summary, days }] = await loadMonthSheets(adminContext, [employee], month);
+      return storeEntity(repositories.closedMonths.insert, {
+        summary: { ...summary, state },
+        days,
+      });
+    },
+
     /** Adds an arrival and a departure at local `HH:mm` times. */
     addShift: async (employeeId, date, arrivalTime, departureTime) => [
       await addRecord({

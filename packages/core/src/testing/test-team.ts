@@ -1,4 +1,3 @@
-import { loadMonthSheets } from '../use-cases/months/month-sheets';
 import { createTestCompany } from './test-company';
 
 /** Adds a centre with the employee Jana Nováková, her account and a supervisor with edit rights. */
@@ -29,13 +28,7 @@ export async function addTestTeam(company) {
         at: `2026-${localTime.replace(' ', 'T')}:00+02:00`,
         ...overrides,
       }),
-    closeMonth: async month =>
-      company.repositories.closedMonths.insert(
-        (await loadMonthSheets(company.adminContext, [employee], month)).map(sheet => ({
-          ...sheet,
-          summary: { ...sheet.summary, state: 'closed' },
-        })),
-      ),
+    closeMonth: month => company.addClosedMonth(employee, month),
   };
 }
 

@@ -13,6 +13,7 @@ import { toEpochMs } from '../timesheet/local-time';
 import { buildMonthCalendar } from '../timesheet/month-calendar';
 import type { MonthInput } from '../timesheet/month-sheet';
 import { toTimesheetRecords, type CountableRecord } from '../timesheet/timesheet-record';
+import { buildTerm } from './entity-builders';
 
 export const TIMEZONE = 'Europe/Prague';
 
@@ -97,20 +98,6 @@ export function buildAbsence(
     deleted: false,
     version: 1,
     updatedAt: toInstant(0),
-    ...fields,
-  };
-}
-
-/** 8 h from Monday to Friday at 200 CZK. */
-export function buildTerm(fields: Partial<EmploymentTerm> = {}): EmploymentTerm {
-  return {
-    validFrom: '2026-01-01',
-    centreId: 'centre',
-    hourlyRate: 200,
-    dailyFundHours: 8,
-    workWeekdays: [1, 2, 3, 4, 5],
-    hasOvernightShifts: false,
-    hasAutomaticBreak: false,
     ...fields,
   };
 }

@@ -61,7 +61,7 @@ test('accepts the arrival of a job change', () => {
   expect(duplicate).toBeUndefined();
 });
 
-test('ignores a manual record between two taps', () => {
+test('ignores a manual record between two punches', () => {
   const records = [
     buildRecord('2026-06-01 08:00:00', 'arrival'),
     buildRecord('2026-06-01 08:00:10', 'departure', { source: 'manual' }),

@@ -1,4 +1,4 @@
-import { buildTerm } from '../testing/timesheet-builders';
+import { buildTerm } from '../testing/entity-builders';
 import { getMonthCentreId, isEmployedInMonth } from './employment';
 
 const TERMS = [

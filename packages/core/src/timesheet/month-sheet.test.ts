@@ -1,9 +1,9 @@
+import { buildTerm } from '../testing/entity-builders';
 import {
   buildAbsence,
   buildEmployee,
   buildMonthInput,
   buildShift,
-  buildTerm,
   findDay,
   INTERRUPTION_TYPES,
   parseLocalMs,

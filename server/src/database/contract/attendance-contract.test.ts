@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { recordSnapshotSchema } from '@tapsheet/core/model/edit-log';
-import { loadMonthSheets } from '@tapsheet/core/use-cases/months/month-sheets';
 import { describeContract } from '../../testing/describe-contract';
 
 const JUNE_FIRST = {
@@ -18,13 +17,7 @@ describeContract(createCompany => {
   async function createCompanyWithClosedMay() {
     const company = await createCompanyWithEmployee();
     await company.addShift(company.employeeId, '2026-05-04', '07:58', '16:00');
-    const [{ summary, days }] = await loadMonthSheets(
-      company.adminContext,
-      [company.employee],
-      '2026-05',
-    );
-    const sheet = { days, summary: { ...summary, state: 'closed' } };
-    await company.repositories.closedMonths.insert([sheet]);
+    const sheet = await company.addClosedMonth(company.employee, '2026-05');
     return { ...company, sheet };
   }
 

@@ -50,4 +50,22 @@ describeContract(createCompany => {
     const reviews = await attentionReviews.list({ startDate: date, endDate: date });
     expect(reviews).toMatchObject([{ itemKey: 'second' }]);
   });
+
+  test('keeps one review of an item that is reviewed twice', async () => {
+    const { repositories, addEmployee, admin } = await createCompany();
+    const review = {
+      itemKey: 'item',
+      employeeId: (await addEmployee()).id,
+      date: '2026-06-01',
+      userId: admin.id,
+      at: ONE_HOUR_LATER,
+    };
+    await repositories.attentionReviews.save([review]);
+
+    await repositories.attentionReviews.save([review]);
+
+    expect(
+      await repositories.attentionReviews.list({ startDate: '2026-06-01', endDate: '2026-06-01' }),
+    ).toEqual([review]);
+  });
 });

@@ -66,7 +66,7 @@ describeContract(createCompany => {
     expect(await repositories.employees.list()).toHaveLength(601);
   });
 
-  test('listNames returns the names of its own company only', async () => {
+  test('lists the names of its own company only', async () => {
     const { repositories, addEmployee } = await createCompany();
     const { id } = await addEmployee({ name: 'Eva Malá', personalNo: '00042' });
     await (await createCompany()).addEmployee();

@@ -51,10 +51,8 @@ describeContract(createCompany => {
   });
 
   test('findConflicts separates stored ids from rejected ones', async () => {
-    const { rejectedRecords } = team.repositories;
     const { id } = await team.addPunch('06-15 08:00', 'arrival', { deleted: true });
-    const record = buildRecord({ employeeId: team.employee.id });
-    await rejectedRecords.save([{ id: record.id, record, errorCode: 'futureTime', state: 'open' }]);
+    const record = await team.addRejectedRecord('futureTime', { employeeId: team.employee.id });
 
     const conflicts = await findConflicts(team, { ids: [id, record.id, randomUUID()] });
 

@@ -1,13 +1,11 @@
 import { employeeMonthSchema } from '@tapsheet/core/api/months';
 import { addTestTeam } from '@tapsheet/core/testing/test-team';
-import { setUpSuiteDatabase } from '../../testing/suite-database';
-import { DATABASE_IMPLEMENTATIONS } from '../../testing/test-database';
+import { describeEachDatabase } from '../../testing/describe-contract';
 import { createTestServer } from '../../testing/test-server';
 
 const reason = 'Chip left in the car';
 
-describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
-  const suite = setUpSuiteDatabase(createDatabase);
+describeEachDatabase(suite => {
   let team;
   let client;
   let arrival;

@@ -1,12 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { TEST_PASSWORD } from '@tapsheet/core/testing/test-company';
 import { DAY_MS, MINUTE_MS } from '@tapsheet/core/timesheet/local-time';
-import { setUpSuiteDatabase } from '../../testing/suite-database';
-import { DATABASE_IMPLEMENTATIONS } from '../../testing/test-database';
+import { describeEachDatabase } from '../../testing/describe-contract';
 import { createTestServer } from '../../testing/test-server';
 
-describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
-  const suite = setUpSuiteDatabase(createDatabase);
+describeEachDatabase(suite => {
   let server;
 
   beforeEach(async () => {
@@ -72,7 +70,7 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
     expect(response.statusCode).toBe(200);
   });
 
-  test('lifts the throttle after 15 minutes', async () => {
+  test('ends the throttling after 15 minutes', async () => {
     await failLogins(11);
     server.company.clock.advanceTime(15 * MINUTE_MS);
 

@@ -30,7 +30,7 @@ test.each([{ timezone: 'UTC' }, { erpCompanyCode: 'other' }, { id: UNKNOWN_ID }]
   },
 );
 
-test('answers the automatic-break question of a company without employees', async () => {
+test('accepts automaticBreakFrom in a company without employees', async () => {
   const changes = { defaultHasAutomaticBreak: true, automaticBreakFrom: '2026-06-01' };
 
   const response = await server.adminClient.patch('/company', changes);

@@ -1,11 +1,9 @@
-import { setUpSuiteDatabase } from '../../testing/suite-database';
-import { DATABASE_IMPLEMENTATIONS } from '../../testing/test-database';
+import { describeEachDatabase } from '../../testing/describe-contract';
 import { createTestServer } from '../../testing/test-server';
 
 const TERMINAL_INPUT = { name: 'Vrátnice', mode: 'terminal', adminPinHash: 'hash-1' };
 
-describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
-  const suite = setUpSuiteDatabase(createDatabase);
+describeEachDatabase(suite => {
   let server;
 
   beforeEach(async () => {

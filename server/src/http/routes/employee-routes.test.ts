@@ -1,11 +1,8 @@
-import { setUpSuiteDatabase } from '../../testing/suite-database';
-import { DATABASE_IMPLEMENTATIONS } from '../../testing/test-database';
+import { JPEG } from '@tapsheet/core/testing/entity-builders';
+import { describeEachDatabase } from '../../testing/describe-contract';
 import { createTestServer } from '../../testing/test-server';
 
-const JPEG_BYTES = [0xff, 0xd8, 0xff, 0xe0];
-
-describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
-  const suite = setUpSuiteDatabase(createDatabase);
+describeEachDatabase(suite => {
   let server;
   let employee;
 
@@ -24,10 +21,8 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
     });
   }
 
-  function postPhoto(bytes) {
-    const body = new FormData();
-    body.append('photo', new File([Uint8Array.from(bytes)], 'photo.jpg'));
-    return server.adminClient.post(`/employees/${employee.id}/photo`, body);
+  function postPhoto(content) {
+    return server.adminClient.postFile(`/employees/${employee.id}/photo`, 'photo', content);
   }
 
   test('answers a creation with 201 and the flat fields', async () => {
@@ -100,23 +95,23 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
   });
 
   test('serves an uploaded profile photo under its photoRef', async () => {
-    const { photoRef } = (await postPhoto(JPEG_BYTES)).json();
+    const { photoRef } = (await postPhoto(JPEG)).json();
 
     const response = await server.adminClient.get(`/photos/${photoRef}`);
 
-    expect([...response.rawPayload]).toEqual(JPEG_BYTES);
+    expect(response.rawPayload).toEqual(JPEG);
   });
 
   test('deletes a profile photo that is replaced', async () => {
-    const { photoRef } = (await postPhoto(JPEG_BYTES)).json();
+    const { photoRef } = (await postPhoto(JPEG)).json();
 
-    await postPhoto(JPEG_BYTES);
+    await postPhoto(JPEG);
 
     expect(await server.company.repositories.photos.find(photoRef)).toBeUndefined();
   });
 
   test('clears photoRef when the profile photo is removed', async () => {
-    await postPhoto(JPEG_BYTES);
+    await postPhoto(JPEG);
 
     const response = await server.adminClient.delete(`/employees/${employee.id}/photo`);
 
@@ -124,7 +119,7 @@ describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
   });
 
   test('refuses a profile photo that is no JPEG', async () => {
-    const response = await postPhoto([0x89, 0x50, 0x4e, 0x47]);
+    const response = await postPhoto(Uint8Array.of(0x89, 0x50, 0x4e, 0x47));
 
     expect(response.json().error.code).toBe('invalidPhoto');
   });

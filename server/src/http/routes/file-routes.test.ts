@@ -21,9 +21,7 @@ beforeEach(async () => {
 });
 
 function postFile(content, query = '', client = server.adminClient) {
-  const body = new FormData();
-  body.append('file', new Blob([content]), 'staff');
-  return client.post(`/employees/import${query}`, body);
+  return client.postFile(`/employees/import${query}`, 'file', content);
 }
 
 describe('POST /employees/import', () => {

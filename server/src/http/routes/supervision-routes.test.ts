@@ -11,7 +11,9 @@ const CORRECTION = {
 };
 
 const suite = setUpSuiteDatabase();
-let team, adminClient, employeeClient;
+let team;
+let adminClient;
+let employeeClient;
 
 beforeEach(async () => {
   const server = await createTestServer({ database: suite.database });

@@ -1,9 +1,7 @@
-import { setUpSuiteDatabase } from '../../testing/suite-database';
-import { DATABASE_IMPLEMENTATIONS } from '../../testing/test-database';
+import { describeEachDatabase } from '../../testing/describe-contract';
 import { createTestServer } from '../../testing/test-server';
 
-describe.each(DATABASE_IMPLEMENTATIONS)('%s', (_, createDatabase) => {
-  const suite = setUpSuiteDatabase(createDatabase);
+describeEachDatabase(suite => {
   let server;
   let employee;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { JPEG } from '@tapsheet/core/testing/entity-builders';
 import { TEST_PASSWORD } from '@tapsheet/core/testing/test-company';
 import {
   ADMIN_ONLY,
@@ -9,7 +10,6 @@ import {
   MANAGERS,
   PUBLIC,
 } from './access-policies';
-import { JPEG } from './route-fixture';
 
 const ITEM = { code: 'NEW', name: 'Nová položka', active: true };
 const TYPE_FIELDS = { paid: true, countsAsWork: false, flexiCode: 'NEMOC', moneyS3Type: 1 };

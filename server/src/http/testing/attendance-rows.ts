@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { JPEG } from '@tapsheet/core/testing/entity-builders';
 import {
   ADMIN_ONLY,
   allowCallers,
@@ -11,7 +12,7 @@ import {
   READERS,
   USERS,
 } from './access-policies';
-import { JPEG, POSITION } from './route-fixture';
+import { POSITION } from './route-fixture';
 
 const month = '2026-06';
 const reason = 'Oprava';

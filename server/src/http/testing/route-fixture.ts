@@ -1,11 +1,10 @@
-import { buildRecord, buildTerm } from '@tapsheet/core/testing/entity-builders';
+import { buildTerm, JPEG } from '@tapsheet/core/testing/entity-builders';
 import { createTestCompany } from '@tapsheet/core/testing/test-company';
 import { createTestTeam } from '@tapsheet/core/testing/test-team';
 import { createRequest } from '@tapsheet/core/use-cases/approvals/request-creation';
 import { closeMonth } from '@tapsheet/core/use-cases/payroll/month-closing';
 import { saveRecordPhoto } from '@tapsheet/core/use-cases/photos/photos';
 
-export const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0x00]);
 export const POSITION = { lat: 50.087654, lon: 14.421234, accuracyM: 12 };
 export const HOURLY_RATE = 187.53;
 /** The employee's wage in May and in June. */
@@ -19,10 +18,10 @@ async function addAttendance(team) {
   await team.addShift(employee.id, '2026-05-11', '08:00', '16:00');
   await team.addShift(employee.id, '2026-06-11', '08:00', '16:00');
   const record = await team.addPunch('06-12 08:00', 'arrival', POSITION);
-  const rejectedRecord = buildRecord({ employeeId: employee.id, ...POSITION });
-  await team.repositories.rejectedRecords.save([
-    { id: rejectedRecord.id, record: rejectedRecord, errorCode: 'futureTime', state: 'open' },
-  ]);
+  const rejectedRecord = await team.addRejectedRecord('futureTime', {
+    employeeId: employee.id,
+    ...POSITION,
+  });
   await closeMonth(team.adminContext, { month: '2026-05', centreId: null, acceptWarnings: true });
   return {
     record,

@@ -45,7 +45,7 @@ test('marks a day with a missing departure', async () => {
   expect(days[19]).toMatchObject({ notes: 'Chybí odchod', isFlagged: true });
 });
 
-test('shows no debt for the days that are still to come', async () => {
+test('omits future days from the balance', async () => {
   company.clock.setTime('2026-07-02T09:00:00+02:00');
 
   const { days, totals } = await buildPage();

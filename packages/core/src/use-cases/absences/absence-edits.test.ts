@@ -74,7 +74,7 @@ test('accepts two half days on one date', async () => {
   expect((await listAbsences(team.supervisorContext, {})).items).toHaveLength(2);
 });
 
-test('refuses to restore an absence whose days were taken since', async () => {
+test('refuses to restore an absence that overlaps a newer one', async () => {
   const absence = await changeAbsence(await addAbsence(), { deleted: true });
   await addAbsence();
 

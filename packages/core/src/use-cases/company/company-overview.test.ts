@@ -1,12 +1,10 @@
 import { createTestCompany } from '../../testing/test-company';
-import { loadMonthSheets } from '../months/month-sheets';
 import { getCompanyOverview } from './company-overview';
 
 async function addEmployeeWithMayState(company, state) {
   const employee = await company.addEmployee();
   if (state !== 'open') {
-    const [{ summary, days }] = await loadMonthSheets(company.adminContext, [employee], '2026-05');
-    await company.repositories.closedMonths.insert([{ days, summary: { ...summary, state } }]);
+    await company.addClosedMonth(employee, '2026-05', state);
   }
 }
 
@@ -25,7 +23,7 @@ test('lists every set-up step for a new company', async () => {
   ]);
 });
 
-test('keeps the checklist finished after the only chip and terminal are withdrawn', async () => {
+test('keeps the checklist finished when the only chip is inactive and the only terminal revoked', async () => {
   const company = await createTestCompany({
     settings: { trackingStartDate: '2026-06-01', defaultHasAutomaticBreak: false },
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getTermOnDate } from '../../model/employee';
-import { buildTerm } from '../../testing/timesheet-builders';
+import { buildTerm } from '../../testing/entity-builders';
 import { listDates } from '../../timesheet/local-time';
 import { applyTermChanges, pickTermValues } from './term-changes';
 

@@ -142,7 +142,7 @@ describe('an existing employee', () => {
     });
   });
 
-  test('passes a new name on to the linked account', async () => {
+  test('copies a new name to the linked user', async () => {
     const employee = await company.addEmployee({ personalNo: '1' });
     const { id } = await company.addUser({ employeeId: employee.id });
 
@@ -157,7 +157,7 @@ describe('an existing employee', () => {
     ['similarPersonalNo', {}, { ...EVA, personalNo: '7' }],
     ['employeeArchived', { archivedAt: '2026-05-01T00:00:00.000Z' }, EVA],
     ['invalidDateRange', { employedFrom: '2026-03-01' }, { ...EVA, employedUntil: '2026-02-28' }],
-  ])('is protected by the refusal %s', async (code, storedFields, values) => {
+  ])('is refused as %s', async (code, storedFields, values) => {
     await company.addEmployee({ personalNo: '00007', name: 'Eva Malá', ...storedFields });
 
     const { errors } = await previewRow(values);

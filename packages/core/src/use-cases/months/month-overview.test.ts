@@ -35,11 +35,11 @@ test('lists only own centres to a supervisor', async () => {
   expect(await listNames(team.supervisorContext)).toEqual(['Jana Nováková']);
 });
 
-test('lists nobody when a supervisor asks for another centre', async () => {
+test('lists no employee when a supervisor asks for another centre', async () => {
   expect(await listNames(team.supervisorContext, otherCentre.id)).toEqual([]);
 });
 
-test('leaves out an employee who left before the month', async () => {
+test('omits an employee who left before the month', async () => {
   await team.addColleague({ employedUntil: '2026-05-31' });
 
   expect(await listNames(team.supervisorContext)).toEqual(['Jana Nováková']);

@@ -101,7 +101,7 @@ describe('mergeLocalRecords', () => {
     expect(summary.wage).toBe(wage);
   });
 
-  test('does not bring back a record that was deleted on the server', async () => {
+  test('does not restore a record that was deleted on the server', async () => {
     const record = await team.addPunch('06-15 07:00', 'arrival', { deleted: true });
 
     const { days } = await mergeRecords([{ ...record, deleted: false }]);

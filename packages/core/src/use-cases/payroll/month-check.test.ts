@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { buildRecord } from '../../testing/entity-builders';
 import { getFindingKey } from '../attention/findings';
 import { createPayrollCompany } from './testing/payroll-company';
 
 async function createCompanyWithEmployee(options = {}, term = {}) {
   const company = await createPayrollCompany(options);
-  const { id: employeeId } = await company.addCasualEmployee({ term });
+  const { id: employeeId } = await company.addEmployeeWithoutFund({ term });
   return { company, employeeId };
-}
-
-function addRejectedRecord(company, errorCode, fields) {
-  const record = buildRecord(fields);
-  return company.repositories.rejectedRecords.save([
-    { id: record.id, record, errorCode, state: 'open' },
-  ]);
 }
 
 function addAbsenceRequest(company, employeeId, startDate, endDate) {
@@ -91,10 +83,10 @@ describe('rejected punches', () => {
       { at: '2030-01-01T08:00Z', receivedAt: '2026-05-04T06:00:00.000Z' },
       1,
     ],
-  ])('decides whether %s belongs to the month', async (_, errorCode, fields, expectedCount) => {
+  ])('reports %s only if the month may lack it', async (_, errorCode, fields, expectedCount) => {
     const { company, employeeId } = await createCompanyWithEmployee();
 
-    await addRejectedRecord(company, errorCode, { employeeId, ...fields });
+    await company.addRejectedRecord(errorCode, { employeeId, ...fields });
 
     expect(await company.listFindings()).toHaveLength(expectedCount);
   });
@@ -104,7 +96,7 @@ describe('rejected punches', () => {
     const { id: employeeId } = await company.addEmployee();
     await company.closeMonth();
 
-    await addRejectedRecord(company, 'monthClosed', { employeeId, at: '2026-05-04T08:00+02:00' });
+    await company.addRejectedRecord('monthClosed', { employeeId, at: '2026-05-04T08:00+02:00' });
 
     expect(await company.listFindings()).toMatchObject([
       { kind: 'rejectedRecord', date: '2026-05-04' },

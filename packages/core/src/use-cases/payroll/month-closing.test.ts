@@ -3,12 +3,12 @@ import { createPayrollCompany } from './testing/payroll-company';
 
 async function createCompanyWithShift() {
   const company = await createPayrollCompany();
-  const employee = await company.addCasualEmployee();
+  const employee = await company.addEmployeeWithoutFund();
   await company.addShift(employee.id, '2026-05-04', '08:00', '16:00');
   return { company, employee };
 }
 
-test('closes a month without findings unconfirmed', async () => {
+test('closes a month without findings when acceptWarnings is false', async () => {
   const { company } = await createCompanyWithShift();
 
   await company.closeMonth({ acceptWarnings: false });

@@ -47,7 +47,7 @@ describe('starting an export', () => {
     ]);
   });
 
-  test('adds nobody when it is repeated during the export', async () => {
+  test('adds no employee when it is repeated during the export', async () => {
     const company = await createClosedCompany();
     await company.exportMonth();
 

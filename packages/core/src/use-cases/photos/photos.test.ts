@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { JPEG } from '../../testing/entity-builders';
 import { createPunchTeam } from '../punches/testing/punch-team';
 import { getPhoto, getRecordPhoto, saveRecordPhoto } from './photos';
 
-const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 1);
-const OTHER_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 2);
+const OTHER_JPEG = Uint8Array.of(...JPEG, 1);
 
 let team;
 let record;

@@ -107,6 +107,6 @@ test.each([
   expect(await listItems()).toMatchObject([{ name: 'Jana Nováková' }]);
 });
 
-test('refuses the board to an employee', async () => {
+test('refuses an employee', async () => {
   await expect(listPresence(team.employeeContext)).rejects.toMatchObject({ code: 'forbidden' });
 });

@@ -19,7 +19,7 @@ export function addPayrollActions(company) {
     listRows: async (scope = {}) => (await getPayroll(scope)).rows,
     listFindings: async (scope = {}) => (await getPayroll(scope)).findings,
     /** Without work weekdays, an employee's empty days are no findings. */
-    addCasualEmployee: ({ term = {}, ...overrides } = {}) =>
+    addEmployeeWithoutFund: ({ term = {}, ...overrides } = {}) =>
       company.addEmployee({ term: { workWeekdays: [], ...term }, ...overrides }),
     updateType: (code, changes) =>
       repositories.interruptionTypes.save([{ ...company.types[code], ...changes }]),

@@ -4,6 +4,11 @@ import { addTestTeam } from '../../../testing/test-team';
 import { getNowInstant } from '../../context';
 import { storeRecords } from '../store-records';
 
+/** Returns each record's error code, or else its status. */
+export function listRecordStatuses({ results }) {
+  return results.map(({ status, error }) => error?.code ?? status);
+}
+
 /** Adds a test team with a terminal for its centre. */
 export async function addPunchTeam(company) {
   const team = await addTestTeam(company);
@@ -35,11 +40,8 @@ export async function addPunchTeam(company) {
       source: 'chip',
       ...overrides,
     }),
-    /** Resolves with each record's error code, or else its status. */
-    sendRecords: async (records, context = terminalContext) => {
-      const { results } = await storeRecords(context, records);
-      return results.map(({ status, error }) => error?.code ?? status);
-    },
+    sendRecords: async (records, context = terminalContext) =>
+      listRecordStatuses(await storeRecords(context, records)),
     listRecords: () => team.repositories.records.list({}),
   };
 }

@@ -9,10 +9,15 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useMonthContext, type ActionSheetProps } from '../month/month-context';
 import { listDayFixes } from '../month/month-figures';
 import { listFixOptions } from './fix-steps';
-import { proposeNextRecord, toRecordValues } from './record-defaults';
+import { proposeNextRecord } from './record-defaults';
 
-function toRecordCorrection(record: RecordView): CorrectionInitialValues {
-  return { ...toRecordValues(record), recordId: record.id };
+function toRecordCorrection({
+  id,
+  type,
+  interruptionTypeId,
+  at,
+}: RecordView): CorrectionInitialValues {
+  return { recordId: id, type, interruptionTypeId, at };
 }
 
 /** A request concerns one record, so an open interruption gets an end, not an absence. */

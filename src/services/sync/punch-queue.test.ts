@@ -18,6 +18,14 @@ function buildEntry(id) {
   return { ...entry, punch: { ...entry.punch, id } };
 }
 
+function failAfterFirstWrite() {
+  store.setString = jest
+    .fn(() => {
+      throw new Error('storage is full');
+    })
+    .mockImplementationOnce(store.setString);
+}
+
 test('reads an entry in the released format', () => {
   store.setString('owner/a', STORED_ENTRY);
 
@@ -42,15 +50,20 @@ test('keeps a failure when it is opened again', () => {
 
 test('stores neither record of a press when the second write fails', () => {
   const queue = openPunchQueue(store, 'owner');
-  store.setString = jest
-    .fn(() => {
-      throw new Error('storage is full');
-    })
-    .mockImplementationOnce(store.setString);
+  failAfterFirstWrite();
 
   expect(() => queue.addEntries([buildEntry('a'), buildEntry('b')])).toThrow('storage is full');
 
   expect(store.getAllKeys()).toEqual([]);
+});
+
+test('keeps a replaced entry when a later write fails', () => {
+  const queue = openPunchQueue(store, 'owner');
+  queue.addEntries([buildEntry('b')]);
+  failAfterFirstWrite();
+
+  expect(() => queue.addEntries([buildEntry('a'), buildEntry('b')])).toThrow('storage is full');
+  expect(store.getAllKeys()).toEqual(['owner/b']);
 });
 
 test.each(['{"punch":{"id"', '{"punch":7}'])('reports and keeps the unreadable entry %s', json => {

@@ -7,7 +7,7 @@ import { getSyncState, queueEntrySchema, type QueueEntry } from './queue-entry';
 
 /** The punches of one owner, stored under one key each and indexed in memory. */
 export interface PunchQueue {
-  /** Stores all of `entries`, or throws and stores none. Each replaces an entry with its id. */
+  /** Stores all of `entries`, or throws and adds none. Each replaces an entry with its id. */
   addEntries(entries: QueueEntry[]): void;
   /** Never throws, and ignores an entry that was removed. */
   updateEntry(id: string, getChanges: (entry: QueueEntry) => Partial<QueueEntry>): void;
@@ -75,7 +75,8 @@ export function openPunchQueue(store: KeyValueStore, ownerId: string): PunchQueu
         storedIds.push(entry.punch.id);
       }
     } catch (error) {
-      removeEntries(storedIds);
+      // A replaced entry stays, because it may be the only copy of its punch.
+      removeEntries(storedIds.filter(id => !findEntry(id)));
       throw error;
     }
     entries.forEach(entry => unindexEntry(entry.punch.id));

@@ -1,10 +1,9 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
-import { useGetProfileQuery } from '../redux/api/account-endpoints';
 import { useAppDispatch } from '../redux/hooks';
 import { connectionChanged } from '../redux/reducers/connection-reducer';
-import { sessionExpired, sessionRefreshed } from '../redux/reducers/session-reducer';
+import { sessionExpired } from '../redux/reducers/session-reducer';
 import type { AppThunk } from '../redux/store';
 import type { Unsubscribe } from '../services/subscription';
 import { useIsOnline } from './useIsOnline';
@@ -36,28 +35,14 @@ function subscribeToRuntimeEvents(): AppThunk<Unsubscribe> {
     });
 }
 
-/** Keeps the connection state, and the signed-in user's rights and company, up to date. */
+/** Dispatches connection, foreground and session-expiry events, and polls an unreachable server. */
 export function useSessionMonitor(): void {
   const dispatch = useAppDispatch();
   const runtime = useRuntime();
   const session = useOptionalSession();
   const isOnline = useIsOnline();
-  const { currentData: profile } = useGetProfileQuery(undefined, {
-    skip: session?.caller.kind !== 'user',
-  });
 
   useEffect(() => dispatch(subscribeToRuntimeEvents()), [dispatch]);
-
-  useEffect(() => {
-    if (profile) {
-      dispatch(
-        sessionRefreshed({
-          caller: { kind: 'user', user: profile.user },
-          company: profile.company,
-        }),
-      );
-    }
-  }, [dispatch, profile]);
 
   useEffect(() => {
     if (!session || isOnline) {

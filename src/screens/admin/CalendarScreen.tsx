@@ -1,3 +1,4 @@
+import { getYear } from '@tapsheet/core/timesheet/local-time';
 import {
   listCalendarEntries,
   type CalendarEntry,
@@ -19,10 +20,6 @@ import { spacing } from '../../themes/tokens';
 import { CalendarEntryRow } from './calendar/CalendarEntryRow';
 import { CalendarEntrySheet } from './calendar/CalendarEntrySheet';
 import { CompanyDaySheet } from './calendar/CompanyDaySheet';
-
-function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();

@@ -116,3 +116,7 @@ export function getIsoWeekday(date: string): number {
 export function isWeekend(isoWeekday: number): boolean {
   return isoWeekday >= SATURDAY;
 }
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}

@@ -1,5 +1,6 @@
 import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
 import type { InterruptionType } from '@tapsheet/core/model/catalog';
+import { getYear } from '@tapsheet/core/timesheet/local-time';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,8 +25,8 @@ function useDateText(request: ApprovalRequest): string {
   const { startDate, endDate } = getRequestDates(request, timezone);
   const text =
     startDate === endDate ? formatWeekdayDate(endDate) : formatDateRange(startDate, endDate);
-  const year = endDate.slice(0, 4);
-  return today.startsWith(year) ? text : `${text} ${year}`;
+  const year = getYear(endDate);
+  return year === getYear(today) ? text : `${text} ${year}`;
 }
 
 interface RequestSummaryProps {

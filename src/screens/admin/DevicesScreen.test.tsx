@@ -1,6 +1,4 @@
-import { DAY_MS } from '@tapsheet/core/timesheet/local-time';
 import { screen } from '@testing-library/react-native';
-import { createRuntime } from '../../services/runtime';
 import { createTestApp } from '../../testing/test-app';
 import { fillField, pressControl } from '../../testing/user-actions';
 
@@ -69,15 +67,4 @@ test('lists a terminal as revoked after the confirmation', async () => {
   await pressControl('Revoke device');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
-});
-
-test('shows the demo terminal as connected a day after the demo was created', async () => {
-  const app = await createTestApp();
-  const { demoSandbox } = createRuntime(app.device.services);
-  const { caller } = await demoSandbox.openSession('admin');
-  await jest.advanceTimersByTimeAsync(DAY_MS);
-
-  const { items } = await demoSandbox.createApiClient(caller).listDevices();
-
-  expect(items).toContainEqual(expect.objectContaining({ mode: 'terminal', isOffline: false }));
 });

@@ -89,8 +89,7 @@ test('says that a personal number is in use', async () => {
 test('applies a raise from the chosen date', async () => {
   await openEmployee(await app.company.addEmployee());
   await fillField('Hourly rate', '220');
-  await app.updateDevice({ pickedDate: '2026-06-10' });
-  await pressControl('Applies from');
+  await app.pickDate('Applies from', '2026-06-10');
 
   const { terms } = await saveForm();
 
@@ -104,8 +103,7 @@ test("does not backdate today's rate with a change of the daily fund", async () 
     await app.company.addEmployee({ terms: [buildTerm({ centreId }), raisedTerm] }),
   );
   await fillField('Daily hours', '6');
-  await app.updateDevice({ pickedDate: '2026-05-01' });
-  await pressControl('Applies from');
+  await app.pickDate('Applies from', '2026-05-01');
 
   const { terms } = await saveForm();
 

@@ -22,7 +22,7 @@ type ClosedMonthColumn = 'month' | 'employeeId' | 'state' | 'exportError';
 export interface ClosedMonthRow extends Pick<MonthSummary, ClosedMonthColumn> {
   figures: Omit<MonthSummary, ClosedMonthColumn>;
   days: TimesheetDay[];
-  typeSnapshots: TypeSnapshot[] | null;
+  typeSnapshots: TypeSnapshot[];
   pendingExportId: string | null;
 }
 

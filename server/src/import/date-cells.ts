@@ -43,8 +43,8 @@ function buildDate(year: string, month: string, day: string): CellResult<string>
 
 export function parseDate(cell: Cell): CellResult<string> {
   const text = foldText(cell.text).replace(TIME_SUFFIX_PATTERN, '');
-  const [first = '', second = '', third = '', ...surplus] = text.split(/[ ,./-]+/);
-  if (surplus.length > 0) {
+  const [first = '', second = '', third = '', ...extraParts] = text.split(/[ ,./-]+/);
+  if (extraParts.length > 0) {
     return { errorCode: 'invalidDate' };
   }
   if (/^\d{4}$/.test(first)) {

@@ -8,7 +8,7 @@ import { foldText } from '@tapsheet/core/text';
 import { mapValues } from 'es-toolkit';
 import { readCsvTable } from './csv-table';
 import { findHeaderRow, mapColumns, type Columns } from './header';
-import { parseRow, shortenValue } from './parse-row';
+import { parseRow, truncateValue } from './parse-row';
 import { createRowLimitError, hasContent, type Table, type TableRow } from './table';
 import { readXlsxTable } from './xlsx-table';
 
@@ -38,18 +38,16 @@ function isEmployeeRow({ cells }: TableRow, columns: Columns): boolean {
 }
 
 /**
- * Whether an unquoted delimiter has shifted the row's cells. An empty surplus is harmless unless
- * the delimiter is a comma, where a decimal comma can be its cause.
+ * Whether an unquoted delimiter has shifted the row's cells. Empty extra cells count only when the
+ * delimiter is a comma, where a decimal comma can be their cause.
  */
 function hasShiftedCells(row: TableRow, headerRow: TableRow, { delimiter }: Table): boolean {
-  const surplusCells = row.cells.slice(headerRow.cells.length);
-  return delimiter === ','
-    ? surplusCells.length > 0
-    : delimiter !== null && hasContent(surplusCells);
+  const extraCells = row.cells.slice(headerRow.cells.length);
+  return delimiter === ',' ? extraCells.length > 0 : delimiter !== null && hasContent(extraCells);
 }
 
 function refuseShiftedRow({ rowNumber, cells }: TableRow): ParsedRow {
-  const value = shortenValue(cells.map(cell => cell.text).join(' | '));
+  const value = truncateValue(cells.map(cell => cell.text).join(' | '));
   return {
     rowNumber,
     values: {},
@@ -109,6 +107,6 @@ export async function parseEmployeeFile(bytes: Uint8Array): Promise<ParsedEmploy
   return {
     rows,
     columnByField: mapValues(columns, column => column?.title),
-    ignoredColumns: ignoredColumns.map(shortenValue),
+    ignoredColumns: ignoredColumns.map(truncateValue),
   };
 }

@@ -33,7 +33,7 @@ interface RowReader {
   errors: RowError[];
 }
 
-export function shortenValue(text: string): string {
+export function truncateValue(text: string): string {
   return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH)}…` : text;
 }
 
@@ -58,7 +58,7 @@ function addError(
   kind: ColumnKind,
 ): undefined {
   const column = reader.columns[kind]?.title ?? null;
-  const value = shortenValue(findCell(reader, kind)?.text ?? '');
+  const value = truncateValue(findCell(reader, kind)?.text ?? '');
   reader.errors.push({ code, field, column, value });
 }
 

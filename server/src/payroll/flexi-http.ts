@@ -137,9 +137,9 @@ export function createFlexiHttp(settings: FlexiSettings, erpCompanyCode: string)
         return null;
       }
       // The lookups have found the company, so 404 here means that a row refers to a missing record.
-      const isAboutRows = isOk || reply.status === 400 || reply.status === 404;
+      const isRowRefusal = isOk || reply.status === 400 || reply.status === 404;
       const refusalText = getRefusalText(reply);
-      if (!isAboutRows || refusalText === '') {
+      if (!isRowRefusal || refusalText === '') {
         throw toFailure(reply, evidence);
       }
       return refusalText;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { HOUR_MS } from '../timesheet/local-time';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from './primitives';
 import type { AttendanceRecord } from './record';
 
-/** One hour. */
-export const MAX_UPLOAD_DELAY_MS = 3_600_000;
+export const MAX_UPLOAD_DELAY_MS = HOUR_MS;
 
 /** Marks an item of the Needs attention list as reviewed. */
 export const attentionReviewSchema = z.object({

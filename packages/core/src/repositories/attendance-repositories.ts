@@ -46,6 +46,11 @@ export interface RecordRepository {
    * order and without deleted records.
    */
   listNear(punches: PunchTime[], marginMs: number): Promise<AttendanceRecord[]>;
+  /**
+   * The records in `range` that have a flag or satisfy `isLateUpload`, without deleted and
+   * confirmed ones.
+   */
+  listSuspicious(range: TimeRange): Promise<AttendanceRecord[]>;
   /** Finds, in one round trip, the stored data that may prevent storing a batch. */
   findConflicts(query: ConflictQuery): Promise<Conflicts>;
   /** Fails when an id already exists. */

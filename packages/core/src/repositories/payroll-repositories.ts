@@ -11,8 +11,7 @@ export interface ClosedMonthFilter {
 export type TypeSnapshot = Pick<InterruptionType, 'id' | 'code' | 'paid' | 'countsAsWork'>;
 
 export interface ExportSheet extends MonthSheet {
-  /** Null when the month was stored without them. The current types then apply. */
-  typeSnapshots: TypeSnapshot[] | null;
+  typeSnapshots: TypeSnapshot[];
 }
 
 /** A closed month of one employee that the export `exportId` has yet to send. */
@@ -28,7 +27,7 @@ export type ExportOutcome = Pick<MonthSummary, 'employeeId' | 'state' | 'exportE
 export interface ClosedMonthRepository {
   listSummaries(filter: ClosedMonthFilter): Promise<MonthSummary[]>;
   listSheets(filter: ClosedMonthFilter): Promise<MonthSheet[]>;
-  insert(sheets: MonthSheet[], typeSnapshots?: TypeSnapshot[]): Promise<void>;
+  insert(sheets: MonthSheet[], typeSnapshots: TypeSnapshot[]): Promise<void>;
   remove(month: string, employeeIds: string[]): Promise<void>;
   /** Makes the months pending for `exportId`, with the state `closed` and no `exportError`. */
   markPending(month: string, employeeIds: string[], exportId: string): Promise<void>;

@@ -1,9 +1,7 @@
 import type { ApprovalRequest, ApprovalState } from '../model/approval-request';
 import type { AttentionReview } from '../model/attention-review';
 import type { BalanceAdjustment } from '../model/balance-adjustment';
-import type { AttendanceRecord } from '../model/record';
 import type { DateRange } from '../timesheet/date-range';
-import type { TimeRange } from '../timesheet/local-time';
 
 export interface ApprovalRequestRepository {
   /** Ascending by `createdAt`. */
@@ -20,11 +18,6 @@ export interface AttentionReviewRepository {
   /** Upserts by `itemKey`. */
   save(reviews: AttentionReview[]): Promise<void>;
   remove(itemKeys: string[]): Promise<void>;
-  /**
-   * The records in `range` that have a flag or satisfy `isLateUpload`, without deleted and
-   * confirmed ones.
-   */
-  listSuspiciousRecords(range: TimeRange): Promise<AttendanceRecord[]>;
 }
 
 export interface BalanceAdjustmentRepository {

@@ -6,7 +6,7 @@ import { recordSnapshotSchema, type EditLog } from '../model/edit-log';
 import { toInstant } from '../model/primitives';
 import type { AttendanceRecord } from '../model/record';
 import { addDays, HOUR_MS } from '../timesheet/local-time';
-import { getToday, type CompanyContext } from '../use-cases/context';
+import { getNowInstant, getToday, type CompanyContext } from '../use-cases/context';
 import { SAMPLE_NAMES } from './sample-people';
 import { buildSampleRecords, type SampleHistory } from './sample-records';
 import { getEmployeeId } from './sample-staff';
@@ -31,7 +31,7 @@ function buildAbsences(context: CompanyContext, history: SampleHistory): Absence
     isHalfDay: false,
     deleted: false,
     version: 1,
-    updatedAt: toInstant(context.clock.getNowMs()),
+    updatedAt: getNowInstant(context),
   }));
 }
 

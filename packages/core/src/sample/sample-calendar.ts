@@ -1,6 +1,12 @@
 import type { CalendarOverride } from '../model/company';
 import { isHoliday } from '../timesheet/holidays';
-import { addMonths, getIsoWeekday, getLocalMonth, listDates } from '../timesheet/local-time';
+import {
+  addMonths,
+  getIsoWeekday,
+  getLocalMonth,
+  isWeekend,
+  listDates,
+} from '../timesheet/local-time';
 
 const PAST_MONTH_COUNT = 2;
 
@@ -15,6 +21,6 @@ export function listWorkdays(
   overrides: CalendarOverride[],
 ): string[] {
   return listDates(startDate, endDate).filter(
-    date => getIsoWeekday(date) <= 5 && !isHoliday(date, overrides),
+    date => !isWeekend(getIsoWeekday(date)) && !isHoliday(date, overrides),
   );
 }

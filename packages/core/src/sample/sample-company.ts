@@ -7,13 +7,14 @@ import type { Database } from '../repositories/database';
 import { addMonths, getMonthOfDate, toEpochMs } from '../timesheet/local-time';
 import { buildCompany, buildDefaultInterruptionTypes } from '../use-cases/company/create-company';
 import {
-  getNowInstant,
   getToday,
   runInTransaction,
   type CompanyContext,
   type HostServices,
 } from '../use-cases/context';
+import { buildDevice } from '../use-cases/devices/devices';
 import { loadMonthSheets } from '../use-cases/months/month-sheets';
+import { saveClosedSheets } from '../use-cases/payroll/closed-sheets';
 import { addSampleAttendance } from './sample-attendance';
 import { getSampleStartDate, listWorkdays } from './sample-calendar';
 import { SAMPLE_NAMES } from './sample-people';
@@ -54,23 +55,13 @@ async function addUser(
 }
 
 async function addTerminal(context: CompanyContext): Promise<Device> {
-  const terminal: Device = {
-    id: context.createId(),
+  const terminal = buildDevice(context, {
     name: 'Hlavní brána',
     mode: 'terminal',
-    centreIds: [],
-    photoOn: false,
-    gpsOn: false,
-    jobRequired: false,
     // No PIN matches this value. The sample terminal never locks, so it asks for none.
     adminPinHash: 'none',
-    userId: null,
-    revoked: false,
-    lastSeen: getNowInstant(context),
-    pendingCount: 0,
     lockLevel: 'locked',
-    appVersion: null,
-  };
+  });
   await context.repositories.devices.save([terminal]);
   return terminal;
 }
@@ -88,9 +79,7 @@ async function addExportedMonth(
   );
   const at = toInstant(toEpochMs(`${addMonths(month, 1)}-02`, '09:14', TIMEZONE));
   const event = { month, centreId: null, userId, at };
-  await context.repositories.closedMonths.insert(
-    sheets.map(({ summary, days }) => ({ days, summary: { ...summary, state: 'exported' } })),
-  );
+  await saveClosedSheets(context, sheets, 'exported');
   await context.repositories.monthEvents.insert([
     { ...event, id: context.createId(), action: 'close' },
     { ...event, id: context.createId(), action: 'export' },

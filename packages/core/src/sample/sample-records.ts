@@ -3,8 +3,9 @@ import type { Job } from '../model/catalog';
 import type { DefaultInterruptionCode } from '../model/default-interruption-types';
 import { toInstant } from '../model/primitives';
 import type { AttendanceRecord, RecordType } from '../model/record';
+import { includesDate } from '../timesheet/date-range';
 import { HOUR_MINUTES, MINUTE_MS, toEpochMs } from '../timesheet/local-time';
-import type { CompanyContext } from '../use-cases/context';
+import { getNowInstant, type CompanyContext } from '../use-cases/context';
 import type { SampleStaff, StaffMember } from './sample-staff';
 
 const BREAK_MINUTES = 30;
@@ -111,11 +112,11 @@ export function buildSampleRecords(
   history: SampleHistory,
   absences: Absence[],
 ): AttendanceRecord[] {
-  const now = toInstant(context.clock.getNowMs());
+  const now = getNowInstant(context);
   return history.workdays.flatMap(date => {
     const dayStartMs = toEpochMs(date, '00:00', context.company.timezone);
     const absentIds = absences
-      .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
+      .filter(absence => includesDate(absence, date))
       .map(absence => absence.employeeId);
     return history.staff.members
       .filter(({ employee }) => !absentIds.includes(employee.id))

@@ -4,6 +4,7 @@ import { createInMemoryDatabase } from '../repositories/in-memory/database';
 import { toEpochMs } from '../timesheet/local-time';
 import { createCompany } from '../use-cases/company/create-company';
 import { loadMonthSheets } from '../use-cases/months/month-sheets';
+import { saveClosedSheets } from '../use-cases/payroll/closed-sheets';
 import {
   buildAbsence,
   buildCentre,
@@ -86,13 +87,13 @@ export async function createTestCompany({
       return record;
     },
 
-    /** Stores the employee's month in `state` without a month event, and returns its sheet. */
+    /** Stores the employee's month in `state` without a month event. */
     addClosedMonth: async (employee, month, state = 'closed') => {
-      const [{ summary, days }] = await loadMonthSheets(adminContext, [employee], month);
-      return storeEntity(repositories.closedMonths.insert, {
-        summary: { ...summary, state },
-        days,
-      });
+      await saveClosedSheets(
+        adminContext,
+        await loadMonthSheets(adminContext, [employee], month),
+        state,
+      );
     },
 
     /** Adds an arrival and a departure at local `HH:mm` times. */

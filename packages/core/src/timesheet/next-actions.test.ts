@@ -1,4 +1,4 @@
-import { INTERRUPTION_TYPES } from '../testing/timesheet-builders';
+import { INTERRUPTION_TYPES, TIMEZONE } from '../testing/timesheet-builders';
 import {
   getNextActions,
   getOtherActions,
@@ -6,17 +6,14 @@ import {
   startsWork,
   type PunchAction,
 } from './next-actions';
-import type { PunchState } from './punch-state';
+import { getPunchState, type PunchState } from './punch-state';
 
-const OUT_STATE: PunchState = {
-  presence: 'out',
-  sinceMs: null,
-  interruptionTypeId: null,
-  jobId: null,
-  isShiftOpen: false,
-  isPastDeadline: false,
-  missing: null,
-};
+const OUT_STATE = getPunchState({
+  records: [],
+  timezone: TIMEZONE,
+  hasOvernightShifts: false,
+  nowMs: 0,
+});
 const IN_STATE: PunchState = { ...OUT_STATE, presence: 'in', isShiftOpen: true };
 const TYPES = INTERRUPTION_TYPES.map(type => ({
   ...type,

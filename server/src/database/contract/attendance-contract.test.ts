@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { recordSnapshotSchema } from '@tapsheet/core/model/edit-log';
+import { loadMonthSheets } from '@tapsheet/core/use-cases/months/month-sheets';
 import { describeContract } from '../../testing/describe-contract';
 
 const JUNE_FIRST = {
@@ -17,8 +18,9 @@ describeContract(createCompany => {
   async function createCompanyWithClosedMay() {
     const company = await createCompanyWithEmployee();
     await company.addShift(company.employeeId, '2026-05-04', '07:58', '16:00');
-    const sheet = await company.addClosedMonth(company.employee, '2026-05');
-    return { ...company, sheet };
+    const [openSheet] = await loadMonthSheets(company.adminContext, [company.employee], '2026-05');
+    await company.addClosedMonth(company.employee, '2026-05');
+    return { ...company, openSheet };
   }
 
   test('returns a record as it was inserted', async () => {
@@ -147,9 +149,11 @@ describeContract(createCompany => {
   });
 
   test('returns a closed month as it was stored', async () => {
-    const { repositories, sheet } = await createCompanyWithClosedMay();
+    const { repositories, openSheet } = await createCompanyWithClosedMay();
 
-    expect(await repositories.closedMonths.listSheets({ months: ['2026-05'] })).toEqual([sheet]);
+    expect(await repositories.closedMonths.listSheets({ months: ['2026-05'] })).toEqual([
+      { ...openSheet, summary: { ...openSheet.summary, state: 'closed' } },
+    ]);
   });
 
   test('removes a closed month', async () => {

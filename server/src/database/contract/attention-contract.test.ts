@@ -10,7 +10,7 @@ describeContract(createCompany => {
     const record = await addRecord({ employeeId: (await addEmployee()).id, ...fields });
     return {
       record,
-      records: await repositories.attentionReviews.listSuspiciousRecords(JUNE_RANGE),
+      records: await repositories.records.listSuspicious(JUNE_RANGE),
     };
   }
 

@@ -13,7 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "pendingExportId" uuid check ("pendingExportId" is null or state = 'closed'),
       figures json not null,
       days json not null,
-      "typeSnapshots" json,
+      "typeSnapshots" json not null,
       primary key ("companyId", month, "employeeId"),
       foreign key ("companyId", "employeeId") references employees
     );

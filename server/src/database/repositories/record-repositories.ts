@@ -1,3 +1,4 @@
+import { MAX_UPLOAD_DELAY_MS } from '@tapsheet/core/model/attention-review';
 import { toInstant } from '@tapsheet/core/model/primitives';
 import { attendanceRecordSchema } from '@tapsheet/core/model/record';
 import type {
@@ -17,9 +18,14 @@ import {
 import { findConflicts, listNearbyRecords } from './punch-queries';
 
 const RECORD_COLUMNS = attendanceRecordSchema.omit({ syncState: true }).keyof().options;
-export const RECORD_SELECTION = [...RECORD_COLUMNS, sql.lit('synced' as const).as('syncState')];
+const RECORD_SELECTION = [...RECORD_COLUMNS, sql.lit('synced' as const).as('syncState')];
 
-export function matchTimeRange(range: TimeRange | undefined): Expression<SqlBool> {
+const SUSPICIOUS_RECORD_CONDITION = sql<boolean>`not deleted and not "isConfirmed" and (
+  flags <> '{}'
+  or (source = 'mobile' and "receivedAt" - at > ${MAX_UPLOAD_DELAY_MS} * interval '1 millisecond')
+)`;
+
+function matchTimeRange(range: TimeRange | undefined): Expression<SqlBool> {
   return range
     ? sql`at >= ${toInstant(range.fromMs)} and at < ${toInstant(range.toMs)}`
     : sql`true`;
@@ -89,6 +95,15 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
     },
 
     listNear: (punches, marginMs) => listNearbyRecords(scope, punches, marginMs),
+    listSuspicious: range =>
+      db
+        .selectFrom('records')
+        .select(RECORD_SELECTION)
+        .where('companyId', '=', companyId)
+        .where(matchTimeRange(range))
+        .where(SUSPICIOUS_RECORD_CONDITION)
+        .execute(),
+
     findConflicts: query => findConflicts(scope, query),
 
     insert: records =>

@@ -1,22 +1,15 @@
 import { approvalRequestSchema } from '@tapsheet/core/model/approval-request';
-import { attentionReviewSchema, MAX_UPLOAD_DELAY_MS } from '@tapsheet/core/model/attention-review';
+import { attentionReviewSchema } from '@tapsheet/core/model/attention-review';
 import { balanceAdjustmentSchema } from '@tapsheet/core/model/balance-adjustment';
 import type {
   ApprovalRequestRepository,
   AttentionReviewRepository,
   BalanceAdjustmentRepository,
 } from '@tapsheet/core/repositories/supervision-repositories';
-import { sql } from 'kysely';
 import { insertRows, matchAnyOf, upsertRows, type CompanyScope } from '../queries';
-import { matchTimeRange, RECORD_SELECTION } from './record-repositories';
 
 const REVIEW_COLUMNS = attentionReviewSchema.keyof().options;
 const ADJUSTMENT_COLUMNS = balanceAdjustmentSchema.keyof().options;
-
-const SUSPICIOUS_RECORD_CONDITION = sql<boolean>`not deleted and not "isConfirmed" and (
-  flags <> '{}'
-  or (source = 'mobile' and "receivedAt" - at > ${MAX_UPLOAD_DELAY_MS} * interval '1 millisecond')
-)`;
 
 export function createApprovalRequestRepository(scope: CompanyScope): ApprovalRequestRepository {
   return {
@@ -60,14 +53,6 @@ export function createAttentionReviewRepository(scope: CompanyScope): AttentionR
         .where(matchAnyOf('itemKey', itemKeys))
         .execute();
     },
-    listSuspiciousRecords: range =>
-      scope.db
-        .selectFrom('records')
-        .select(RECORD_SELECTION)
-        .where('companyId', '=', scope.companyId)
-        .where(matchTimeRange(range))
-        .where(SUSPICIOUS_RECORD_CONDITION)
-        .execute(),
   };
 }
 

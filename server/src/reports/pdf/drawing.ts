@@ -33,7 +33,7 @@ export interface TextBox {
   width: number;
   centreY: number;
   size: number;
-  /** Text that is too wide shrinks to this size before it is cut. */
+  /** Text that is too wide shrinks to this size before it is truncated. */
   minSize?: number;
   weight?: keyof typeof FONT_PATH_BY_WEIGHT;
   color?: string;
@@ -44,7 +44,7 @@ function selectFont(pdf: Pdf, { weight = 'Regular', size }: Pick<TextBox, 'weigh
   return pdf.font(FONT_PATH_BY_WEIGHT[weight], size);
 }
 
-function cutToWidth(pdf: Pdf, text: string, width: number): string {
+function truncateToWidth(pdf: Pdf, text: string, width: number): string {
   const characters = [...text];
   let line = text;
   while (characters.length > 0 && pdf.widthOfString(line) > width) {
@@ -65,7 +65,7 @@ export function drawText(pdf: Pdf, text: string, box: TextBox): void {
   const fittingSize = Math.floor((10 * size * width) / pdf.widthOfString(fullLine)) / 10;
   const fontSize = Math.min(size, Math.max(minSize, fittingSize));
   pdf.fontSize(fontSize).fillColor(box.color ?? COLORS.text);
-  const line = cutToWidth(pdf, fullLine, width);
+  const line = truncateToWidth(pdf, fullLine, width);
   const freeWidth = width - pdf.widthOfString(line);
   const x = left + { left: 0, center: freeWidth / 2, right: freeWidth }[align];
   pdf.text(line, x, centreY + fontSize * BASELINE_OFFSET, {

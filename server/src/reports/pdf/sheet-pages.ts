@@ -113,8 +113,8 @@ function listDayRows({ days, summary, absenceSpans }: ReportEntry, format: Sheet
   const today = getLocalDate(format.scope.createdAtMs, format.scope.calendar.timezone);
   return days.map((day, index) => {
     const isoWeekday = getIsoWeekday(day.date);
-    const isSettled = summary.state !== 'open' || day.date < today;
-    const hasBalance = isSettled && (day.fundH > 0 || day.balanceH !== 0);
+    const isFinal = summary.state !== 'open' || day.date < today;
+    const hasBalance = isFinal && (day.fundH > 0 || day.balanceH !== 0);
     return {
       ...formatDay(day, absenceSpans, format),
       dayNumber: String(index + 1),

@@ -21,7 +21,10 @@ const BADGE_WIDTH = 156;
 const FULL_WIDTH = { left: CONTENT.left, width: CONTENT.width };
 const CAPTION = { size: 7.5, color: COLORS.secondaryText };
 
-function drawLetterhead(pdf: Pdf, { labels, monthName, companyName, footer }: SheetDocument): void {
+function drawHeaderAndFooter(
+  pdf: Pdf,
+  { labels, monthName, companyName, footer }: SheetDocument,
+): void {
   const title = { ...FULL_WIDTH, centreY: 42, size: 13, weight: 'Bold' } as const;
   drawText(pdf, labels.sheetTitle, { ...title, color: COLORS.accent });
   drawText(pdf, monthName, { ...title, align: 'right' });
@@ -111,13 +114,13 @@ export async function writePdf(document: SheetDocument): Promise<Uint8Array> {
   });
   const bytes = buffer(pdf);
   for (const page of pages) {
-    drawLetterhead(pdf.addPage(), document);
+    drawHeaderAndFooter(pdf.addPage(), document);
     drawPage(pdf, page, document);
     // Lets the stream drain, which frees the finished page.
     await setImmediate();
   }
   if (pages.length === 0) {
-    drawLetterhead(pdf.addPage(), document);
+    drawHeaderAndFooter(pdf.addPage(), document);
     drawText(pdf, labels.noEmployees, { ...FULL_WIDTH, centreY: 100, size: 11 });
   }
   pdf.end();

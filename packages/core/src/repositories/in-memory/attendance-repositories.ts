@@ -1,4 +1,5 @@
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
+import { isLateUpload } from '../../model/attention-review';
 import { toInstant } from '../../model/primitives';
 import type { AttendanceRecord } from '../../model/record';
 import { hasCommonDate } from '../../timesheet/date-range';
@@ -21,9 +22,9 @@ function matchTimeRange(range: TimeRange | undefined): (record: AttendanceRecord
   if (!range) {
     return () => true;
   }
-  const fromInstant = toInstant(range.fromMs);
-  const toInstantExclusive = toInstant(range.toMs);
-  return ({ at }) => fromInstant <= at && at < toInstantExclusive;
+  const startInstant = toInstant(range.fromMs);
+  const endInstant = toInstant(range.toMs);
+  return ({ at }) => startInstant <= at && at < endInstant;
 }
 
 export function createRecordRepository(getTable: TableProvider): RecordRepository {
@@ -64,6 +65,10 @@ export function createRecordRepository(getTable: TableProvider): RecordRepositor
       return new Map(Object.entries(mapValues(recordsByEmployeeId, toTimesheetRecords)));
     },
     listNear: async (punches, marginMs) => filterNearbyRecords(punches, marginMs),
+    listSuspicious: async range =>
+      filterRecords({ range })
+        .filter(record => record.flags.length > 0 || isLateUpload(record))
+        .filter(record => !record.deleted && !record.isConfirmed),
     findConflicts: async ({ ids, punches, marginMs, months }) => {
       const employeeIds = punches.map(punch => punch.employeeId);
       const closedMonths = createClosedMonthRepository(getTable);

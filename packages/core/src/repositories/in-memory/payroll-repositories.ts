@@ -1,3 +1,4 @@
+import type { MonthSummary } from '../../model/month';
 import type {
   ClosedMonthFilter,
   ClosedMonthRepository,
@@ -15,12 +16,9 @@ export function createClosedMonthRepository(getTable: TableProvider): ClosedMont
   const table = getTable('closedMonths');
 
   function filterRows({ months, employeeIds }: ClosedMonthFilter): ClosedMonthRow[] {
-    return table
-      .listRows()
-      .map(row => ({ row, month: row.summary.month, employeeId: row.summary.employeeId }))
-      .filter(matchAnyOf('month', months))
-      .filter(matchAnyOf('employeeId', employeeIds))
-      .map(({ row }) => row);
+    const matchMonth = matchAnyOf<MonthSummary, 'month'>('month', months);
+    const matchEmployee = matchAnyOf<MonthSummary, 'employeeId'>('employeeId', employeeIds);
+    return table.listRows().filter(({ summary }) => matchMonth(summary) && matchEmployee(summary));
   }
 
   function updateRow(
@@ -43,7 +41,7 @@ export function createClosedMonthRepository(getTable: TableProvider): ClosedMont
       for (const sheet of sheets) {
         table.putRow(getRowKey(sheet.summary.month, sheet.summary.employeeId), {
           ...sheet,
-          typeSnapshots: typeSnapshots ?? null,
+          typeSnapshots,
           pendingExportId: null,
         });
       }

@@ -1,5 +1,4 @@
-import { inRange, sortBy } from 'es-toolkit';
-import { isLateUpload } from '../../model/attention-review';
+import { sortBy } from 'es-toolkit';
 import { includesDate } from '../../timesheet/date-range';
 import type {
   ApprovalRequestRepository,
@@ -31,12 +30,6 @@ export function createAttentionReviewRepository(
     list: async range => table.listRows().filter(({ date }) => includesDate(range, date)),
     save: async reviews => reviews.forEach(review => table.putRow(review.itemKey, review)),
     remove: async itemKeys => itemKeys.forEach(itemKey => table.removeRow(itemKey)),
-    listSuspiciousRecords: async ({ fromMs, toMs }) =>
-      getTable('records')
-        .listRows()
-        .filter(record => record.flags.length > 0 || isLateUpload(record))
-        .filter(record => !record.deleted && !record.isConfirmed)
-        .filter(record => inRange(Date.parse(record.at), fromMs, toMs)),
   };
 }
 

@@ -21,9 +21,10 @@ import {
   type UseCaseContext,
 } from '../context';
 import { lockEmployee, requireEmployee } from '../employees/employee-lookups';
+import { requireOpenMonthsForEdit } from '../records/closed-months';
 import { requireCurrentVersion } from '../records/edit-version';
 import { applyRecordChanges, buildManualRecord } from '../records/record-changes';
-import { requireOpenMonthsForEdit, requireRecord } from '../records/record-edits';
+import { requireRecord } from '../records/record-edits';
 import { validateRecord } from '../records/record-validation';
 import { calculateEffect, loadEffectInputs, type Proposal } from './request-effects';
 

@@ -26,11 +26,11 @@ async function loadFindings(
   employees: Employee[],
   month: string,
 ): Promise<Map<string, Finding[]>> {
-  const { closedMonths, attentionReviews } = context.repositories;
-  const closedSummaries = await closedMonths.listSummaries({ months: [month] });
+  const { repositories } = context;
+  const closedSummaries = await repositories.closedMonths.listSummaries({ months: [month] });
   const openEmployees = await loadOpenEmployees(context, employees, month, closedSummaries);
   const { recordRange } = await loadMonthCalendar(context, month);
-  const records = await attentionReviews.listSuspiciousRecords(recordRange);
+  const records = await repositories.records.listSuspicious(recordRange);
   const recordsByEmployeeId = groupBy(records, record => record.employeeId);
   const today = getToday(context);
   const entries = await mapMonthInputs(context, openEmployees, month, input => {

@@ -6,13 +6,13 @@ import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-shee
 import type { CompanyContext } from '../context';
 import { loadOpenEmployees } from './month-members';
 
-const BATCH_LENGTH = 125;
+const EMPLOYEE_BATCH_SIZE = 125;
 /** Each running batch occupies a database connection. */
 const CONCURRENT_BATCH_COUNT = 3;
 
 type SharedInput = Pick<MonthInput, 'calendar' | 'interruptionTypes' | 'nowMs'>;
 
-// These loaders check no access and return wages. Their callers do both.
+// These loaders check no access, and their results include wages.
 
 export async function loadMonthCalendar(
   { company, repositories }: CompanyContext,
@@ -67,7 +67,7 @@ export async function mapMonthInputs<Result>(
     const inputs = await loadBatchInputs(context, batch, sharedInput);
     return inputs.map(input => mapInput(input));
   }, CONCURRENT_BATCH_COUNT);
-  const batchResults = chunk(employees, BATCH_LENGTH).map(batch => mapBatch(batch));
+  const batchResults = chunk(employees, EMPLOYEE_BATCH_SIZE).map(batch => mapBatch(batch));
   // A failed batch must not end the caller's transaction while other batches still use it.
   await Promise.allSettled(batchResults);
   return (await Promise.all(batchResults)).flat();

@@ -1,4 +1,4 @@
-import { countBy, pick } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import type {
   MonthActionResult,
   MonthCloseInput,
@@ -11,6 +11,7 @@ import { requireAdmin } from '../access';
 import { runWithCompanyLock } from '../company-lock';
 import type { UseCaseContext } from '../context';
 import { loadMonthSheets } from '../months/month-sheets';
+import { saveClosedSheets } from './closed-sheets';
 import { loadOpenMonthFindings } from './month-check';
 import { logMonthEvent } from './month-log';
 import { loadScopeMembers } from './month-scope';
@@ -46,19 +47,13 @@ export async function closeMonth(
   requireAdmin(context.caller);
   const { month } = scope;
   return runWithCompanyLock(context, async transaction => {
-    const { closedMonths, interruptionTypes } = transaction.repositories;
     const employees = await lockOpenEmployees(transaction, scope);
     const sheets = await loadMonthSheets(transaction, employees, month);
     if (!acceptWarnings) {
       requireNoFindings(month, await loadOpenMonthFindings(transaction, month, employees, sheets));
     }
     if (sheets.length > 0) {
-      const types = await interruptionTypes.list();
-      const typeSnapshots = types.map(type => pick(type, ['id', 'code', 'paid', 'countsAsWork']));
-      await closedMonths.insert(
-        sheets.map(({ summary, days }) => ({ summary: { ...summary, state: 'closed' }, days })),
-        typeSnapshots,
-      );
+      await saveClosedSheets(transaction, sheets, 'closed');
       await logMonthEvent(transaction, scope, 'close');
     }
     return { employeeCount: sheets.length };

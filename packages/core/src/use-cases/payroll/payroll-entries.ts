@@ -10,7 +10,7 @@ import type { PayrollEntry } from './business-system';
 
 /** The mapping is the current one, so that a wrong `flexiCode` can be fixed without reopening. */
 function listMappedTypes(sheet: ExportSheet, currentTypes: InterruptionType[]): MappedType[] {
-  const absenceTypes = (sheet.typeSnapshots ?? currentTypes).filter(type => !type.countsAsWork);
+  const absenceTypes = sheet.typeSnapshots.filter(type => !type.countsAsWork);
   return absenceTypes.flatMap(type => {
     const flexiCode = currentTypes.find(({ id, deleted }) => id === type.id && !deleted)?.flexiCode;
     // Flexi stores codes in upper case, and a period must equal the one that is read back.

@@ -3,9 +3,7 @@ import { requireFound } from '../../errors';
 import { recordSnapshotSchema } from '../../model/edit-log';
 import type { Employee } from '../../model/employee';
 import type { AttendanceRecord } from '../../model/record';
-import { PAIRING_MARGIN_MS } from '../../timesheet/closed-month-guard';
 import { getLocalMonth } from '../../timesheet/local-time';
-import { toTimesheetRecords } from '../../timesheet/timesheet-record';
 import { requireManager } from '../access';
 import {
   getNowInstant,
@@ -15,16 +13,12 @@ import {
 } from '../context';
 import { lockEmployee } from '../employees/employee-lookups';
 import { requireEditRights } from '../months/month-access';
-import { loadClosedMonths, requireOpenMonths } from './closed-months';
+import { requireOpenMonthsForEdit, type RecordEdit } from './closed-months';
 import { requireCurrentVersion } from './edit-version';
 import { applyRecordChanges, buildManualRecord } from './record-changes';
 import { validateRecord } from './record-validation';
 
-interface RecordWrite {
-  employee: Employee;
-  /** Null for a new record. */
-  before: AttendanceRecord | null;
-  after: AttendanceRecord;
+interface RecordWrite extends RecordEdit {
   reason: string;
 }
 
@@ -43,34 +37,6 @@ function requireRecordRights(
 ): void {
   const months = instants.map(at => getLocalMonth(Date.parse(at), context.company.timezone));
   requireEditRights(requireManager(context.caller), employee, months);
-}
-
-export async function requireOpenMonthsForEdit(
-  context: CompanyContext,
-  write: Omit<RecordWrite, 'reason'>,
-): Promise<void> {
-  const { employee, before, after } = write;
-  const changedInstantsMs = [before ?? after, after].map(record => Date.parse(record.at));
-  const monthsByEmployeeId = await loadClosedMonths(context, [employee.id], changedInstantsMs);
-  const closedMonths = monthsByEmployeeId[employee.id];
-  if (closedMonths === undefined) {
-    return;
-  }
-  const records = await context.repositories.records.list({
-    employeeIds: [employee.id],
-    range: {
-      fromMs: Math.min(...changedInstantsMs) - PAIRING_MARGIN_MS,
-      toMs: Math.max(...changedInstantsMs) + PAIRING_MARGIN_MS,
-    },
-  });
-  requireOpenMonths(closedMonths, {
-    recordsBefore: toTimesheetRecords(records),
-    recordsAfter: toTimesheetRecords([...records.filter(({ id }) => id !== after.id), after]),
-    changedInstantsMs,
-    timezone: context.company.timezone,
-    terms: employee.terms,
-    nowMs: context.clock.getNowMs(),
-  });
 }
 
 /** Every refusal precedes the first write, so an enclosing transaction can continue after one. */

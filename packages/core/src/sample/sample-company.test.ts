@@ -21,7 +21,7 @@ describe.each(['2026-06-17T13:10+02:00', '2027-01-01T00:30+01:00', '2026-10-25T2
     test('has one mocked position and one late upload', async () => {
       const { repositories } = await createSampleContext(now);
 
-      const records = await repositories.attentionReviews.listSuspiciousRecords({
+      const records = await repositories.records.listSuspicious({
         fromMs: 0,
         toMs: Date.parse(now),
       });

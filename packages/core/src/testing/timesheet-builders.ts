@@ -8,10 +8,10 @@ import type { EmploymentTerm } from '../model/employee';
 import type { MonthSheet, TimesheetDay } from '../model/month';
 import { toInstant } from '../model/primitives';
 import type { AttendanceRecord, RecordType } from '../model/record';
+import type { MonthInput } from '../timesheet/counted-days';
 import type { DayContext } from '../timesheet/day-projection';
 import { toEpochMs } from '../timesheet/local-time';
 import { buildMonthCalendar } from '../timesheet/month-calendar';
-import type { MonthInput } from '../timesheet/month-sheet';
 import { toTimesheetRecords, type CountableRecord } from '../timesheet/timesheet-record';
 import { buildTerm } from './entity-builders';
 

@@ -1,53 +1,14 @@
-import { groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
-import { TOIL_CODE, type InterruptionType } from '../model/catalog';
-import { getTermOnDate, type Employee } from '../model/employee';
-import type { DayFlag, DaySegment, MonthSheet, MonthSummary, TimesheetDay } from '../model/month';
-import {
-  calculateDayTotals,
-  getBalanceMinutes,
-  listAbsencesOnDate,
-  type AbsenceTime,
-  type CountableAbsence,
-  type DayTotals,
-} from './day-totals';
-import { getMonthCentreId, getScheduledMinutes } from './employment';
-import { listShortRestDates } from './labour-law';
+import { sumBy } from 'es-toolkit';
+import { TOIL_CODE } from '../model/catalog';
+import type { DaySegment, MonthSheet, MonthSummary, TimesheetDay } from '../model/month';
+import { countDays, type CountedDay, type MonthInput } from './counted-days';
+import type { AbsenceTime } from './day-totals';
+import { getMonthCentreId } from './employment';
 import { HOUR_MINUTES, toEpochMinute, toHours } from './local-time';
-import type { CalendarDay, MonthCalendar } from './month-calendar';
-import {
-  createPairingRules,
-  FLAG_BY_EXPIRED_PERIOD_KIND,
-  pairRecords,
-  type Pairing,
-} from './pairing';
 import { calculatePremiumMinutes } from './premium-time';
-import { indexTypesById } from './segment-types';
 import { getDurationMinutes } from './shift-segments';
-import type { TimesheetRecord } from './timesheet-record';
 
 const HUNDREDTHS_PER_CZK = 100;
-
-export interface MonthInput {
-  calendar: MonthCalendar;
-  employee: Pick<Employee, 'id' | 'employedFrom' | 'employedUntil' | 'terms'>;
-  /** Must include inactive and deleted types, because records may refer to them. */
-  interruptionTypes: readonly InterruptionType[];
-  /** In any order. Records outside `calendar.recordRange` are ignored. */
-  records: readonly TimesheetRecord[];
-  absences: readonly CountableAbsence[];
-  nowMs: number;
-}
-
-interface CountedDay {
-  calendarDay: CalendarDay;
-  totals: DayTotals;
-  scheduledMinutes: number;
-  fundMinutes: number;
-  balanceMinutes: number;
-  hourlyRate: number;
-  flags: DayFlag[];
-  hasShortRest: boolean;
-}
 
 /** Sums integer minutes before converting to hours. Items with a null key are omitted. */
 function sumHoursByKey<Item>(
@@ -65,6 +26,7 @@ function sumHoursByKey<Item>(
       minutesByKey.set(key, (minutesByKey.get(key) ?? 0) + getMinutes(item));
     }
   }
+  // Unlike an assignment, a computed key can be `__proto__`. `Object.fromEntries` is slower.
   let hoursByKey = {};
   for (const [key, minutes] of minutesByKey) {
     hoursByKey = { ...hoursByKey, [key]: toHours(minutes) };
@@ -78,56 +40,6 @@ function sumAbsenceHours(absenceTimes: readonly AbsenceTime[]): Record<string, n
     time => time.type.code,
     time => time.minutes,
   );
-}
-
-function groupFlagsByDate(pairing: Pairing<TimesheetRecord>): Record<string, DayFlag[]> {
-  const entries = [
-    ...pairing.periods
-      .filter(period => period.state === 'expired')
-      .map(({ date, kind }) => ({ date, flag: FLAG_BY_EXPIRED_PERIOD_KIND[kind] })),
-    ...pairing.unpairedRecords.map(({ date }) => ({ date, flag: 'unpairedRecord' as const })),
-  ];
-  return mapValues(
-    groupBy(entries, entry => entry.date),
-    group => uniq(group.map(entry => entry.flag)),
-  );
-}
-
-function countDays(input: MonthInput): CountedDay[] {
-  const { calendar, employee, nowMs } = input;
-  const { timezone, recordRange, paddedDays } = calendar;
-  const pairing = pairRecords(
-    input.records.filter(({ atMs }) => recordRange.fromMs <= atMs && atMs < recordRange.toMs),
-    createPairingRules({ timezone, terms: employee.terms, nowMs }, paddedDays),
-  );
-  const periodsByDate = groupBy(pairing.periods, period => period.date);
-  const flagsByDate = groupFlagsByDate(pairing);
-  const shortRestDates = listShortRestDates(pairing.periods);
-  const typesById = indexTypesById(input.interruptionTypes);
-
-  return calendar.days.map(calendarDay => {
-    const { date } = calendarDay;
-    const term = getTermOnDate(employee.terms, date);
-    const scheduledMinutes = getScheduledMinutes(employee, term, calendarDay);
-    const fundMinutes = calendarDay.isHoliday ? 0 : scheduledMinutes;
-    const totals = calculateDayTotals({
-      periods: periodsByDate[date] ?? [],
-      absences: listAbsencesOnDate(input.absences, date),
-      fundMinutes,
-      hasAutomaticBreak: term.hasAutomaticBreak,
-      typesById,
-    });
-    return {
-      calendarDay,
-      totals,
-      scheduledMinutes,
-      fundMinutes,
-      balanceMinutes: getBalanceMinutes(totals, fundMinutes),
-      hourlyRate: term.hourlyRate,
-      flags: flagsByDate[date] ?? [],
-      hasShortRest: shortRestDates.includes(date),
-    };
-  });
 }
 
 /** Sums integer products of minutes and hundredths of CZK, and rounds half up once. */

@@ -7,8 +7,9 @@ import {
   INTERRUPTION_TYPES,
   parseLocalMs,
 } from '../../testing/timesheet-builders';
+import type { MonthInput } from '../counted-days';
 import { HOUR_MS } from '../local-time';
-import { calculateMonthSheet, type MonthInput } from '../month-sheet';
+import { calculateMonthSheet } from '../month-sheet';
 import type { TimesheetRecord } from '../timesheet-record';
 
 export const SEED = 20261025;

@@ -3,8 +3,9 @@ import type { CorrectionChange, RequestedChange, RequestEffect } from '../../api
 import type { Employee } from '../../model/employee';
 import type { TimesheetDay } from '../../model/month';
 import type { AttendanceRecord } from '../../model/record';
+import type { MonthInput } from '../../timesheet/counted-days';
 import { DAY_MS, getLocalMonth, toHours, toMinutes } from '../../timesheet/local-time';
-import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
+import { calculateMonthSheet } from '../../timesheet/month-sheet';
 import { toTimesheetRecords } from '../../timesheet/timesheet-record';
 import { listAbsenceMonths } from '../absences/absence-changes';
 import type { CompanyContext } from '../context';

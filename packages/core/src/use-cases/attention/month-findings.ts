@@ -2,8 +2,9 @@ import { pick } from 'es-toolkit';
 import type { AttentionItem, AttentionKind } from '../../api/attention';
 import { isLateUpload } from '../../model/attention-review';
 import type { AttendanceRecord } from '../../model/record';
+import type { MonthInput } from '../../timesheet/counted-days';
 import { getLocalDate, getMonthOfDate } from '../../timesheet/local-time';
-import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
+import { calculateMonthSheet } from '../../timesheet/month-sheet';
 import { createPairingRules, pairRecords, type Period } from '../../timesheet/pairing';
 import { listDayFindings } from './findings';
 

@@ -1,8 +1,9 @@
 import { chunk, groupBy, limitAsync } from 'es-toolkit';
 import type { Employee } from '../../model/employee';
 import type { MonthSheet } from '../../model/month';
+import type { MonthInput } from '../../timesheet/counted-days';
 import { buildMonthCalendar, type MonthCalendar } from '../../timesheet/month-calendar';
-import { calculateMonthSheet, type MonthInput } from '../../timesheet/month-sheet';
+import { calculateMonthSheet } from '../../timesheet/month-sheet';
 import type { CompanyContext } from '../context';
 import { loadOpenEmployees } from './month-members';
 

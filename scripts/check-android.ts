@@ -4,6 +4,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } fr
 import path from 'node:path';
 import { z } from 'zod';
 import packageJson from '../package.json';
+import { buildReleaseBundle, runPackageScript } from './android-bundle';
 
 const OUTPUT_DIRECTORY = 'build/android';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/index.android.bundle`;
@@ -16,13 +17,6 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-
-function runPackageScript(scriptPath: string, args: string[]): string {
-  return execFileSync(process.execPath, [`node_modules/${scriptPath}`, ...args], {
-    encoding: 'utf8',
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-  });
-}
 
 function assertEmpty(description: string, names: string[]): void {
   if (names.length > 0) {
@@ -41,11 +35,9 @@ function formatFileSize(filePath: string): string {
 }
 
 function buildBundle(): void {
-  runPackageScript('expo/bin/cli', [
-    'export:embed',
-    ...['--platform', 'android', '--dev', 'false', '--minify', 'false'],
-    ...['--entry-file', path.resolve('index.js'), '--assets-dest', `${OUTPUT_DIRECTORY}/res`],
-    ...['--bundle-output', BUNDLE_PATH, '--sourcemap-output', SOURCE_MAP_PATH],
+  buildReleaseBundle('index.js', BUNDLE_PATH, [
+    ...['--assets-dest', `${OUTPUT_DIRECTORY}/res`],
+    ...['--sourcemap-output', SOURCE_MAP_PATH],
   ]);
   console.log(`Release bundle: ${formatFileSize(BUNDLE_PATH)}`);
 }

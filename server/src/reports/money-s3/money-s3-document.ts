@@ -6,8 +6,8 @@ import type {
   ReportScope,
 } from '@tapsheet/core/use-cases/reports/month-report';
 import { countBy } from 'es-toolkit';
+import XmlBuilder from 'fast-xml-builder';
 import { buildAttendanceElements } from './attendance-elements';
-import { formatElements } from './xml-elements';
 
 const PERSONAL_NO_LENGTH = 5;
 
@@ -56,7 +56,7 @@ export function buildMoneyS3Document({ scope, items }: MonthReport<PayrollEmploy
     OsobniCislo: padPersonalNo(employee),
     ...employee.attendanceElements,
   }));
-  const rootElement = formatElements({
+  const rootElement = new XmlBuilder({ format: true }).build({
     MoneyData: {
       Obdobi: { Mesic: month, Rok: year },
       SeznamZamestnancu: { Zamestnanec: employeeElements },

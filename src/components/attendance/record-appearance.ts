@@ -3,7 +3,7 @@ import {
   DEFAULT_INTERRUPTION_TYPES,
   type DefaultInterruptionCode,
 } from '@tapsheet/core/model/default-interruption-types';
-import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import { toMinutes } from '@tapsheet/core/timesheet/local-time';
 import type { PunchAction } from '@tapsheet/core/timesheet/next-actions';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
@@ -101,7 +101,7 @@ export function describeRecord(
 }
 
 export function getBalanceTone(balanceH: number): Tone {
-  const minutes = Math.round(balanceH * HOUR_MINUTES);
+  const minutes = toMinutes(balanceH);
   if (minutes === 0) {
     return 'neutral';
   }

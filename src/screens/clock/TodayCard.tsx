@@ -1,4 +1,4 @@
-import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import { toHours } from '@tapsheet/core/timesheet/local-time';
 import { getDurationMinutes } from '@tapsheet/core/timesheet/shift-segments';
 import type { TodayFigures } from '@tapsheet/core/timesheet/today';
 import type { ReactElement } from 'react';
@@ -43,7 +43,7 @@ export function TodayCard({
   const status = describePunchState(t, formatters, state, useCachedCatalogs().interruptionTypes);
 
   function getProgressText(): string {
-    const balanceH = today.balanceMinutes / HOUR_MINUTES;
+    const balanceH = toHours(today.balanceMinutes);
     if (today.fundMinutes === 0) {
       return t('clock.noFund');
     }
@@ -59,10 +59,10 @@ export function TodayCard({
     <Card style={styles.card}>
       <View style={styles.row}>
         <View accessible style={styles.hours}>
-          <Text variant="display">{formatDuration(today.workedMinutes / HOUR_MINUTES)}</Text>
+          <Text variant="display">{formatDuration(toHours(today.workedMinutes))}</Text>
           {today.fundMinutes > 0 && (
             <Text tone="neutral">
-              {t('clock.ofFund', { fund: formatDuration(today.fundMinutes / HOUR_MINUTES) })}
+              {t('clock.ofFund', { fund: formatDuration(toHours(today.fundMinutes)) })}
             </Text>
           )}
         </View>

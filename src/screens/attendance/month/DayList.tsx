@@ -1,7 +1,12 @@
 import type { DayView } from '@tapsheet/core/api/months';
 import type { DateRange } from '@tapsheet/core/timesheet/date-range';
 import { isEmployedInMonth } from '@tapsheet/core/timesheet/employment';
-import { getIsoWeekday, getMonthOfDate, listDates } from '@tapsheet/core/timesheet/local-time';
+import {
+  getIsoWeekday,
+  getMonthOfDate,
+  isWeekend,
+  listDates,
+} from '@tapsheet/core/timesheet/local-time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +22,6 @@ import { DayCard } from './DayCard';
 import { useMonthContext } from './month-context';
 import { findRunningDay, type RunningDay } from './month-figures';
 
-const SATURDAY = 6;
-
 interface DayListProps {
   /** The day that starts expanded. */
   focusedDate: string | undefined;
@@ -28,10 +31,10 @@ interface DayListProps {
 function DaysOffLabel({ startDate, endDate }: DateRange): ReactElement {
   const { t } = useTranslation();
   const dates = useFormatters().formatDateRange(startDate, endDate);
-  const isWeekend = listDates(startDate, endDate).every(date => getIsoWeekday(date) >= SATURDAY);
+  const isWeekendOnly = listDates(startDate, endDate).map(getIsoWeekday).every(isWeekend);
   return (
     <Text variant="caption" tone="neutral" align="center">
-      {t(isWeekend ? 'attendance.day.weekend' : 'attendance.day.daysOff', { dates })}
+      {t(isWeekendOnly ? 'attendance.day.weekend' : 'attendance.day.daysOff', { dates })}
     </Text>
   );
 }

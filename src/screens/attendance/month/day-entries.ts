@@ -1,6 +1,7 @@
 import type { DayView, MonthView } from '@tapsheet/core/api/months';
 import type { Absence } from '@tapsheet/core/model/absence';
 import { isEmployedOnDate } from '@tapsheet/core/model/employee';
+import { includesDate } from '@tapsheet/core/timesheet/date-range';
 
 type DayEntry =
   | { kind: 'day'; day: DayView }
@@ -9,7 +10,7 @@ type DayEntry =
 
 /** An absence is listed on its working days, or on its first day when it has none or is deleted. */
 function listAbsenceDates(view: MonthView, absence: Absence): string[] {
-  const days = view.days.filter(({ date }) => absence.startDate <= date && date <= absence.endDate);
+  const days = view.days.filter(day => includesDate(absence, day.date));
   const workdays = days.filter(day => day.fundH > 0);
   const listedDays = absence.deleted || workdays.length === 0 ? days.slice(0, 1) : workdays;
   return listedDays.map(day => day.date);

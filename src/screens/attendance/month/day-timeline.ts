@@ -1,7 +1,12 @@
 import type { DayView, MonthView } from '@tapsheet/core/api/months';
 import type { DaySegment } from '@tapsheet/core/model/month';
 import { listAbsencesOnDate } from '@tapsheet/core/timesheet/day-totals';
-import { HOUR_MINUTES, toEpochMinute, toEpochMs } from '@tapsheet/core/timesheet/local-time';
+import {
+  HOUR_MINUTES,
+  toEpochMinute,
+  toEpochMs,
+  toMinutes,
+} from '@tapsheet/core/timesheet/local-time';
 import { indexTypesById, isWorkSegment } from '@tapsheet/core/timesheet/segment-types';
 import { getDurationMinutes } from '@tapsheet/core/timesheet/shift-segments';
 import { sumBy, uniq } from 'es-toolkit';
@@ -37,7 +42,7 @@ function getAbsenceMinutes(view: MonthView, day: DayView, typeId: string): numbe
   const punchedSegments = day.segments.filter(segment =>
     type?.countsAsWork ? isWorkSegment(segment, typesById) : segment.interruptionTypeId === typeId,
   );
-  return Math.round(totalH * HOUR_MINUTES) - sumBy(punchedSegments, getDurationMinutes);
+  return toMinutes(totalH) - sumBy(punchedSegments, getDurationMinutes);
 }
 
 /** Draws `segments`, then the day's absences, and marks the uncounted records of a flagged day. */

@@ -1,11 +1,7 @@
 import type { MonthView, SummaryView } from '@tapsheet/core/api/months';
 import type { DaySegment } from '@tapsheet/core/model/month';
 import { proposeDayFixes, type DayFix } from '@tapsheet/core/timesheet/day-fixes';
-import {
-  getMonthDateRange,
-  getMonthOfDate,
-  HOUR_MINUTES,
-} from '@tapsheet/core/timesheet/local-time';
+import { getMonthDateRange, getMonthOfDate, toHours } from '@tapsheet/core/timesheet/local-time';
 import { createPairingRules, pairRecords } from '@tapsheet/core/timesheet/pairing';
 import { toTimesheetRecords } from '@tapsheet/core/timesheet/timesheet-record';
 import { calculateToday } from '@tapsheet/core/timesheet/today';
@@ -38,7 +34,7 @@ export function findRunningDay(view: MonthView, nowMs: number): RunningDay | und
   }
   const { date, workedMinutes, segments } = calculateToday({ ...input, records, nowMs });
   const { startMinute } = segments[0] ?? period;
-  return { date, startMinute, workedH: workedMinutes / HOUR_MINUTES, segments };
+  return { date, startMinute, workedH: toHours(workedMinutes), segments };
 }
 
 export function listDayFixes(view: MonthView, date: string, nowMs: number): DayFix[] {

@@ -3,6 +3,7 @@ import {
   type AttentionItem,
   type AttentionList,
 } from '@tapsheet/core/api/attention';
+import { includesDate } from '@tapsheet/core/timesheet/date-range';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ function useOpenRequestPredicate(): (item: AttentionItem) => boolean {
     (requestList?.items ?? [])
       .filter(request => request.employeeId === employeeId)
       .map(request => getRequestDates(request, timezone))
-      .some(({ startDate, endDate }) => startDate <= date && date <= endDate);
+      .some(range => includesDate(range, date));
 }
 
 interface AttentionGridProps {

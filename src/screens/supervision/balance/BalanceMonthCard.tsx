@@ -1,5 +1,5 @@
 import type { BalanceMonth } from '@tapsheet/core/api/balances';
-import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import { toHours } from '@tapsheet/core/timesheet/local-time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,7 +58,7 @@ export function BalanceMonthCard({ balanceMonth }: { balanceMonth: BalanceMonth 
           key={id}
           label={reason}
           caption={`${userName} · ${formatDateTime(at)}`}
-          hours={minutes / HOUR_MINUTES}
+          hours={toHours(minutes)}
         />
       ))}
       <BalanceLine isTotal label={t('supervision.balance.carried')} hours={carriedH} />

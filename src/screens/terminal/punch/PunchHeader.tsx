@@ -1,4 +1,4 @@
-import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import { toHours } from '@tapsheet/core/timesheet/local-time';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +43,7 @@ export function PunchHeader({
             {t('common.today')}
           </TerminalText>
           <TerminalText variant="heading" align="right">
-            {formatters.formatDuration(today.workedMinutes / HOUR_MINUTES)}
+            {formatters.formatDuration(toHours(today.workedMinutes))}
           </TerminalText>
         </View>
       )}

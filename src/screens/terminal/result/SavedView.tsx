@@ -1,4 +1,4 @@
-import { HOUR_MINUTES } from '@tapsheet/core/timesheet/local-time';
+import { toHours } from '@tapsheet/core/timesheet/local-time';
 import type { TodayFigures } from '@tapsheet/core/timesheet/today';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -36,12 +36,12 @@ function TodayFiguresCard({ today }: { today: TodayFigures }): ReactElement {
   const colors = useColors();
   const { formatDuration, formatBalance, formatTime } = useFormatters();
   const { scaleSize } = useTerminalLayout();
-  const balanceH = today.balanceMinutes / HOUR_MINUTES;
+  const balanceH = toHours(today.balanceMinutes);
   return (
     <Card style={[styles.figures, { maxWidth: scaleSize(500) }]}>
       <Figure
         label={t('terminal.punch.workedToday')}
-        value={formatDuration(today.workedMinutes / HOUR_MINUTES)}
+        value={formatDuration(toHours(today.workedMinutes))}
       />
       <View style={[styles.divider, { backgroundColor: colors.border }]} />
       {balanceH < 0 && today.fundCompleteAtMs !== null ? (

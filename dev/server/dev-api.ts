@@ -19,7 +19,7 @@ const DEV_CONFIG = {
 
 const FORCED_REFUSAL_TEXT = 'Mzdové období je uzamčeno.';
 
-export interface DevApiOptions {
+interface DevApiOptions {
   /** 0 picks a free port. */
   port: number;
   /** Omit for the in-memory server. */

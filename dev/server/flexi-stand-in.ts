@@ -24,7 +24,7 @@ interface FlexiRoute {
   Body: { winstrom: Record<string, unknown> };
 }
 
-export interface FlexiStandInOptions {
+interface FlexiStandInOptions {
   /** Returns the text with which to refuse a written row. */
   findRefusal?: (evidence: Evidence, row: StoredRow) => string | undefined;
   /** Runs before each request, which it may delay or answer. */

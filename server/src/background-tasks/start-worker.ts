@@ -32,7 +32,7 @@ interface WorkerOptions {
   log: FastifyBaseLogger;
 }
 
-export interface Worker extends Pick<ExportQueue, 'enqueueExport'> {
+interface Worker extends Pick<ExportQueue, 'enqueueExport'> {
   /** Aborts a running export, which the next process resumes, and waits for running jobs. */
   stopWorker(): Promise<void>;
 }

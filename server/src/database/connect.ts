@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import { createPool } from './pool';
 import { openPostgresDatabase } from './postgres-database';
 
-export interface DatabaseConnection {
+interface DatabaseConnection {
   database: Database;
   /** The caller ends the pool. */
   pool: Pool;

@@ -16,7 +16,7 @@ interface CompanyQueue {
   transactionCount: number;
 }
 
-export type RecordWriter = (context: UseCaseContext, inputs: unknown[]) => Promise<RecordResults>;
+type RecordWriter = (context: UseCaseContext, inputs: unknown[]) => Promise<RecordResults>;
 
 /** Removes requests from the front of the queue until they fill a batch. */
 function takeGroup({ requests }: CompanyQueue): QueuedRequest[] {

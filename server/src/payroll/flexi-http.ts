@@ -27,7 +27,7 @@ export interface FlexiSettings {
 
 export type FlexiRow = { id: string } & Record<string, string>;
 
-export interface FlexiQuery<Row> {
+interface FlexiQuery<Row> {
   evidence: string;
   filter?: string;
   parameters: Record<string, string>;

@@ -11,7 +11,7 @@ export interface PersonFields {
   pracPom: string;
 }
 
-export type PersonMatcher = (personalNo: string) => PersonFields | { exportError: string };
+type PersonMatcher = (personalNo: string) => PersonFields | { exportError: string };
 
 const personSchema = z.object({ id: z.string(), osbCis: z.string() });
 

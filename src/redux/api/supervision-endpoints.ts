@@ -4,8 +4,9 @@ import type {
   RequestInput,
   RequestQuery,
 } from '@tapsheet/core/api/approvals';
-import type { AttentionQuery, AttentionReviewInput } from '@tapsheet/core/api/attention';
+import type { AttentionReviewInput } from '@tapsheet/core/api/attention';
 import type { BalanceAdjustmentInput } from '@tapsheet/core/api/balances';
+import type { MonthQuery } from '@tapsheet/core/api/months';
 import { baseApi, callApi } from './base-api';
 
 export const {
@@ -58,7 +59,7 @@ export const {
       invalidatesTags: ['Request'],
     }),
     listAttentionItems: build.query({
-      queryFn: callApi((api, query: AttentionQuery) => api.listAttentionItems(query)),
+      queryFn: callApi((api, query: MonthQuery) => api.listAttentionItems(query)),
       providesTags: ['Attendance', 'Attention'],
     }),
     reviewAttentionItems: build.mutation({

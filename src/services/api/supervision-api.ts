@@ -9,11 +9,11 @@ import type {
 import type {
   AttentionItem,
   AttentionList,
-  AttentionQuery,
   AttentionReviewInput,
 } from '@tapsheet/core/api/attention';
 import type { BalanceAdjustmentInput, CarriedBalance } from '@tapsheet/core/api/balances';
 import type { ItemList } from '@tapsheet/core/api/common';
+import type { MonthQuery } from '@tapsheet/core/api/months';
 import type { PresenceItem } from '@tapsheet/core/api/presence';
 import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
 import type { BalanceAdjustment } from '@tapsheet/core/model/balance-adjustment';
@@ -28,7 +28,7 @@ export interface SupervisionApi {
   approveRequest(id: string): Promise<ApprovalRequest>;
   rejectRequest(id: string, input: RejectionInput): Promise<ApprovalRequest>;
   cancelRequest(id: string): Promise<ApprovalRequest>;
-  listAttentionItems(query: AttentionQuery): Promise<AttentionList>;
+  listAttentionItems(query: MonthQuery): Promise<AttentionList>;
   reviewAttentionItems(input: AttentionReviewInput): Promise<ItemList<AttentionItem>>;
   getCarriedBalance(employeeId: string): Promise<CarriedBalance>;
   adjustBalance(employeeId: string, input: BalanceAdjustmentInput): Promise<BalanceAdjustment>;

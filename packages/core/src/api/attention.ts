@@ -34,9 +34,6 @@ export const attentionItemSchema = z.object({
 });
 export type AttentionItem = z.infer<typeof attentionItemSchema>;
 
-export const attentionQuerySchema = z.object({ month: monthSchema, centre: idSchema.optional() });
-export type AttentionQuery = z.infer<typeof attentionQuerySchema>;
-
 export const attentionListSchema = z.object({
   /** At most `MAX_ATTENTION_ITEMS` open items, followed by at most as many reviewed ones. */
   items: z.array(attentionItemSchema),

@@ -34,7 +34,7 @@ const monthDayFindingSchema = employeeFindingSchema.extend({
 });
 export type MonthDayFinding = z.infer<typeof monthDayFindingSchema>;
 
-export const monthFindingSchema = z.discriminatedUnion('kind', [
+const monthFindingSchema = z.discriminatedUnion('kind', [
   monthDayFindingSchema,
   employeeFindingSchema.extend({
     kind: z.literal('rejectedRecord'),

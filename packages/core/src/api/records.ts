@@ -31,7 +31,7 @@ export const punchInputSchema = attendanceRecordSchema
   });
 export type PunchInput = z.infer<typeof punchInputSchema>;
 
-export const recordResultSchema = z.object({
+const recordResultSchema = z.object({
   /** The id as it was sent; null when it was not a string. */
   id: z.string().nullable(),
   status: z.enum(['stored', 'duplicate', 'rejected']),

@@ -4,7 +4,7 @@ import { dateSchema, idSchema, nameSchema } from './primitives';
 
 export const DEFAULT_RETENTION_DAYS = 90;
 
-export const timezoneSchema = z.string().refine(name => moment.tz.zone(name) !== null, {
+const timezoneSchema = z.string().refine(name => moment.tz.zone(name) !== null, {
   error: issue => `must be an IANA timezone, received ${JSON.stringify(issue.input)}`,
 });
 

@@ -7,11 +7,11 @@ export const dayFlagSchema = z.enum(['missingDeparture', 'unpairedRecord', 'open
 export type DayFlag = z.infer<typeof dayFlagSchema>;
 
 /** Labour-law warnings. They never change the hours. */
-export const dayWarningSchema = z.enum(['missingBreak', 'shiftTooLong', 'restTooShort']);
+const dayWarningSchema = z.enum(['missingBreak', 'shiftTooLong', 'restTooShort']);
 export type DayWarning = z.infer<typeof dayWarningSchema>;
 
 /** A counted span of punched time, in minutes since the Unix epoch. */
-export const daySegmentSchema = z.object({
+const daySegmentSchema = z.object({
   startMinute: z.int(),
   endMinute: z.int(),
   /** Null for ordinary work. */

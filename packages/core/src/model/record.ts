@@ -13,7 +13,7 @@ export type RecordType = z.infer<typeof recordTypeSchema>;
 export const recordFlagSchema = z.enum(['missingPhoto', 'mockedPosition', 'unverifiedTime']);
 export type RecordFlag = z.infer<typeof recordFlagSchema>;
 
-export const syncStateSchema = z.enum(['pending', 'synced', 'failed']);
+const syncStateSchema = z.enum(['pending', 'synced', 'failed']);
 export type SyncState = z.infer<typeof syncStateSchema>;
 
 export const attendanceRecordSchema = z.object({

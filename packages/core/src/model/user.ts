@@ -7,7 +7,7 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
-export const roleSchema = z.enum(['admin', 'supervisor', 'employee']);
+const roleSchema = z.enum(['admin', 'supervisor', 'employee']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const userSchema = z.object({

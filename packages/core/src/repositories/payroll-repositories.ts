@@ -15,7 +15,7 @@ export interface ExportSheet extends MonthSheet {
 }
 
 /** A closed month of one employee that the export `exportId` has yet to send. */
-export interface PendingExport {
+interface PendingExport {
   exportId: string;
   month: string;
   employeeId: string;

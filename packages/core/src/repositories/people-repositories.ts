@@ -4,7 +4,7 @@ import type { Session } from '../model/session';
 import type { User } from '../model/user';
 
 export const EMPLOYEE_NAME_FIELDS = ['id', 'name', 'personalNo', 'photoRef'] as const;
-export type EmployeeName = Pick<Employee, (typeof EMPLOYEE_NAME_FIELDS)[number]>;
+type EmployeeName = Pick<Employee, (typeof EMPLOYEE_NAME_FIELDS)[number]>;
 
 export interface EmployeeRepository {
   /** Includes archived employees. */

@@ -15,8 +15,7 @@ export interface AffectedMonthsInput extends PairingSettings {
   changedInstantsMs: readonly number[];
 }
 
-/** When this is false for every changed instant, `listAffectedMonths` reads no records. */
-export function isNearMonthBoundary(epochMs: number, timezone: string): boolean {
+function isNearMonthBoundary(epochMs: number, timezone: string): boolean {
   return (
     getLocalMonth(epochMs - PAIRING_MARGIN_MS, timezone) !==
     getLocalMonth(epochMs + PAIRING_MARGIN_MS, timezone)

@@ -53,7 +53,7 @@ export type DayFix = Proposal & { flag: DayFlag };
 type IdentifiedRecord = CountableRecord & { id: string };
 type FixRecord = LinkedRecord<IdentifiedRecord>;
 
-export interface DayFixInput extends DayContext {
+interface DayFixInput extends DayContext {
   date: string;
   /** The employee's records around `date`, in any order. Later ones limit a proposed absence. */
   records: readonly IdentifiedRecord[];

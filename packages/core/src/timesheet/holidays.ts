@@ -16,7 +16,7 @@ export type PublicHolidayKey =
   | 'christmasDay'
   | 'stStephen';
 
-export interface PublicHoliday {
+interface PublicHoliday {
   date: string;
   key: PublicHolidayKey;
 }

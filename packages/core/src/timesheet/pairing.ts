@@ -31,7 +31,7 @@ export interface Pairing<R> {
   unpairedRecords: { date: string; record: R }[];
 }
 
-export interface PairingRules {
+interface PairingRules {
   getDay: (epochMinute: number) => LocalDay;
   hasOvernightShifts: (date: string) => boolean;
   nowMs: number;

@@ -2,7 +2,7 @@ import { isWeekend } from './local-time';
 import type { CalendarDay } from './month-calendar';
 import type { MinuteSpan } from './shift-segments';
 
-export interface PremiumMinutes {
+interface PremiumMinutes {
   nightMinutes: number;
   weekendMinutes: number;
   publicHolidayMinutes: number;

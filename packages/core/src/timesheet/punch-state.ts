@@ -23,7 +23,7 @@ export interface PunchState {
   missing: { flag: 'missingDeparture' | 'openInterruption'; date: string } | null;
 }
 
-export interface PunchStateInput {
+interface PunchStateInput {
   records: readonly TimesheetRecord[];
   timezone: string;
   hasOvernightShifts: boolean;

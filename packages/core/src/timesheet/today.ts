@@ -6,7 +6,7 @@ import { closePeriod, createPairingRules, pairRecords, type Period } from './pai
 import { createWorkSegment } from './shift-segments';
 import type { TimesheetRecord } from './timesheet-record';
 
-export interface TodayInput extends DayContext {
+interface TodayInput extends DayContext {
   /** In any order. The last two days are enough. */
   records: readonly TimesheetRecord[];
 }

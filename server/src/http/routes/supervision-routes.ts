@@ -1,11 +1,11 @@
 import {
   attentionItemSchema,
   attentionListSchema,
-  attentionQuerySchema,
   attentionReviewInputSchema,
 } from '@tapsheet/core/api/attention';
 import { balanceAdjustmentInputSchema, carriedBalanceSchema } from '@tapsheet/core/api/balances';
 import { createListSchema, idParamsSchema } from '@tapsheet/core/api/common';
+import { monthQuerySchema } from '@tapsheet/core/api/months';
 import { presenceItemSchema } from '@tapsheet/core/api/presence';
 import { balanceAdjustmentSchema } from '@tapsheet/core/model/balance-adjustment';
 import {
@@ -28,7 +28,7 @@ export function registerSupervisionRoutes(app: HttpApp): void {
 
   app.get(
     '/attention-items',
-    { schema: { querystring: attentionQuerySchema, response: { 200: attentionListSchema } } },
+    { schema: { querystring: monthQuerySchema, response: { 200: attentionListSchema } } },
     ({ context, query }) => listAttentionItems(context, query),
   );
 

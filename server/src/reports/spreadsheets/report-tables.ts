@@ -26,7 +26,7 @@ const HOUR_FIELDS = [
 ] as const;
 
 export type ColumnType = 'code' | 'name' | 'integer' | 'hours' | 'money';
-export type TableValue = string | number | undefined;
+type TableValue = string | number | undefined;
 
 export interface ReportTable {
   title: string;

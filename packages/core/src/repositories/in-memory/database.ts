@@ -26,7 +26,7 @@ import {
 } from './supervision-repositories';
 import { createTableProvider, type CompanyRows, type RowWrite } from './tables';
 
-export interface InMemoryDatabaseOptions {
+interface InMemoryDatabaseOptions {
   /** The database reads and writes this map in place. */
   rowsByCompanyId?: Map<string, CompanyRows>;
   /** Called with the writes of each commit. If it throws, the transaction is rolled back. */

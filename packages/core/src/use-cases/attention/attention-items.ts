@@ -4,10 +4,10 @@ import {
   MAX_ATTENTION_ITEMS,
   type AttentionItem,
   type AttentionList,
-  type AttentionQuery,
   type AttentionReviewInput,
 } from '../../api/attention';
 import type { ItemList } from '../../api/common';
+import type { MonthQuery } from '../../api/months';
 import type { Employee } from '../../model/employee';
 import { sortBySurname } from '../../text';
 import { getMonthCentreId } from '../../timesheet/employment';
@@ -69,7 +69,7 @@ async function loadItems(
 /** Lists the findings in the caller's centres by kind, and within a kind the newest first. */
 export async function listAttentionItems(
   context: UseCaseContext,
-  { month, centre }: AttentionQuery,
+  { month, centre }: MonthQuery,
 ): Promise<AttentionList> {
   const user = requireManager(context.caller);
   const employees = (await context.repositories.employees.list()).filter(employee => {

@@ -4,7 +4,7 @@ import type { DayFlag, MonthSheet, TimesheetDay } from '../../model/month';
 export type DayFindingKind = DayFlag | 'emptyWorkday' | 'shiftTooLong';
 
 /** A condition of one employee's day that a supervisor should check. */
-export interface DayFinding {
+interface DayFinding {
   employeeId: string;
   date: string;
   kind: DayFindingKind;

@@ -15,7 +15,7 @@ export const newCompanySchema = z.object({
   adminEmail: emailSchema,
   adminPassword: passwordSchema,
 });
-export type NewCompany = z.infer<typeof newCompanySchema>;
+type NewCompany = z.infer<typeof newCompanySchema>;
 
 export function buildCompany(
   host: Host,

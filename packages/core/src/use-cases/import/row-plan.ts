@@ -15,14 +15,14 @@ import type { EmployeeIndex } from './employee-index';
 
 const UNDATED_FIELDS = ['name', 'employedFrom', 'employedUntil'] as const;
 
-export interface PlanningInput {
+interface PlanningInput {
   context: CompanyContext;
   today: string;
   employees: EmployeeIndex;
   centres: CentreResolver;
 }
 
-export type PlanError = Pick<RowError, 'code' | 'conflict'> & { field: ImportField };
+type PlanError = Pick<RowError, 'code' | 'conflict'> & { field: ImportField };
 
 export type RowPlan =
   | { status: 'refused'; planErrors: PlanError[] }

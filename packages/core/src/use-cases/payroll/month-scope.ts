@@ -7,7 +7,7 @@ import { requireCentre } from '../catalogs/centres';
 import type { CompanyContext } from '../context';
 import { loadOpenEmployees } from '../months/month-members';
 
-export interface ScopeMembers {
+interface ScopeMembers {
   /** Everyone in the scope, whether their month is open or closed. */
   employees: Employee[];
   openEmployees: Employee[];

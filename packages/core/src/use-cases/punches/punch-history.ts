@@ -10,7 +10,7 @@ import type { CompanyContext } from '../context';
 import { listReachableMonths, loadClosedMonths, requireOpenMonths } from '../records/closed-months';
 
 /** The stored records and closed months around a batch of punches. */
-export interface PunchHistory {
+interface PunchHistory {
   isDuplicate(punch: AttendanceRecord): boolean;
   /** Throws `monthClosed`. */
   requireOpenMonth(punch: AttendanceRecord, employee: Employee): void;

@@ -12,7 +12,7 @@ import { loadPunchHistory } from './punch-history';
 /** How far ahead of the server's clock a punch may be. */
 export const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
 
-export interface PunchValidator {
+interface PunchValidator {
   /** Replaces a `deviceId` that the caller may not claim. */
   attributePunch(item: PunchItem): AttendanceRecord;
   /**

@@ -18,7 +18,7 @@ import { findPunchConflicts } from './punch-history';
 import { loadPunchValidator } from './punch-validator';
 
 /** The records of one request. */
-export interface Submission {
+interface Submission {
   caller: Caller;
   inputs: unknown[];
 }

@@ -47,7 +47,7 @@ export async function startMetro(
   process.on('exit', stopMetro);
 
   const exitController = new AbortController();
-  child.on('exit', code => exitController.abort(new Error(`Metro exited with code ${code}`)));
+  child.on('exit', () => exitController.abort());
   await retry(() => fetch(`${url}/status`), {
     ...READINESS_RETRY_OPTIONS,
     signal: exitController.signal,

@@ -63,7 +63,13 @@ async function callAsEachCaller({ route, policy, buildRequest }) {
     const client = await fixture.createClient(caller);
     const response = await sendRequest(server.app, client, route, buildRequest(fixture));
     const status = getStatus(response);
-    callByCaller[caller] = { status, body: response.body, secrets: listSecrets(caller, fixture) };
+    const isJson = String(response.headers['content-type']).startsWith('application/json');
+    callByCaller[caller] = {
+      status,
+      isJson,
+      body: response.body,
+      secrets: listSecrets(caller, fixture),
+    };
     if (!isRead && status < 300 && caller !== 'otherCompanyAdmin') {
       fixture = undefined;
     }
@@ -95,9 +101,9 @@ describe.each(ROUTE_TABLE)('$route', row => {
   });
 
   test('answers with exactly the documented fields', () => {
-    const { produces, response } = schemaByRoute[row.route];
+    const { response } = schemaByRoute[row.route];
     const bodies = Object.values(callByCaller)
-      .filter(({ status, body }) => status === row.successStatus && body !== '' && !produces)
+      .filter(({ status, isJson }) => status === row.successStatus && isJson)
       .map(({ body }) => JSON.parse(body));
 
     expect(bodies.map(body => response[row.successStatus].parse(body))).toEqual(bodies);

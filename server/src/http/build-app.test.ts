@@ -1,9 +1,12 @@
 import { createTestServer } from '../testing/test-server';
 
-test('forbids caching a JSON response', async () => {
-  const { adminClient } = await createTestServer();
+test.each(['/employees', '/months/2026-05/report?format=money-s3'])(
+  'forbids caching the response to %s',
+  async url => {
+    const { adminClient } = await createTestServer();
 
-  const response = await adminClient.get('/employees');
+    const response = await adminClient.get(url);
 
-  expect(response).toMatchObject({ statusCode: 200, headers: { 'cache-control': 'no-store' } });
-});
+    expect(response).toMatchObject({ statusCode: 200, headers: { 'cache-control': 'no-store' } });
+  },
+);

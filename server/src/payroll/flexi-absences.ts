@@ -1,4 +1,5 @@
-import { addDays, getMonthDateRange, getMonthOfDate } from '@tapsheet/core/timesheet/local-time';
+import { hasCommonDate } from '@tapsheet/core/timesheet/date-range';
+import { addDays, getMonthDateRange } from '@tapsheet/core/timesheet/local-time';
 import { mergeAbsencePeriods } from '@tapsheet/core/use-cases/payroll/absence-periods';
 import type { AbsencePeriod, PayrollEntry } from '@tapsheet/core/use-cases/payroll/business-system';
 import { isEqual, partition } from 'es-toolkit';
@@ -58,8 +59,8 @@ function isRowOf(row: StoredAbsence, period: AbsencePeriod): boolean {
   return isEqual(toPeriod(row), period);
 }
 
-function isOutsideMonth({ startDate, endDate }: AbsencePeriod, month: string): boolean {
-  return getMonthOfDate(endDate) < month || getMonthOfDate(startDate) > month;
+function isOutsideMonth(period: AbsencePeriod, month: string): boolean {
+  return !hasCommonDate(period, getMonthDateRange(month));
 }
 
 function listPartsOutsideMonth(period: AbsencePeriod, month: string): AbsencePeriod[] {

@@ -3,6 +3,7 @@ import { BREAK_CODE } from '../model/catalog';
 import { isEmployedOnDate } from '../model/employee';
 import type { DayFlag } from '../model/month';
 import { toInstant } from '../model/primitives';
+import type { DateRange } from './date-range';
 import {
   buildDayInput,
   findCompletingDuration,
@@ -30,10 +31,8 @@ import {
 import { createWorkSegment, findDeparture } from './shift-segments';
 import { toLinkedRecords, type CountableRecord, type LinkedRecord } from './timesheet-record';
 
-interface ProposedAbsence {
+interface ProposedAbsence extends DateRange {
   interruptionTypeId: string;
-  startDate: string;
-  endDate: string;
 }
 
 type Proposal =

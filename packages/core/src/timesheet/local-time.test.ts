@@ -12,12 +12,12 @@ import {
   toEpochMs,
 } from './local-time';
 
-test('reads an instant in the given timezone', () => {
-  const epochMs = Date.parse('2026-06-30T22:05:59Z');
-
-  expect(getLocalDate(epochMs, TIMEZONE)).toBe('2026-07-01');
-  expect(getLocalMonth(epochMs, TIMEZONE)).toBe('2026-07');
-  expect(getLocalTime(epochMs, TIMEZONE)).toBe('00:05');
+test.each([
+  ['date', getLocalDate, '2026-07-01'],
+  ['month', getLocalMonth, '2026-07'],
+  ['time', getLocalTime, '00:05'],
+])('reads the %s of an instant in the given timezone', (_, getLocalValue, expectedValue) => {
+  expect(getLocalValue(Date.parse('2026-06-30T22:05:59Z'), TIMEZONE)).toBe(expectedValue);
 });
 
 test.each([

@@ -126,13 +126,12 @@ describe('POST /employees/import', () => {
   });
 });
 
-test('sends a month report as an attachment that is not cached', async () => {
+test('sends a month report as an attachment', async () => {
   const response = await server.adminClient.get('/months/2026-05/report?format=money-s3');
 
   expect(response.headers).toMatchObject({
     'content-type': 'application/xml; charset=utf-8',
     'content-disposition': 'attachment; filename="dochazka-2026-05.xml"',
-    'cache-control': 'no-store',
   });
 });
 

@@ -1,10 +1,9 @@
 import type { Job } from '../../model/catalog';
+import type { DateRange } from '../../timesheet/date-range';
 
-/** Consecutive calendar days of absence under one payroll code. Both dates are inclusive. */
-export interface AbsencePeriod {
+/** Consecutive calendar days of absence under one payroll code. */
+export interface AbsencePeriod extends DateRange {
   code: string;
-  startDate: string;
-  endDate: string;
   /** The hours of absence on `startDate`; null for the whole day. Later days are whole. */
   firstDayH: number | null;
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { translateError } from '../../i18n/translate-error';
 import { spacing } from '../../themes/tokens';
 import { EmptyState } from './EmptyState';
@@ -75,6 +76,7 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactElement {
   const isOnline = useIsOnline();
+  useRefetchOnFocus(query);
   const hasFailed = query.error !== undefined && !query.isFetching;
   if (query.currentData === undefined) {
     return hasFailed ? <QueryError query={query} /> : skeleton;

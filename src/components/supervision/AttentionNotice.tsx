@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useListAttentionItemsQuery } from '../../redux/api/supervision-endpoints';
 import type { MonthFilter } from '../attendance/MonthFilterBar';
 import { Notice } from '../feedback/Notice';
@@ -11,7 +12,9 @@ import { Notice } from '../feedback/Notice';
 export function AttentionNotice({ month, centreId }: MonthFilter): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { currentData } = useListAttentionItemsQuery({ month, centre: centreId ?? undefined });
+  const query = useListAttentionItemsQuery({ month, centre: centreId ?? undefined });
+  useRefetchOnFocus(query);
+  const { currentData } = query;
   if (!currentData?.items.length) {
     return null;
   }

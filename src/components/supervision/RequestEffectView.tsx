@@ -1,4 +1,5 @@
 import type { RequestedChange, RequestEffect } from '@tapsheet/core/api/approvals';
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -30,7 +31,7 @@ export function RequestEffectView({ kind, effect }: RequestEffectViewProps): Rea
       : [
           {
             label: t('common.figures.worked'),
-            value: `${formatDuration(before.workedH)} → ${formatDuration(after.workedH)}`,
+            value: uniq([before.workedH, after.workedH]).map(formatDuration).join(' → '),
           },
         ];
   const balanceStat = {

@@ -1,6 +1,6 @@
 import type { CompanyOverview } from '@tapsheet/core/api/company';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileButton } from '../../components/buttons/ProfileButton';
 import { Notice } from '../../components/feedback/Notice';
@@ -12,7 +12,6 @@ import { InboxButton } from '../../components/supervision/InboxButton';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useSession } from '../../hooks/useSession';
 import { translateError } from '../../i18n/translate-error';
-import type { ScreenProps } from '../../navigation/route-params';
 import { useGetCompanyOverviewQuery } from '../../redux/api/company-endpoints';
 import { PeopleMenu, SetupMenu } from './home/HomeMenus';
 import { HomeTiles } from './home/HomeTiles';
@@ -43,13 +42,11 @@ function HomeSections({ overview }: { overview: CompanyOverview | undefined }): 
   );
 }
 
-export function AdminHomeScreen({ navigation }: ScreenProps<'AdminHome'>): ReactElement {
+export function AdminHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { company } = useSession();
   const query = useGetCompanyOverviewQuery(undefined, useFocusedPolling());
   const { refetch, error } = query;
-
-  useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
 
   return (
     <Screen

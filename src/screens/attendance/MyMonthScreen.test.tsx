@@ -42,6 +42,17 @@ test('asks for the departure that completes the fund', async () => {
   ]);
 });
 
+test('shows a change from another device after a return from My requests', async () => {
+  await team.addPunch('06-12 07:00', 'arrival');
+  await openMyMonth();
+  await pressControl('My requests');
+  await team.addPunch('06-12 15:00', 'departure');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('07:00 – 15:00')).toBeOnTheScreen();
+});
+
 test('asks to delete a second arrival', async () => {
   await team.addShift(team.employee.id, '2026-06-12', '07:00', '15:00');
   const { id: recordId } = await team.addPunch('06-12 09:00', 'arrival');

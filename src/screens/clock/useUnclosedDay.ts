@@ -4,6 +4,7 @@ import { proposeDayFixes, type DayFix } from '@tapsheet/core/timesheet/day-fixes
 import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
 import { uniq } from 'es-toolkit';
 import { useNowMs } from '../../hooks/useNow';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useSession } from '../../hooks/useSession';
 import { useCachedCatalogs, useLocalRecords } from '../../hooks/useSync';
 import { useListRequestsQuery } from '../../redux/api/supervision-endpoints';
@@ -48,12 +49,13 @@ export function useUnclosedDay(employee: SyncEmployee): UnclosedDay | undefined 
     const [fix] = proposeDayFixes({ ...context, date });
     return fix && fix.flag !== 'unpairedRecord' ? [{ date, fix }] : [];
   });
-  const { data: requestList, isLoading } = useListRequestsQuery(
+  const requestsQuery = useListRequestsQuery(
     { employeeId: employee.id, state: 'open' },
     { skip: unclosedDays.length === 0 },
   );
+  useRefetchOnFocus(requestsQuery);
   const unreportedDays = unclosedDays.filter(
-    day => !requestList?.items.some(request => coversDay(request, day, timezone)),
+    day => !requestsQuery.data?.items.some(request => coversDay(request, day, timezone)),
   );
-  return isLoading ? undefined : unreportedDays.at(-1);
+  return requestsQuery.isLoading ? undefined : unreportedDays.at(-1);
 }

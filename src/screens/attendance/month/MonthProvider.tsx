@@ -3,6 +3,7 @@ import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
 import { previewDayChanges } from '@tapsheet/core/use-cases/months/month-previews';
 import { buildManualRecord } from '@tapsheet/core/use-cases/records/record-changes';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useListRequestsQuery } from '../../../redux/api/supervision-endpoints';
 import { MonthContext, type MonthContextValue } from './month-context';
@@ -26,7 +27,8 @@ export function MonthProvider({
   ...value
 }: PropsWithChildren<Omit<MonthContextValue, 'requestedDates'>>): ReactElement {
   const { clock } = useRuntime();
-  const { data } = useListRequestsQuery({ employeeId: value.view.employee.id, state: 'open' });
-  const requestedDates = listRequestedDates(value.view, data?.items ?? [], clock.getNowMs());
+  const query = useListRequestsQuery({ employeeId: value.view.employee.id, state: 'open' });
+  useRefetchOnFocus(query);
+  const requestedDates = listRequestedDates(value.view, query.data?.items ?? [], clock.getNowMs());
   return <MonthContext value={{ ...value, requestedDates }}>{children}</MonthContext>;
 }

@@ -21,7 +21,6 @@ export type StoreName =
   | 'demo'
   | 'demo-cache'
   | 'demo-queue'
-  | 'demo-sample'
   | 'demo-sent'
   | 'demo-settings';
 

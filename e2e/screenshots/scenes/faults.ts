@@ -95,13 +95,12 @@ export async function captureAttentionFaults(app) {
 }
 
 export async function capturePresenceFaults(app) {
-  const { t, page, signIn, getText } = app;
+  const { t, api, page, signIn, getText } = app;
   // The overview's summary card would otherwise cache the presence.
   await page.route('**/presence', route => route.fulfill({ status: 500 }));
-  const presenceResponse = page.waitForResponse('**/presence');
   await signIn(TEST_LOGINS.supervisor);
-  await presenceResponse;
   await getText(SAMPLE_NAMES.onHoliday).waitFor();
+  api.faultSwitch.fault = '500';
   await page.unrouteAll();
   await captureFaultStates(app, { presence: t('supervision.presence.title') });
 }

@@ -55,7 +55,9 @@ function Tile({ label, icon, figure, onPress }: TileProps): ReactElement {
           <View style={[styles.placeholder, { backgroundColor: colors.border }]} />
         )}
       </View>
-      <Text weight="medium">{label}</Text>
+      <Text weight="medium" style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -105,5 +107,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
+  label: { marginTop: 'auto' },
   placeholder: { width: '60%', height: 28, borderRadius: radius.small },
 });

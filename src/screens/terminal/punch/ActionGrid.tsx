@@ -19,7 +19,7 @@ interface ActionGridProps {
 /** The primary action stays in view; the others fill the remaining space and scroll beyond it. */
 export function ActionGrid({ primaryAction, actions, onSelect }: ActionGridProps): ReactElement {
   const { isLandscape, scaleSize } = useTerminalLayout();
-  const tabletColumnCount = primaryAction ? 3 : 4;
+  const tabletColumnCount = isLandscape && !primaryAction ? 4 : 3;
   const rows = chunk(actions, useIsTablet() ? tabletColumnCount : 2);
   const isCompact = rows.length > MAX_FULL_SIZE_ROW_COUNT;
   const gap = isCompact ? spacing.sm : scaleSize(spacing.lg);

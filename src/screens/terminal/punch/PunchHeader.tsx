@@ -13,6 +13,9 @@ import { spacing } from '../../../themes/tokens';
 import { TerminalText } from '../TerminalText';
 import { useTerminalLayout } from '../useTerminalLayout';
 
+/** A longer name does not fit two lines of a portrait window in the heading size. */
+const MAX_HEADING_NAME_LENGTH = 24;
+
 /** `children` is the camera preview, which on a phone replaces today's hours. */
 export function PunchHeader({
   attendance: { employee, state, today },
@@ -21,7 +24,8 @@ export function PunchHeader({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const isTablet = useIsTablet();
-  const { scaleSize } = useTerminalLayout();
+  const { isLandscape, scaleSize } = useTerminalLayout();
+  const isNameCompact = !isLandscape && employee.name.length > MAX_HEADING_NAME_LENGTH;
   const status = describePunchState(t, formatters, state, useCachedCatalogs().interruptionTypes);
   return (
     <View style={[styles.header, { gap: scaleSize(20) }]}>
@@ -32,7 +36,12 @@ export function PunchHeader({
         dotTone={status.tone}
       />
       <View style={styles.identity}>
-        <TerminalText role="heading" variant="heading" numberOfLines={2}>
+        <TerminalText
+          role="heading"
+          variant={isNameCompact ? 'compactLabel' : 'heading'}
+          weight="bold"
+          numberOfLines={2}
+        >
           {employee.name}
         </TerminalText>
         <Badge {...status} isLarge={isTablet} />

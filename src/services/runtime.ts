@@ -1,5 +1,6 @@
 import { createHttpApiClient, type ApiClient } from './api/api-client';
 import { createHttpClient } from './api/http-client';
+import { createReachabilityTracker } from './api/reachability-tracker';
 import { createTrustedClock, type TrustedClock } from './clock/trusted-clock';
 import { createDemoSandbox, type DemoSandbox } from './demo/demo-sandbox';
 import type { Services } from './services';
@@ -27,6 +28,7 @@ export function createRuntime(services: Services): Runtime {
   const tokenStore = createTokenStore(services.secureStorage);
   const demoSandbox = createDemoSandbox(services, clock);
   const reachabilityEvents = createEmitter<boolean>();
+  const trackReachability = createReachabilityTracker(reachabilityEvents.emit);
   const sessionExpiryEvents = createEmitter<string>();
 
   function createApiClient({ caller, serverUrl }: AppSession): ApiClient {
@@ -41,7 +43,7 @@ export function createRuntime(services: Services): Runtime {
         tokenStore,
         adapter: services.httpAdapter,
         files: services.files,
-        onReachabilityChange: reachabilityEvents.emit,
+        trackReachability,
         onSessionExpired: () => sessionExpiryEvents.emit(callerId),
       }),
     );

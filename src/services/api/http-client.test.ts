@@ -29,7 +29,8 @@ async function createClient(replies) {
     callerId: 'caller',
     adapter,
     tokenStore,
-    ...listeners,
+    trackReachability: () => listeners.onReachabilityChange,
+    onSessionExpired: listeners.onSessionExpired,
   });
   return {
     adapter,

@@ -11,6 +11,7 @@ import { isPlainObject } from 'es-toolkit';
 import type { FileSystem, LocalFile } from '../files/file-system';
 import type { TokenStore } from '../session/token-store';
 import { isUnreachable, toApiFailure, type ApiFailure } from './api-failure';
+import type { ReachabilityTracker } from './reachability-tracker';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -42,7 +43,7 @@ interface HttpClientOptions {
   adapter: AxiosAdapter;
   tokenStore: TokenStore;
   files: Pick<FileSystem, 'createUploadBody'>;
-  onReachabilityChange(isReachable: boolean): void;
+  trackReachability: ReachabilityTracker;
   /** Called when the server refuses the caller even after a token refresh. */
   onSessionExpired(): void;
 }
@@ -76,7 +77,7 @@ export function createHttpClient({
   adapter,
   tokenStore,
   files,
-  onReachabilityChange,
+  trackReachability,
   onSessionExpired,
 }: HttpClientOptions): HttpClient {
   const instance = createAxiosInstance(serverUrl, adapter);
@@ -117,12 +118,13 @@ export function createHttpClient({
   }
 
   async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
+    const reportReachability = trackReachability();
     try {
       const result = await sendWithOneRefresh<Result>(config);
-      onReachabilityChange(true);
+      reportReachability(true);
       return result;
     } catch (error) {
-      onReachabilityChange(!isUnreachable(toApiFailure(error)));
+      reportReachability(!isUnreachable(toApiFailure(error)));
       if (isUnauthorized(error)) {
         onSessionExpired();
       }

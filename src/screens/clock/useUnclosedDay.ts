@@ -1,5 +1,6 @@
 import type { SyncEmployee } from '@tapsheet/core/api/sync';
 import type { ApprovalRequest } from '@tapsheet/core/model/approval-request';
+import { includesDate } from '@tapsheet/core/timesheet/date-range';
 import { proposeDayFixes, type DayFix } from '@tapsheet/core/timesheet/day-fixes';
 import { getLocalDate } from '@tapsheet/core/timesheet/local-time';
 import { uniq } from 'es-toolkit';
@@ -20,7 +21,7 @@ function coversDay(
   timezone: string,
 ): boolean {
   if (request.kind === 'absence') {
-    return fix.flag === 'openInterruption' && request.startDate <= date && date <= request.endDate;
+    return fix.flag === 'openInterruption' && includesDate(request, date);
   }
   // The departure of an overnight shift is on the following date.
   const fixDate = 'at' in fix ? getLocalDate(Date.parse(fix.at), timezone) : date;

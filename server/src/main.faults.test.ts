@@ -32,7 +32,9 @@ async function createTerminal() {
   };
 }
 
-/** Sends the batch to each of `targets`, and runs `causeFault` while their transactions are open. */
+/**
+ * Sends the batch to each of `targets`, and runs `causeFault` while their transactions are open.
+ */
 async function sendBatchDuringFault(targets, causeFault) {
   const client = await suite.pool.connect();
   await client.query('begin; lock table records in share mode');

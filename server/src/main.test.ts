@@ -72,7 +72,8 @@ describe('the log', () => {
     await postAsAdmin('/auth/refresh', tokens);
     await postAsAdmin(`/auth/login?${new URLSearchParams(credentials)}`, {});
     await sendPunch('2025-01-06T07:00:00Z');
-    // PostgreSQL quotes the row in the detail of the first error, and `lat` in the second's message.
+    // PostgreSQL quotes the row in the detail of the first error, and `lat` in the second's
+    // message.
     await runStatement('alter table records add constraint fault check (lat is null) not valid');
     await sendPunch('2025-01-07T07:00:00Z');
     await runStatement(

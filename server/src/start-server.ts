@@ -8,7 +8,9 @@ import type { HttpApp } from './http/http-app';
 import { systemServices } from './system-services';
 
 export interface RunningServer {
-  /** `app.close()` drains requests, stops the background jobs, then disconnects from the database. */
+  /**
+   * `app.close()` drains requests, stops the background jobs, then disconnects from the database.
+   */
   app: HttpApp;
   database: Database;
   host: HostServices;

@@ -76,7 +76,7 @@ function markDuplicates(
   }
 }
 
-/** Reads a CSV or XLSX file, which it tells apart by content. Throws a DomainError for bad input. */
+/** Detects CSV or XLSX by content and reads it. Throws a DomainError for bad input. */
 export async function parseEmployeeFile(bytes: Uint8Array): Promise<ParsedEmployeeFile> {
   const table = await readTable(Buffer.from(bytes));
   const headerRow = table && findHeaderRow(table.rows);

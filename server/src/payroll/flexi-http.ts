@@ -136,7 +136,8 @@ export function createFlexiHttp(settings: FlexiSettings, erpCompanyCode: string)
       if (isOk && reply.content?.success) {
         return null;
       }
-      // The lookups have found the company, so 404 here means that a row refers to a missing record.
+      // The lookups have found the company, so 404 here means that a row refers to a missing
+      // record.
       const isRowRefusal = isOk || reply.status === 400 || reply.status === 404;
       const refusalText = getRefusalText(reply);
       if (!isRowRefusal || refusalText === '') {

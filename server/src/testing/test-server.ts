@@ -15,7 +15,9 @@ export async function createTestServer({ registerPlugins = undefined, ...options
   const app = await buildApp({ database, host, config: TEST_SERVER_CONFIG, registerPlugins });
   const sessions = createSessionService(database, host, app.jwt);
 
-  /** Each method resolves with Fastify's injected response: `statusCode`, `json()`, `rawPayload`. */
+  /**
+   * Each method resolves with Fastify's injected response: `statusCode`, `json()`, `rawPayload`.
+   */
   function createClient(tokens) {
     const headers = tokens ? { authorization: `Bearer ${tokens.accessToken}` } : {};
     const createMethod =

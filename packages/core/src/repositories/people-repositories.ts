@@ -30,7 +30,9 @@ export interface ChipRepository {
   save(chips: Chip[]): Promise<void>;
 }
 
-/** Writes throw `emailInUse` (across companies) or `employeeHasUser`; inactive users take no part. */
+/**
+ * Writes throw `emailInUse` (across companies) or `employeeHasUser`; inactive users take no part.
+ */
 export interface UserRepository {
   /** Includes inactive users. */
   list(filter?: { ids?: string[]; employeeIds?: string[] }): Promise<User[]>;

@@ -3,8 +3,8 @@ import { sql, type Kysely } from 'kysely';
 import type { Pool } from 'pg';
 import type { Tables } from '../tables';
 
-// Every request runs this, and planning it takes longer than executing it. A named query is prepared
-// once per connection, which `pg` supports and Kysely does not.
+// Every request runs this, and planning it takes longer than executing it. A named query is
+// prepared once per connection, which `pg` supports and Kysely does not.
 const FIND_SESSION = {
   name: 'findSession',
   text: `

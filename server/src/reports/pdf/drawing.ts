@@ -8,7 +8,9 @@ const FONT_PATH_BY_WEIGHT = {
   Medium: join(FONT_DIRECTORY, 'NotoSans-Medium.ttf'),
   Bold: join(FONT_DIRECTORY, 'NotoSans-Bold.ttf'),
 };
-/** The distance from the vertical centre of a digit to the baseline, as a share of the font size. */
+/**
+ * The distance from the vertical centre of a digit to the baseline, as a share of the font size.
+ */
 const BASELINE_OFFSET = 0.36;
 const LINE_SPACING = 1.1;
 

@@ -78,7 +78,9 @@ function applyRequest(transaction: UseCaseContext, request: ApprovalRequest): Pr
     : editRecord(transaction, request.recordId, { ...toRecordChanges(request), reason });
 }
 
-/** Makes the audited edit in the caller's name. When the edit is refused, the request stays open. */
+/**
+ * Makes the audited edit in the caller's name. When the edit is refused, the request stays open.
+ */
 export function approveRequest(context: UseCaseContext, id: string): Promise<ApprovalRequest> {
   return runInTransaction(context, async transaction => {
     const request = await closeRequest(transaction, await lockRequestForDecision(transaction, id), {

@@ -5,7 +5,7 @@ import type { CompanyContext } from '../context';
 /** The company's employees and chips, indexed for matching rows. */
 export interface EmployeeIndex {
   findByPersonalNo(personalNo: string): Employee | undefined;
-  /** Finds an employee with the same `name` whose `personalNo` differs at most in case and leading zeros. */
+  /** Matches `name` and `personalNo`, ignoring case, diacritics and leading zeros. */
   findSimilar(personalNo: string, name: string): Employee | undefined;
   findChipHolder(uid: string): Employee | undefined;
 }

@@ -57,6 +57,20 @@ async function planImport(context: CompanyContext, file: ParsedEmployeeFile): Pr
   };
 }
 
+async function validateTermChanges(
+  context: CompanyContext,
+  storedEmployees: Employee[],
+  writes: Exclude<RowPlan, { status: 'refused' }>[],
+): Promise<void> {
+  const storedEmployeesById = keyBy(storedEmployees, ({ id }) => id);
+  for (const { employee, changedFields } of writes) {
+    const storedEmployee = storedEmployeesById[employee.id];
+    if (storedEmployee && changedFields.includes('hasOvernightShifts')) {
+      await requireUnchangedClosedShifts(context, storedEmployee, employee);
+    }
+  }
+}
+
 async function savePlan(context: CompanyContext, plan: ImportPlan): Promise<void> {
   const { repositories } = context;
   const updatedAt = getNowInstant(context);
@@ -67,15 +81,9 @@ async function savePlan(context: CompanyContext, plan: ImportPlan): Promise<void
   const chips = writes.flatMap(({ employee, newChipUid: uid }) =>
     uid ? { uid, employeeId: employee.id, active: true, enrolledAt: updatedAt, updatedAt } : [],
   );
-  // Saving would lock the rows in the order of the file, which can deadlock with a batch of punches.
+  // Saving would lock the rows in file order, which can deadlock with a batch of punches.
   const storedEmployees = await repositories.employees.lock(employees.map(({ id }) => id));
-  const storedEmployeesById = keyBy(storedEmployees, ({ id }) => id);
-  for (const { employee, changedFields } of writes) {
-    const storedEmployee = storedEmployeesById[employee.id];
-    if (storedEmployee && changedFields.includes('hasOvernightShifts')) {
-      await requireUnchangedClosedShifts(context, storedEmployee, employee);
-    }
-  }
+  await validateTermChanges(context, storedEmployees, writes);
   await repositories.centres.save(plan.newCentres);
   await repositories.employees.save(employees);
   await repositories.chips.save(chips);

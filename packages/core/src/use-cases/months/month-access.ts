@@ -27,7 +27,7 @@ export async function requireReadableEmployee(
   return employee;
 }
 
-/** Rights follow the centre that each month belongs to, so a transfer hands over whole months. */
+/** Rights follow the centre that each month belongs to, so a transfer moves whole months. */
 export function requireEditRights(user: User, employee: Employee, months: readonly string[]): void {
   const refusedMonth = months.find(
     month => !canEditCentre(user, getMonthCentreId(employee, month)),

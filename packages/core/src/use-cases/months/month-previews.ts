@@ -48,7 +48,9 @@ function countsWrittenItem(day: DayView, { records, absences }: MonthAttendance)
   );
 }
 
-/** Returns the days of `view` that would count `written`, or whose hours or flags it would change. */
+/**
+ * Returns the days of `view` that would count `written`, or whose hours or flags it would change.
+ */
 export function previewDayChanges(
   view: MonthView,
   written: MonthAttendance,
@@ -73,7 +75,9 @@ function toRecordView(record: SyncRecord): RecordView {
   return { ...buildManualRecord(record, record.at), ...record };
 }
 
-/** Recalculates `view` at `nowMs`, with the device's records that it lacks. A failed one is left out. */
+/**
+ * Recalculates `view` at `nowMs`, with the device's records that it lacks. A failed one is omitted.
+ */
 export function mergeLocalRecords(
   view: MonthView,
   localRecords: readonly SyncRecord[],

@@ -80,7 +80,9 @@ function listCandidateInstants({ record, errorCode }: RejectedRecord): number[] 
   return record.type === 'arrival' ? [atMs] : [atMs, atMs - OVERNIGHT_SHIFT_MS];
 }
 
-/** Includes earlier months, because nobody returns to an exported month to look for late punches. */
+/**
+ * Includes earlier months, because nobody returns to an exported month to look for late punches.
+ */
 export async function loadRejectionFindings(
   { company: { timezone }, repositories }: CompanyContext,
   month: string,

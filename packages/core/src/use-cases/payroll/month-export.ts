@@ -22,7 +22,9 @@ export async function loadPendingEmployeeIds(
   );
 }
 
-/** Read `pendingIds` before `summary`, so that a batch that ends between the reads shows as ended. */
+/**
+ * Read `pendingIds` before `summary`, so that a batch that ends between the reads shows as ended.
+ */
 export function isExportPending(summary: MonthSummary, pendingIds: Set<string>): boolean {
   return summary.state === 'closed' && pendingIds.has(summary.employeeId);
 }

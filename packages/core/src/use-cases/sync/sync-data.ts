@@ -63,7 +63,10 @@ export function getBootstrap(context: UseCaseContext, report: DeviceReport): Pro
   return loadSyncData(context, report, undefined);
 }
 
-/** Answers with a snapshot on a new day, after a restore, and when the caller's centres have changed. */
+/**
+ * Answers with a snapshot on a new day, after a restore, and when the caller's centres have
+ * changed.
+ */
 export function getChanges(context: UseCaseContext, query: ChangesQuery): Promise<SyncData> {
   return loadSyncData(context, query, findChangesStart(context, query.cursor));
 }

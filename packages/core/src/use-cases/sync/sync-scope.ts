@@ -12,7 +12,9 @@ export interface SyncScope {
   includesEmployee(employee: SyncEmployee): boolean;
 }
 
-/** A phone, which sends `deviceId`, needs only its user's own employee, whatever the user's role. */
+/**
+ * A phone, which sends `deviceId`, needs only its user's own employee, whatever the user's role.
+ */
 export function getSyncScope({ caller }: UseCaseContext, deviceId: string | undefined): SyncScope {
   if (caller.kind === 'terminal') {
     return {

@@ -8,6 +8,7 @@ import type {
 } from '../../api/employee-import';
 import { DomainError } from '../../errors';
 import type { Centre } from '../../model/catalog';
+import type { Employee } from '../../model/employee';
 import { requireAdmin } from '../access';
 import { runWithCompanyLock } from '../company-lock';
 import { getNowInstant, getToday, type CompanyContext, type UseCaseContext } from '../context';

@@ -13,7 +13,8 @@ const TRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, the first screen test also transforms React Native.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',

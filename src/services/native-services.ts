@@ -58,7 +58,7 @@ export async function createNativeServices(): Promise<Services> {
     storage,
     systemClock: nativeSystemClock,
     CameraPreview: NativeCameraPreview,
-    // react-native-maps crashes natively without an API key.
+    // Mounting a map without GOOGLE_MAPS_API_KEY crashes the Android process.
     PositionMap: Config.GOOGLE_MAPS_API_KEY ? NativePositionMap : null,
     createId: randomUUID,
     getDeviceLanguages: () => getLocales().map(locale => locale.languageTag),

@@ -21,7 +21,7 @@ export function JobSheet({
   const jobOptions = engine
     .listJobChoices(employee.id)
     .map(job => ({ value: job.id, label: job.name, description: job.code }));
-  // A job holds until the next job or the departure, so a running one cannot be cleared.
+  // A record with a null jobId continues the shift's job, so a running job cannot be cleared.
   const canHaveNoJob = !action && !state.jobId && !engine.getPunchSettings().jobRequired;
   return (
     <OptionSheet<string | null>

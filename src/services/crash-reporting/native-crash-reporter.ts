@@ -43,7 +43,7 @@ export function createNativeCrashReporter(
     enableAutoSessionTracking: false,
     sendClientReports: false,
     sendDefaultPii: false,
-    // Console, URL and touch breadcrumbs carry personal data.
+    // A breadcrumb can quote personal data from a log line, a request URL or a pressed label.
     maxBreadcrumbs: 0,
     beforeSend: redactEvent,
   });

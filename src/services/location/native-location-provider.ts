@@ -58,7 +58,7 @@ export function createNativeLocationProvider(): LocationProvider {
   function waitForFix(isPrecise: boolean, signal: AbortSignal): Promise<Position | undefined> {
     return new Promise(resolve => {
       const cancelRequest = (): void => finishRequest(undefined);
-      // playServices ignores options.timeout, so LOCATION_TIMEOUT_MS is enforced here.
+      // The library's timeout option has no effect with the playServices provider.
       const timer = setTimeout(cancelRequest, LOCATION_TIMEOUT_MS);
 
       function finishRequest(position: Position | undefined): void {

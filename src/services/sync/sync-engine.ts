@@ -87,7 +87,7 @@ export interface SyncEngine {
   findEmployeeByChip(uid: string): SyncEmployee | undefined;
   findEmployee(employeeId: string): SyncEmployee | undefined;
   getAttendance(employeeId: string): EmployeeAttendance | undefined;
-  /** The active jobs of the employee's centre or of no centre, last used first. */
+  /** Active jobs whose `centreId` is null or the employee's, sorted by most recent use. */
   listJobChoices(employeeId: string): Job[];
   /** The recent and the queued records, in time order and without deleted ones. */
   listRecords(employeeId: string): SyncRecord[];

@@ -18,8 +18,8 @@ function isBetween(record: Punch, a: Punch, b: Punch): boolean {
 }
 
 /**
- * Returns the record that `punch` repeats: the same action within 60 s, before or after it, with
- * no other record between them. Manual and deleted records take no part.
+ * Returns the record that `punch` repeats: the same action within 60 s, before or after it,
+ * unless another punch separates the two. Ignores manual and deleted records.
  */
 export function findDuplicateRecord<R extends Punch>(
   punch: Punch,

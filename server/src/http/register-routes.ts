@@ -1,6 +1,5 @@
 import type { Database } from '@tapsheet/core/repositories/database';
 import type { HostServices } from '@tapsheet/core/use-cases/context';
-import { createCredentialVerifier } from '../auth/credential-verifier';
 import type { SessionService } from '../auth/session-service';
 import type { HttpApp } from './http-app';
 import { registerAbsenceRoutes } from './routes/absence-routes';
@@ -31,7 +30,7 @@ export function registerRoutes(
   registerAbsenceRoutes(app);
   registerApprovalRoutes(app);
   registerAttendanceRoutes(app);
-  registerAuthRoutes(app, database, sessions, createCredentialVerifier(database, host));
+  registerAuthRoutes(app, database, host, sessions);
   registerCalendarRoutes(app);
   registerCatalogRoutes(app);
   registerChipRoutes(app);

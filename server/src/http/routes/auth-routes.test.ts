@@ -140,6 +140,14 @@ describeEachDatabase(suite => {
     expect(response.json().error.code).toBe('wrongPassword');
   });
 
+  test('throttles a password change after ten wrong current passwords', async () => {
+    for (let index = 0; index < 10; index += 1) {
+      await postPasswordChange(server.adminClient, 'wrong');
+    }
+
+    expect((await postPasswordChange(server.adminClient)).statusCode).toBe(429);
+  });
+
   test('refuses other routes while the password is temporary', async () => {
     const user = await server.company.addUser({ role: 'admin', mustChangePassword: true });
     const client = await server.createUserClient(user);

@@ -9,20 +9,26 @@ import {
 } from '@tapsheet/core/api/auth';
 import type { User } from '@tapsheet/core/model/user';
 import type { Database } from '@tapsheet/core/repositories/database';
+import { requireUser } from '@tapsheet/core/use-cases/access';
+import type { HostServices } from '@tapsheet/core/use-cases/context';
 import { revokeCallerTerminal } from '@tapsheet/core/use-cases/devices/devices';
 import { getProfile } from '@tapsheet/core/use-cases/users/profile';
 import { changeOwnPassword } from '@tapsheet/core/use-cases/users/passwords';
 import { z } from 'zod';
-import type { CredentialVerifier } from '../../auth/credential-verifier';
+import { createCredentialVerifier } from '../../auth/credential-verifier';
+import { createPasswordThrottle } from '../../auth/password-throttle';
 import type { SessionService } from '../../auth/session-service';
 import type { HttpApp } from '../http-app';
 
 export function registerAuthRoutes(
   app: HttpApp,
   database: Database,
+  host: HostServices,
   sessions: SessionService,
-  verifyCredentials: CredentialVerifier,
 ): void {
+  const verifyCredentials = createCredentialVerifier(database.auth, host);
+  const throttleAttempt = createPasswordThrottle(database.auth, host.clock);
+
   async function signInUser(user: User): Promise<LoginResult> {
     const company = await database.getRepositories(user.companyId).company.get();
     return { ...(await sessions.startUserSession(user)), user, company };
@@ -34,7 +40,8 @@ export function registerAuthRoutes(
       config: { isPublic: true },
       schema: { body: loginInputSchema, response: { 200: loginResultSchema } },
     },
-    async request => signInUser(await verifyCredentials(request.body, request.ip)),
+    async ({ body, ip }) =>
+      signInUser(await throttleAttempt(body.email, ip, () => verifyCredentials(body))),
   );
 
   app.post(
@@ -58,7 +65,10 @@ export function registerAuthRoutes(
       config: { allowsTemporaryPassword: true },
       schema: { body: passwordChangeSchema, response: { 200: loginResultSchema } },
     },
-    async ({ context, body }) => signInUser(await changeOwnPassword(context, body)),
+    async ({ context, body, ip }) => {
+      const { email } = requireUser(context.caller);
+      return signInUser(await throttleAttempt(email, ip, () => changeOwnPassword(context, body)));
+    },
   );
 
   app.post(

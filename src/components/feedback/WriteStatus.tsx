@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { isUnreachable, toApiFailure } from '../../services/api/api-failure';
 import { ErrorNotice } from './ErrorNotice';
 import { Notice } from './Notice';
 
@@ -10,7 +11,9 @@ export function WriteStatus({ error }: { error?: unknown }): ReactElement | null
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline) {
-    return <Notice tone="warning" icon={CloudOff} message={t('common.offlineWrite')} />;
+    const isUnconfirmed = isUnreachable(toApiFailure(error));
+    const message = t(isUnconfirmed ? 'common.unconfirmedWrite' : 'common.offlineWrite');
+    return <Notice tone="warning" icon={CloudOff} message={message} />;
   }
   return <ErrorNotice error={error} />;
 }

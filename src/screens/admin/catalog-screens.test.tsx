@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { range } from 'es-toolkit';
 import { createTestApp } from '../../testing/test-app';
 import { fillField, pressControl, pressHardwareBack } from '../../testing/user-actions';
@@ -44,6 +45,16 @@ test('disables Save while offline', async () => {
   await app.updateDevice({ isConnected: false });
 
   expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
+test('says that a save which timed out may have been stored', async () => {
+  const app = await createTestApp();
+  await fillNewCentre(app, 'LAK');
+  app.httpAdapter.mockRejectedValue(new AxiosError('timeout', AxiosError.ECONNABORTED));
+
+  await pressControl('Save');
+
+  expect(await screen.findByText(/may or may not be saved/)).toBeOnTheScreen();
 });
 
 async function deleteCentre(app, name) {

@@ -15,6 +15,8 @@ const TRANSPILED_PACKAGES = [
 module.exports = {
   // With an empty cache, the first screen test also transforms React Native.
   testTimeout: 120_000,
+  // A worker keeps about 100 MB of each screen test file, and a large one is slow to exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',

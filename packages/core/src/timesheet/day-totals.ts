@@ -73,7 +73,11 @@ function countShifts(day: DayInput): DayTotals {
   const shifts = day.periods.filter(({ kind, state }) => kind === 'shift' && state === 'closed');
   const segments: DaySegment[] = [];
   for (const shift of shifts) {
-    segments.push(...shift.segments.filter(segment => getDurationMinutes(segment) > 0));
+    for (const segment of shift.segments) {
+      if (getDurationMinutes(segment) > 0) {
+        segments.push(segment);
+      }
+    }
   }
   const workSegments = segments.filter(segment => isWorkSegment(segment, typesById));
   const punchedMinutes = sumBy(workSegments, getDurationMinutes);

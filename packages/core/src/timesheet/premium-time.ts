@@ -12,7 +12,10 @@ function getOverlapMinutes(span: MinuteSpan, startMinute: number, endMinute: num
   return Math.max(0, Math.min(span.endMinute, endMinute) - Math.max(span.startMinute, startMinute));
 }
 
-/** Classifies worked time by the local clock, whichever day its shift belongs to. */
+/**
+ * Classifies worked time by the local clock, whichever day its shift belongs to. `days` must be in
+ * time order.
+ */
 export function calculatePremiumMinutes(
   workSpans: readonly MinuteSpan[],
   days: readonly CalendarDay[],
@@ -20,7 +23,10 @@ export function calculatePremiumMinutes(
   const totals = { nightMinutes: 0, weekendMinutes: 0, publicHolidayMinutes: 0 };
   for (const span of workSpans) {
     for (const day of days) {
-      if (day.startMinute < span.endMinute && span.startMinute < day.endMinute) {
+      if (day.startMinute >= span.endMinute) {
+        break;
+      }
+      if (span.startMinute < day.endMinute) {
         const minutes = getOverlapMinutes(span, day.startMinute, day.endMinute);
         totals.nightMinutes +=
           getOverlapMinutes(span, day.startMinute, day.nightEndMinute) +

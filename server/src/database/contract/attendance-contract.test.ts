@@ -81,6 +81,26 @@ describeContract(createCompany => {
     ]);
   });
 
+  test('lists every record for counting when several have the same type or instant', async () => {
+    const { repositories, addRecord, employeeId } = await createCompanyWithEmployee();
+    await addRecord({ employeeId, type: 'arrival', at: '2026-06-01T06:00:00.000Z' });
+    await addRecord({ employeeId, type: 'arrival', at: '2026-06-01T06:00:00.000Z' });
+    await addRecord({ employeeId, type: 'departure', at: '2026-06-01T07:00:00.000Z' });
+    await addRecord({ employeeId, type: 'arrival', at: '2026-06-01T08:00:00.000Z' });
+
+    const recordsByEmployeeId = await repositories.records.listForTimesheets(
+      [employeeId],
+      JUNE_FIRST,
+    );
+
+    expect(recordsByEmployeeId.get(employeeId)?.sort((a, b) => a.atMs - b.atMs)).toMatchObject([
+      { type: 'arrival', atMs: Date.parse('2026-06-01T06:00:00.000Z') },
+      { type: 'arrival', atMs: Date.parse('2026-06-01T06:00:00.000Z') },
+      { type: 'departure', atMs: Date.parse('2026-06-01T07:00:00.000Z') },
+      { type: 'arrival', atMs: Date.parse('2026-06-01T08:00:00.000Z') },
+    ]);
+  });
+
   test('lists rejected records by state', async () => {
     const { repositories, addRecord, employeeId } = await createCompanyWithEmployee();
     const record = await addRecord({ employeeId });

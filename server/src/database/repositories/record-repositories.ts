@@ -39,24 +39,22 @@ function matchCompanyWithoutIndex(companyId: string): Expression<SqlBool> {
   return sql`"companyId" is not distinct from ${companyId}`;
 }
 
-/** One employee's records as parallel arrays, which PostgreSQL builds twice as fast as objects. */
-interface TimesheetColumns {
+/** Records of one employee that differ only in time. A month has a few such groups. */
+interface RecordGroup extends Omit<TimesheetRecord, 'atMs'> {
   employeeId: string;
-  types: TimesheetRecord['type'][];
   instantsMs: number[];
-  interruptionTypeIds: (string | null)[];
-  jobIds: (string | null)[];
-  confirmations: boolean[];
 }
 
-function zipTimesheetColumns(columns: TimesheetColumns): TimesheetRecord[] {
-  return columns.types.map((type, index) => ({
-    type,
-    atMs: Number(columns.instantsMs[index]),
-    interruptionTypeId: columns.interruptionTypeIds[index] ?? null,
-    jobId: columns.jobIds[index] ?? null,
-    isConfirmed: columns.confirmations[index] === true,
-  }));
+function expandRecordGroups(groups: RecordGroup[]): Map<string, TimesheetRecord[]> {
+  const recordsByEmployeeId = new Map<string, TimesheetRecord[]>();
+  for (const { employeeId, type, instantsMs, interruptionTypeId, jobId, isConfirmed } of groups) {
+    const records = recordsByEmployeeId.get(employeeId) ?? [];
+    for (const atMs of instantsMs) {
+      records.push({ type, atMs, interruptionTypeId, jobId, isConfirmed });
+    }
+    recordsByEmployeeId.set(employeeId, records);
+  }
+  return recordsByEmployeeId;
 }
 
 export function createRecordRepository(scope: CompanyScope): RecordRepository {
@@ -79,19 +77,15 @@ export function createRecordRepository(scope: CompanyScope): RecordRepository {
         .execute(),
 
     listForTimesheets: async (employeeIds, range) => {
-      const { rows } = await sql<TimesheetColumns>`
-        select "employeeId",
-          to_json(array_agg(type)) as types,
-          to_json(array_agg((date_part('epoch', at) * 1000)::bigint)) as "instantsMs",
-          to_json(array_agg("interruptionTypeId")) as "interruptionTypeIds",
-          to_json(array_agg("jobId")) as "jobIds",
-          to_json(array_agg("isConfirmed")) as confirmations
+      const { rows } = await sql<RecordGroup>`
+        select "employeeId", type, "interruptionTypeId", "jobId", "isConfirmed",
+          to_json(array_agg((date_part('epoch', at) * 1000)::bigint)) as "instantsMs"
         from records
         where ${matchCompanyWithoutIndex(companyId)} and not deleted
           and ${matchAnyOf('employeeId', employeeIds)} and ${matchTimeRange(range)}
-        group by "employeeId"
+        group by "employeeId", type, "interruptionTypeId", "jobId", "isConfirmed"
       `.execute(db);
-      return new Map(rows.map(row => [row.employeeId, zipTimesheetColumns(row)]));
+      return expandRecordGroups(rows);
     },
 
     listNear: (punches, marginMs) => listNearbyRecords(scope, punches, marginMs),

@@ -7,6 +7,7 @@ import {
   type RawBuilder,
   type SqlBool,
 } from 'kysely';
+import { escapeIdentifier } from 'pg';
 import { rethrowConstraintError } from './constraint-errors';
 import type { CompanyRowByTable, Tables } from './tables';
 
@@ -32,8 +33,9 @@ export function matchUpdatedAfter(instant: string | undefined): Expression<SqlBo
   return instant === undefined ? sql`true` : sql`"updatedAt" > ${instant}`;
 }
 
-function joinColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
-  return sql.join(columns.map(column => sql.ref(prefix + column)));
+// One raw node, because Kysely builds, freezes and visits several nodes for each `sql.ref`.
+export function joinColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
+  return sql.raw(columns.map(column => prefix + escapeIdentifier(column)).join(', '));
 }
 
 // The rows travel as one JSON parameter, which is faster than a parameter per value. Every row must

@@ -8,6 +8,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import {
   insertRows,
+  joinColumns,
   matchAnyOf,
   matchUpdatedAfter,
   runInTransaction,
@@ -22,7 +23,7 @@ const CHIP_COLUMNS = chipSchema.keyof().options;
 
 const TERMS_SELECTION = sql<Employee['terms']>`(
   select json_agg(term order by "validFrom") from (
-    select ${sql.join(TERM_COLUMNS.map(sql.ref))} from employment_terms
+    select ${joinColumns(TERM_COLUMNS)} from employment_terms
     where "companyId" = employees."companyId" and "employeeId" = employees.id
   ) as term
 )`.as('terms');

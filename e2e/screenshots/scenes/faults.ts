@@ -51,6 +51,30 @@ export async function captureAdminFaults(app) {
   });
 }
 
+export async function captureEmployeeFormFaults(app) {
+  await app.signIn(TEST_LOGINS.admin);
+  await app.pressControl(app.t('admin.home.employees'));
+  await app.getText(SAMPLE_NAMES.missingDeparture).waitFor();
+  await captureFaultStates(app, { 'employee-form': SAMPLE_NAMES.missingDeparture });
+}
+
+export async function captureUnconfirmedSave({
+  t,
+  page,
+  signIn,
+  pressControl,
+  getText,
+  captureScreen,
+}) {
+  await signIn(TEST_LOGINS.admin);
+  await pressControl(t('admin.home.centres'));
+  await pressControl('Sklad');
+  await page.route(/\/(centres|company|health)/, route => route.abort());
+  await pressControl(t('common.save'));
+  await getText(t('common.unconfirmedWrite')).waitFor();
+  await captureScreen('form-unconfirmed');
+}
+
 export async function captureMyRequestsFaults(app) {
   await app.signIn(TEST_LOGINS.employee);
   await app.getText(app.t('clock.more')).waitFor();

@@ -23,7 +23,7 @@ async function closeMonth({ t, pressControl, getText }) {
 
 export async function capturePayrollCheck(app) {
   const { t, api, pressControl, getText, captureScreen, captureSheet } = app;
-  const { records, rejectedRecords, devices } = await getRepositories(api);
+  const { records, rejectedRecords, devices, employees } = await getRepositories(api);
   const departures = (await records.list({ range: MAY_RANGE })).filter(
     record => record.type === 'departure',
   );
@@ -37,6 +37,8 @@ export async function capturePayrollCheck(app) {
   await rejectedRecords.save([{ id: record.id, record, errorCode: 'monthClosed', state: 'open' }]);
   const [terminal] = await devices.list();
   await devices.updateStatus(terminal.id, { pendingCount: 3 });
+  const [employee] = await employees.list();
+  await employees.save([{ ...employee, employedUntil: '2026-05-26' }]);
 
   await openPayroll(app);
   await captureScreen('payroll-findings');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/feedback/QueryView';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/route-params';
 import { useListCentresQuery } from '../../redux/api/catalog-endpoints';
@@ -8,6 +9,8 @@ import { useGetEmployeeDetailsQuery } from '../../redux/api/employee-endpoints';
 import { ExistingEmployeeForm } from './employees/ExistingEmployeeForm';
 import { NewEmployeeForm } from './employees/NewEmployeeForm';
 import { NoCentreState } from './employees/NoCentreState';
+
+const FORM_SKELETON = <Skeleton cardHeights={[80, 112, 64, 64, 64]} rowCount={0} />;
 
 function NewEmployeeLoader(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +21,9 @@ function NewEmployeeLoader(): ReactElement {
   }
   return (
     <Screen title={t('people.employee.newTitle')}>
-      <QueryView query={query}>{() => <NoCentreState />}</QueryView>
+      <QueryView query={query} skeleton={FORM_SKELETON}>
+        {() => <NoCentreState />}
+      </QueryView>
     </Screen>
   );
 }
@@ -33,7 +38,9 @@ function ExistingEmployeeLoader({ employeeId }: { employeeId: string }): ReactEl
   }
   return (
     <Screen title={t('people.employee.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={FORM_SKELETON}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -40,7 +40,7 @@ export async function startMetro(
     [require.resolve('expo/bin/cli'), 'start', '--port', String(port)],
     {
       env: { ...process.env, ...METRO_ENVIRONMENT },
-      stdio: ['ignore', output, 'inherit'],
+      stdio: ['ignore', output, output],
     },
   );
   const stopMetro = (): void => void child.kill();

@@ -22,6 +22,25 @@ async function captureFaultStates(app, labelByScreenName, backLabel = app.t('com
   }
 }
 
+/** Captures a screen that writes: offline, after a failed write, and during one. */
+async function captureWriteStates(
+  { t, api, getText, updateDevice, captureScreen },
+  screenName,
+  startWrite,
+) {
+  await updateDevice({ isConnected: false });
+  await captureScreen(`${screenName}-offline`);
+  await updateDevice({ isConnected: true });
+  await getText(t('common.offlineWrite')).waitFor({ state: 'detached' });
+  api.faultSwitch.fault = '500';
+  await startWrite();
+  await getText(t('errors.internalError')).waitFor();
+  await captureScreen(`${screenName}-error`);
+  api.faultSwitch.fault = 'timeout';
+  await startWrite();
+  await captureScreen(`${screenName}-submitting`);
+}
+
 async function restartWithEmptyCache({ api, page }, fault = '500') {
   api.faultSwitch.fault = fault;
   await page.reload();
@@ -56,6 +75,31 @@ export async function captureEmployeeFormFaults(app) {
   await app.pressControl(app.t('admin.home.employees'));
   await app.getText(SAMPLE_NAMES.missingDeparture).waitFor();
   await captureFaultStates(app, { 'employee-form': SAMPLE_NAMES.missingDeparture });
+}
+
+export async function captureArchiveFaults(app) {
+  await app.signIn(TEST_LOGINS.admin);
+  await restartWithEmptyCache(app);
+  await app.pressControl(app.t('admin.home.employees'));
+  await captureFaultStates(app, { 'employees-archive': app.t('people.employees.showArchive') });
+}
+
+export async function captureAccountFormFaults(app) {
+  await app.signIn(TEST_LOGINS.admin);
+  await app.pressControl(app.t('admin.home.accounts'));
+  await app.pressControl(SAMPLE_NAMES.supervisor);
+  await app
+    .getControl(`${app.t('people.accounts.employee')}, ${SAMPLE_NAMES.supervisor}`)
+    .waitFor();
+  await captureWriteStates(app, 'account-form', () => app.pressControl(app.t('common.save')));
+}
+
+export async function captureChipEnrolmentFaults(app) {
+  await app.signIn(TEST_LOGINS.admin);
+  await app.pressControl(app.t('admin.home.chips'));
+  await app.pressControl(app.t('people.chips.enrolAll'));
+  await app.getText(app.t('people.enrolment.enabled.title')).waitFor();
+  await captureWriteStates(app, 'chip-enrolment', () => app.tapChip('04C3D2'));
 }
 
 export async function captureUnconfirmedSave({
